@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { BackupFiles } from '../../services/BackupFiles';
+
+export function createBackupFiles(): BackupFiles {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FileStorage } from '../../services/FileStorage';
+
+export function createFileStorage(): FileStorage {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { TimerNotifications } from '../../services/TimerNotifications';
+
+export function createTimerNotifications(): TimerNotifications {
+  return {};
+}

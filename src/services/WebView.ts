@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ComponentType } from 'react';
+
+export type WebViewComponent = ComponentType;
