@@ -1,0 +1,60 @@
+import infoIcon from '@iconify-icons/lucide/info';
+import triangleAlertIcon from '@iconify-icons/lucide/triangle-alert';
+import type { ReactNode } from 'react';
+import type { IconData } from '../host/ToolHost';
+import { Button } from './Button';
+import { applyAlpha } from './colors';
+import { Icon } from './Icon';
+import { Fill, Row } from './layout';
+import { Text } from './Text';
+import { createStylesHook, RADIUS, SPACING, useTheme } from './theme';
+
+const TONE_COLORS = {
+  info: 'info',
+  warning: 'accent',
+  negative: 'negative',
+  positive: 'positive',
+} as const;
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof TONE_COLORS;
+  icon?: IconData;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = TONE_COLORS[tone];
+  const isProblem = tone === 'warning' || tone === 'negative';
+  return (
+    <Row
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: applyAlpha(colors[color], 0.12) }]}
+    >
+      <Icon icon={icon ?? (isProblem ? triangleAlertIcon : infoIcon)} size={18} color={color} />
+      <Fill style={[styles.message, !action && styles.messageWithoutAction]}>
+        <Text variant="small">{message}</Text>
+      </Fill>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ isCompact }) => ({
+  banner: {
+    paddingLeft: isCompact ? SPACING.sm : SPACING.md,
+    borderRadius: isCompact ? RADIUS.small : RADIUS.card,
+  },
+  message: { paddingVertical: isCompact ? SPACING.xs : SPACING.md },
+  messageWithoutAction: { paddingRight: SPACING.md },
+  action: { maxWidth: '45%' },
+}));

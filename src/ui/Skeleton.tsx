@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import { Fill, Row } from './layout';
+import { RADIUS, SPACING, useTheme } from './theme';
+
+/** A faster response shows no skeleton, which would only flicker. */
+const APPEARANCE_DELAY_MS = 200;
+
+/** Wraps `SkeletonBlock`s in the shape of the content. It is static: a window runs no loops. */
+export function Skeleton({ children }: { children: ReactNode }): ReactNode {
+  const { gap } = useTheme();
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View accessible aria-label="Loading" aria-busy style={{ gap, opacity: isShown ? 1 : 0 }}>
+      {children}
+    </View>
+  );
+}
+
+export function SkeletonBlock({
+  height,
+  width,
+}: {
+  height: number;
+  width?: DimensionValue;
+}): ReactNode {
+  const { colors } = useTheme();
+  const borderRadius = height > 48 ? RADIUS.card : RADIUS.small;
+  return <View style={{ height, width, borderRadius, backgroundColor: colors.surfaceRaised }} />;
+}
+
+/** The shape of a list of `ListRow`s with icons. */
+export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
+  const { plateSize } = useTheme();
+  return Array.from({ length: rowCount }, (_, index) => (
+    <Row key={index} gap={SPACING.md} style={{ paddingVertical: SPACING.xs }}>
+      <SkeletonBlock width={plateSize} height={plateSize} />
+      <Fill style={{ gap: 6 }}>
+        <SkeletonBlock width="55%" height={12} />
+        <SkeletonBlock width="35%" height={10} />
+      </Fill>
+    </Row>
+  ));
+}

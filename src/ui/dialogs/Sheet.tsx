@@ -1,0 +1,68 @@
+import xIcon from '@iconify-icons/lucide/x';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Fill, Row } from '../layout';
+import { Text } from '../Text';
+import { createStylesHook, SPACING } from '../theme';
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  /** The height of the system's navigation bar, which the sheet extends under. */
+  bottomInset: number;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet inside the current surface. `Modal` would need an Activity. */
+export function Sheet({ title, onDismiss, bottomInset, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <Pressable
+        accessible={false}
+        aria-hidden
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: bottomInset }]}
+      >
+        <Row style={styles.titleRow}>
+          <Fill>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </Fill>
+          <IconButton icon={xIcon} label="Dismiss" onPress={onDismiss} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+          {children}
+        </ScrollView>
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
+  backdrop: { backgroundColor: '#00000099', justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: isCompact ? '100%' : '88%',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: isCompact ? SPACING.md : SPACING.xl,
+    borderTopRightRadius: isCompact ? SPACING.md : SPACING.xl,
+  },
+  titleRow: {
+    paddingLeft: gutter,
+    paddingRight: isCompact ? 0 : SPACING.xs,
+    paddingTop: isCompact ? 0 : SPACING.sm,
+  },
+  body: { flexGrow: 0 },
+}));
