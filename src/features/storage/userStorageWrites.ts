@@ -1,0 +1,50 @@
+import type { Runtime } from '../../services/runtime';
+import { createStorageStatus } from './storageStatus';
+
+/**
+ * Writes `text` to user storage, or removes `key` when `text` is null. A failed write is kept for
+ * `retryPendingWrites` and shown by `StorageBanner`. Returns whether the write succeeded.
+ */
+export function writeUserValue(runtime: Runtime, key: string, text: string | null): boolean {
+  const { userStorage } = runtime.services;
+  const status = runtime.getSingleton(createStorageStatus);
+  const pendingWrites = new Map(status.getState().pendingWrites);
+  try {
+    if (text === null) userStorage.remove(key);
+    else userStorage.set(key, text);
+  } catch {
+    status.setState({ pendingWrites: pendingWrites.set(key, text) });
+    return false;
+  }
+  if (pendingWrites.delete(key)) status.setState({ pendingWrites });
+  return true;
+}
+
+export function retryPendingWrites(runtime: Runtime): void {
+  for (const [key, text] of runtime.getSingleton(createStorageStatus).getState().pendingWrites) {
+    writeUserValue(runtime, key, text);
+  }
+}
+
+/** Reads every user value whose key starts with `prefix`, including writes that are pending. */
+export function readUserValues(runtime: Runtime, prefix: string): Map<string, string> {
+  const { userStorage } = runtime.services;
+  const { pendingWrites } = runtime.getSingleton(createStorageStatus).getState();
+  const texts = new Map<string, string>();
+  for (const key of new Set([...userStorage.getAllKeys(), ...pendingWrites.keys()])) {
+    if (!key.startsWith(prefix)) continue;
+    const text = pendingWrites.has(key) ? pendingWrites.get(key) : userStorage.getString(key);
+    if (typeof text === 'string') texts.set(key, text);
+  }
+  return texts;
+}
+
+/** Moves an unreadable record to a recovery key, and reports it to the player. */
+export function moveToRecovery(runtime: Runtime, key: string, text: string): void {
+  if (writeUserValue(runtime, `recovery/${Date.now()}/${key}`, text)) {
+    writeUserValue(runtime, key, null);
+  }
+  runtime
+    .getSingleton(createStorageStatus)
+    .setState(({ recoveredRecordCount }) => ({ recoveredRecordCount: recoveredRecordCount + 1 }));
+}
