@@ -1,0 +1,61 @@
+import { clamp } from '../game/clamp';
+import type { Size } from '../host/ToolHost';
+import type { DisplayArea, WindowBounds } from '../services/OverlayService';
+
+export const TITLE_BAR_HEIGHT = 40;
+export const RESIZE_HANDLE_SIZE = 24;
+export const BUBBLE_SIZE = 48;
+
+const EDGE_MARGIN = 8;
+/** A step of one title bar keeps every title of a cascade visible. */
+const CASCADE_STEP = { x: 16, y: TITLE_BAR_HEIGHT };
+const CASCADE_LENGTH = 4;
+
+export interface BubblePosition {
+  edge: 'left' | 'right';
+  y: number;
+}
+
+/** Where a window is in one orientation. Clamping never changes it. */
+export interface Placement {
+  bounds: WindowBounds;
+  bubble: BubblePosition;
+}
+
+/** Windows cascade on the left, beside the bubbles: the game's controls are on the right. */
+export function getDefaultPlacement(size: Size, slotIndex: number): Placement {
+  const cascadeIndex = slotIndex % CASCADE_LENGTH;
+  return {
+    bounds: {
+      ...size,
+      x: BUBBLE_SIZE + EDGE_MARGIN + cascadeIndex * CASCADE_STEP.x,
+      y: EDGE_MARGIN + cascadeIndex * CASCADE_STEP.y,
+    },
+    bubble: { edge: 'left', y: EDGE_MARGIN + slotIndex * (BUBBLE_SIZE + EDGE_MARGIN) },
+  };
+}
+
+export function clampBounds(bounds: WindowBounds, minSize: Size, area: DisplayArea): WindowBounds {
+  const width = Math.min(Math.max(bounds.width, minSize.width), area.width);
+  const height = Math.min(Math.max(bounds.height, minSize.height), area.height);
+  return {
+    x: clamp(bounds.x, 0, area.width - width),
+    y: clamp(bounds.y, 0, area.height - height),
+    width,
+    height,
+  };
+}
+
+export function getBubbleBounds({ edge, y }: BubblePosition, area: DisplayArea): WindowBounds {
+  return {
+    x: edge === 'left' ? 0 : area.width - BUBBLE_SIZE,
+    y: clamp(y, 0, area.height - BUBBLE_SIZE),
+    width: BUBBLE_SIZE,
+    height: BUBBLE_SIZE,
+  };
+}
+
+/** Docks a dragged bubble at the nearer edge. */
+export function snapBubble(bounds: WindowBounds, area: DisplayArea): BubblePosition {
+  return { edge: bounds.x + bounds.width / 2 <= area.width / 2 ? 'left' : 'right', y: bounds.y };
+}

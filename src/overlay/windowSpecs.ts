@@ -1,0 +1,67 @@
+import type { Size } from '../host/ToolHost';
+import type { DisplayArea, WindowBounds, WindowSpec } from '../services/OverlayService';
+import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE } from '../tools/ToolDescriptor';
+import { getTool } from '../tools/toolRegistry';
+import type { FloatingWindow, SavedWindow } from './overlayStore';
+import {
+  BUBBLE_SIZE,
+  clampBounds,
+  getBubbleBounds,
+  getDefaultPlacement,
+  RESIZE_HANDLE_SIZE,
+  TITLE_BAR_HEIGHT,
+  type Placement,
+} from './windowGeometry';
+
+export function getPlacement(
+  { toolId, slotIndex, placements }: SavedWindow,
+  area: DisplayArea,
+): Placement {
+  const defaultSize = toolId === null ? DEFAULT_WINDOW_SIZE : getTool(toolId).defaultSize;
+  return placements[area.orientation] ?? getDefaultPlacement(defaultSize, slotIndex);
+}
+
+/** The switcher needs the window's ordinary size. */
+export function getSizeOverride({ sizeOverride, isSwitcherOpen }: FloatingWindow): Size | null {
+  return isSwitcherOpen ? null : sizeOverride;
+}
+
+function getMinSize(floatingWindow: FloatingWindow): Size {
+  const { toolId } = floatingWindow;
+  const minSize = toolId === null ? MIN_WINDOW_SIZE : getTool(toolId).minSize;
+  const { width, height } = getSizeOverride(floatingWindow) ?? minSize;
+  return { width: Math.min(width, minSize.width), height: Math.min(height, minSize.height) };
+}
+
+export function getExpandedBounds(floatingWindow: FloatingWindow, area: DisplayArea): WindowBounds {
+  const bounds = {
+    ...getPlacement(floatingWindow, area).bounds,
+    ...getSizeOverride(floatingWindow),
+  };
+  return clampBounds(bounds, getMinSize(floatingWindow), area);
+}
+
+export function getWindowSpec(floatingWindow: FloatingWindow, area: DisplayArea): WindowSpec {
+  const { id, isCollapsed, hasCountdown } = floatingWindow;
+  if (isCollapsed) {
+    return {
+      id,
+      ...getBubbleBounds(getPlacement(floatingWindow, area).bubble, area),
+      minWidth: BUBBLE_SIZE,
+      minHeight: BUBBLE_SIZE,
+      dragHandleHeight: BUBBLE_SIZE,
+      resizeHandleSize: 0,
+      isIdle: !hasCountdown,
+    };
+  }
+  const minSize = getMinSize(floatingWindow);
+  return {
+    id,
+    ...getExpandedBounds(floatingWindow, area),
+    minWidth: minSize.width,
+    minHeight: minSize.height,
+    dragHandleHeight: TITLE_BAR_HEIGHT,
+    resizeHandleSize: RESIZE_HANDLE_SIZE,
+    isIdle: false,
+  };
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { PlayerPicker } from '../../features/player/PlayerPicker';
+
+export function PlayerCard(): ReactNode {
+  return <PlayerPicker />;
+}

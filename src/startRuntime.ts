@@ -1,0 +1,25 @@
+import { onlineManager } from '@tanstack/react-query';
+import { startContentRefresh } from './features/content/startContentRefresh';
+import { startEntitlementChecks } from './features/entitlement/startEntitlementChecks';
+import { createQueryClient } from './features/query/createQueryClient';
+import { persistQueryCache } from './features/query/persistQueryCache';
+import { startTimerNotifications } from './features/timers/startTimerNotifications';
+import { startOverlay } from './overlay/startOverlay';
+import { createRuntime, type Runtime } from './services/runtime';
+import type { Services } from './services/Services';
+
+/** Creates the shared state and starts all work that must outlive the main React root. */
+export function startRuntime(services: Services): Runtime {
+  const runtime = createRuntime(services, createQueryClient());
+  const { isOnline } = services;
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(isOnline.get());
+    return isOnline.subscribe(() => setOnline(isOnline.get()));
+  });
+  void persistQueryCache(runtime);
+  startOverlay(runtime);
+  startTimerNotifications(runtime);
+  startEntitlementChecks(runtime);
+  startContentRefresh(runtime);
+  return runtime;
+}

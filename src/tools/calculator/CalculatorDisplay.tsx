@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { formatQuantity } from '../../game/quantity';
+import { Fill } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { formatExpression, formatResult } from './calculation';
+
+const MIN_ABBREVIATED_RESULT = 10_000;
+
+interface CalculatorDisplayProps {
+  expression: string;
+  result: number | null;
+  errorMessage: string | null;
+  isSubmitted: boolean;
+  /** Uses large type and adds the result's short form. */
+  isTall: boolean;
+}
+
+export function CalculatorDisplay({
+  expression,
+  result,
+  errorMessage,
+  isSubmitted,
+  isTall,
+}: CalculatorDisplayProps): ReactNode {
+  const hasShortForm = result !== null && Math.abs(result) >= MIN_ABBREVIATED_RESULT;
+  return (
+    <Fill>
+      <Text
+        variant={isTall ? 'body' : 'small'}
+        color="textMuted"
+        align="right"
+        numberOfLines={isTall ? 3 : 1}
+        ellipsizeMode="head"
+      >
+        {formatExpression(expression) || 'Try 2.5m − 340k'}
+      </Text>
+      {errorMessage === null ? (
+        <Text
+          testID="calculator-result"
+          aria-live="polite"
+          variant={isTall ? 'display' : 'figure'}
+          color={isSubmitted ? 'accent' : 'text'}
+          align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatResult(result ?? 0)}
+        </Text>
+      ) : (
+        <Text role="alert" variant={isTall ? 'figure' : 'strong'} color="negative" align="right">
+          {errorMessage}
+        </Text>
+      )}
+      {isTall && (
+        <Text color="textMuted" align="right">
+          {hasShortForm ? `≈ ${formatQuantity(result)}` : ' '}
+        </Text>
+      )}
+    </Fill>
+  );
+}

@@ -1,0 +1,67 @@
+import calculatorIcon from '@iconify-icons/lucide/calculator';
+import historyIcon from '@iconify-icons/lucide/history';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToolState } from '../../features/storage/toolState';
+import { useToolHost } from '../../host/ToolHost';
+import type { ToolProps } from '../../host/toolRoutes';
+import { IconButton } from '../../ui/IconButton';
+import { Keypad } from '../../ui/Keypad';
+import { Row } from '../../ui/layout';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { SPACING } from '../../ui/theme';
+import { CalculatorDisplay } from './CalculatorDisplay';
+import { HistoryList } from './HistoryList';
+import { TALL_KEYPAD, WIDE_KEYPAD } from './keypadLayouts';
+import { calculatorState, useCalculator } from './useCalculator';
+
+const TALL_LAYOUT_MIN_HEIGHT = 440;
+
+export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
+  const { contentSize } = useToolHost();
+  const [{ isHistoryOpen }, setState] = useToolState(calculatorState);
+  const { pressKey, ...displayProps } = useCalculator();
+  const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+
+  useEffect(() => {
+    if (params.expression === undefined) return;
+    setState({ expression: params.expression, isSubmitted: false, isHistoryOpen: false });
+  }, [params.expression, setState]);
+
+  const display = (
+    <Row style={isTall ? styles.tallDisplay : styles.wideDisplay}>
+      <IconButton
+        icon={isHistoryOpen ? calculatorIcon : historyIcon}
+        label={isHistoryOpen ? 'Keypad' : 'History'}
+        onPress={() => setState({ isHistoryOpen: !isHistoryOpen })}
+      />
+      <CalculatorDisplay {...displayProps} isTall={isTall} />
+    </Row>
+  );
+  if (isHistoryOpen) {
+    return (
+      <Screen header={display}>
+        <HistoryList />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScrollBody contentContainerStyle={!isTall && styles.wideContent}>
+        {display}
+        <Keypad
+          rows={isTall ? TALL_KEYPAD : WIDE_KEYPAD}
+          onPressKey={pressKey}
+          style={styles.keypad}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tallDisplay: { flexGrow: 1, alignItems: 'flex-end', paddingRight: SPACING.sm },
+  wideDisplay: { paddingRight: SPACING.xs },
+  wideContent: { paddingTop: 0, gap: SPACING.xs },
+  keypad: { flexGrow: 2 },
+});

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import { groupDigits } from '../../game/quantity';
+import { evaluateExpression } from './evaluateExpression';
+import {
+  ExpressionError,
+  MAX_EXPRESSION_LENGTH,
+  type ExpressionErrorKind,
+} from './tokenizeExpression';
+
+const DISPLAYED_SIGNIFICANT_DIGITS = 12;
+const MAX_PLAIN_MAGNITUDE = Number.MAX_SAFE_INTEGER;
+
+const ERROR_MESSAGES: Record<ExpressionErrorKind, string> = {
+  incomplete: 'Finish the sum first',
+  invalid: 'That isn’t a valid sum',
+  divisionByZero: 'Can’t divide by zero',
+  tooLong: `A sum can have up to ${MAX_EXPRESSION_LENGTH} characters`,
+  tooLarge: 'That number is too large',
+};
+
+type Calculation =
+  | { result: number; error: null }
+  | { result: null; error: { kind: ExpressionErrorKind; message: string } };
+
+export function calculate(expression: string): Calculation {
+  try {
+    return { result: evaluateExpression(expression), error: null };
+  } catch (error) {
+    if (!(error instanceof ExpressionError)) throw error;
+    return { result: null, error: { kind: error.kind, message: ERROR_MESSAGES[error.kind] } };
+  }
+}
+
+/** `value` as keypad input, without exponent notation. */
+export function toExpression(value: number): string {
+  return new Big(value).toFixed().replace('-', '−');
+}
+
+/** Adds thousands separators to each number. */
+export function formatExpression(expression: string): string {
+  return expression.replace(/(\.?)(\d+)/g, (match, point: string, digits: string) =>
+    point ? match : groupDigits(digits),
+  );
+}
+
+export function formatResult(value: number): string {
+  if (Math.abs(value) > MAX_PLAIN_MAGNITUDE) return value.toExponential(6).replace('-', '−');
+  const integerDigitCount = String(Math.trunc(Math.abs(value))).length;
+  const roundedValue = Number(
+    value.toPrecision(Math.max(DISPLAYED_SIGNIFICANT_DIGITS, integerDigitCount + 1)),
+  );
+  return formatExpression(toExpression(roundedValue));
+}

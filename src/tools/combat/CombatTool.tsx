@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CombatTool(): null {
+  return null;
+}

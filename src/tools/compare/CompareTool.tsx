@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CompareTool(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DiariesTool(): null {
+  return null;
+}

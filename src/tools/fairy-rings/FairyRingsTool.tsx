@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FairyRingsTool(): null {
+  return null;
+}

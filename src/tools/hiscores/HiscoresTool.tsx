@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function HiscoresTool(): null {
+  return null;
+}

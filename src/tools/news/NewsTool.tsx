@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NewsTool(): null {
+  return null;
+}

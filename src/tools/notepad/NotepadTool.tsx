@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotepadTool(): null {
+  return null;
+}

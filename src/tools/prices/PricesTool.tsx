@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PricesTool(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function QuestsTool(): null {
+  return null;
+}

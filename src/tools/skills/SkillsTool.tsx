@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SkillsTool(): null {
+  return null;
+}

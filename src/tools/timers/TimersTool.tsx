@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TimersTool(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TodoTool(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TrackerTool(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WikiTool(): null {
+  return null;
+}

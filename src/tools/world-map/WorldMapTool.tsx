@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WorldMapTool(): null {
+  return null;
+}

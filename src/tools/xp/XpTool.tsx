@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function XpTool(): null {
+  return null;
+}
