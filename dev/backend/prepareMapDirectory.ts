@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function prepareMapDirectory(): Promise<string> {
+  return Promise.resolve('build/map');
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FakeWebView(): null {
+  return null;
+}

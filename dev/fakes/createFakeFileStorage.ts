@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FileStorage } from '../../src/services/FileStorage';
+
+export function createFakeFileStorage(): FileStorage {
+  return {};
+}

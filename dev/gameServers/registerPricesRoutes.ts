@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FastifyInstance } from 'fastify';
+
+export function registerPricesRoutes(app: FastifyInstance): void {
+  void app;
+}

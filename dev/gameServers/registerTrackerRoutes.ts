@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FastifyInstance } from 'fastify';
+
+export function registerTrackerRoutes(app: FastifyInstance): void {
+  void app;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PreviewWebView(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { BackupFiles } from '../../src/services/BackupFiles';
+
+export function createPreviewBackupFiles(): BackupFiles {
+  return {};
+}

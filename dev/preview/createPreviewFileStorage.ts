@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FileStorage } from '../../src/services/FileStorage';
+
+export function createPreviewFileStorage(): FileStorage {
+  return {};
+}
