@@ -1,13 +1,19 @@
-import MiniSearch from 'minisearch';
+import { createChunkedTask } from './chunkedTask';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from './normalizeSearchText';
+import { createWordIndex } from './wordIndex';
 
-const MIN_FUZZY_TERM_LENGTH = 4;
-const MAX_EDIT_DISTANCE_RATIO = 0.25;
+const NAME_BOOST = 3;
 
 export interface SearchableText {
   name: string;
   /** Further words that find the record, with a lower rank than its name. */
   keywords?: string;
+}
+
+export interface TextSearch<Entry> {
+  (query: string): Entry[];
+  /** Builds the index in chunks. Without it, the first query builds what remains at once. */
+  warmUp: () => Promise<void>;
 }
 
 /** 0 for the exact name, 1 for a name that starts with the query, otherwise 2. */
@@ -18,35 +24,31 @@ function getMatchTier(name: string, query: string): number {
 
 /**
  * Creates a search by name for a list of up to a few thousand records: word prefixes in any order,
- * and typos when nothing else matches. It returns records best first, and none for an empty query.
+ * and typos. It returns records best first, and none for an empty query.
  */
 export function createTextSearch<Entry>(
   records: readonly Entry[],
   getText: (record: Entry) => SearchableText,
-): (query: string) => Entry[] {
-  const documents = records.map((record, id) => {
-    const { name, keywords = '' } = getText(record);
-    return { id, record, name: normalizeSearchText(name), keywords: normalizeSearchText(keywords) };
+): TextSearch<Entry> {
+  const index = createWordIndex(['name', 'keywords']);
+  const documents: { record: Entry; name: string }[] = [];
+  const indexing = createChunkedTask(records, (record, id) => {
+    const text = getText(record);
+    const name = normalizeSearchText(text.name);
+    documents.push({ record, name });
+    index.add({ id, name, keywords: normalizeSearchText(text.keywords ?? '') });
   });
-  const index = new MiniSearch({
-    fields: ['name', 'keywords'],
-    tokenize: (text) => text.split(' '),
-    searchOptions: { prefix: true, combineWith: 'AND', boost: { name: 3 } },
-  });
-  index.addAll(documents);
 
-  return (text) => {
+  function searchRecords(text: string): Entry[] {
     const query = normalizeSearchText(text.slice(0, MAX_QUERY_LENGTH));
     if (query === '') return [];
-    let results = index.search(query);
-    if (results.length === 0) {
-      results = index.search(query, {
-        fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && MAX_EDIT_DISTANCE_RATIO,
-      });
-    }
-    return results
+    indexing.complete();
+    return index
+      .search(query.split(' '), { boost: { name: NAME_BOOST } })
       .flatMap(({ id }) => documents[id as number] ?? [])
       .sort((first, second) => getMatchTier(first.name, query) - getMatchTier(second.name, query))
       .map(({ record }) => record);
-  };
+  }
+
+  return Object.assign(searchRecords, { warmUp: indexing.completeInChunks });
 }

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../Button';
+import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Text } from '../Text';
+import { SPACING } from '../theme';
+import type { ChartData } from './chartData';
+import { TimeSeriesChart } from './TimeSeriesChart';
+
+export type ChartState =
+  | { status: 'loading' }
+  | { status: 'empty'; message: string }
+  | { status: 'failed'; message: string; onRetry: () => void }
+  | { status: 'ready'; data: ChartData };
+
+interface ChartFrameProps {
+  /** Read by screen readers, such as "Price history". */
+  label: string;
+  state: ChartState;
+  height: number;
+}
+
+/** Shows each state of a chart at the same height, so that the content below it stays in place. */
+export function ChartFrame({ label, state, height }: ChartFrameProps): ReactNode {
+  if (state.status === 'ready') {
+    return <TimeSeriesChart label={label} data={state.data} height={height} />;
+  }
+  if (state.status === 'loading') {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={height} />
+      </Skeleton>
+    );
+  }
+  return (
+    <View aria-live="polite" style={[styles.notice, { minHeight: height }]}>
+      <Text variant="small" color="textMuted" align="center">
+        {state.message}
+      </Text>
+      {state.status === 'failed' && (
+        <Button variant="secondary" label="Try again" onPress={state.onRetry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});
