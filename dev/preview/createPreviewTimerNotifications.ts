@@ -1,6 +1,40 @@
-// SCAFFOLD
-import type { TimerNotifications } from '../../src/services/TimerNotifications';
+import {
+  createFakeTimerNotifications,
+  type FakeTimerNotifications,
+} from '../fakes/createFakeTimerNotifications';
 
-export function createPreviewTimerNotifications(): TimerNotifications {
-  return {};
+/** Delivers each notification on time, and shows it below the phone with its Restart button. */
+export function createPreviewTimerNotifications(): FakeTimerNotifications {
+  const shade = document.body.appendChild(document.createElement('div'));
+  shade.id = 'timer-notifications';
+  let deliveryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const notifications = createFakeTimerNotifications(() => {
+    renderShade();
+    scheduleNextDelivery();
+  });
+
+  function renderShade(): void {
+    const rows = [...notifications.delivered.values()].map(({ id, title, body }) => {
+      const restartButton = document.createElement('button');
+      restartButton.textContent = 'Restart';
+      restartButton.addEventListener('click', () => void notifications.pressRestart(id));
+      const row = document.createElement('aside');
+      row.append(`${title}: ${body}`, restartButton);
+      return row;
+    });
+    shade.replaceChildren(...rows);
+  }
+
+  function scheduleNextDelivery(): void {
+    clearTimeout(deliveryTimer);
+    const times = [...notifications.scheduled.values()].map(({ deliverAtMs }) => deliverAtMs);
+    if (times.length === 0) return;
+    deliveryTimer = setTimeout(
+      () => notifications.deliverDueNotifications(),
+      Math.min(...times) - Date.now(),
+    );
+  }
+
+  return notifications;
 }

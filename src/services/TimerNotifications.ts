@@ -1,2 +1,26 @@
-// SCAFFOLD
-export type TimerNotifications = object;
+export interface TimerNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliverAtMs: number;
+  hasSound: boolean;
+}
+
+/** The system's alarms. They outlive the process and a reboot. */
+export interface TimerNotifications {
+  /** The notifications that have not been delivered yet. */
+  getScheduledIds(): Promise<string[]>;
+  /** Replaces a scheduled notification with the same id. A time in the past is dropped. */
+  schedule(notification: TimerNotification): Promise<void>;
+  /** Cancels the notification if it is scheduled, and dismisses it if it was delivered. */
+  remove(notificationId: string): Promise<void>;
+  /** Without this permission, Android may deliver a notification minutes late. */
+  isExactAlarmGranted(): Promise<boolean>;
+  /** Needs an Activity. Resolves when the player returns from the system's settings. */
+  requestExactAlarmPermission(): Promise<void>;
+  /**
+   * Handles a notification's Restart button, possibly twice for one tap. Call it while the bundle
+   * loads: the button can start the process without an Activity.
+   */
+  setRestartHandler(handleRestart: (notificationId: string) => Promise<void>): void;
+}

@@ -1,6 +1,95 @@
-// SCAFFOLD
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  registerTaskAsync,
+  requestExactAlarmPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationTaskPayload,
+} from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import type { TimerNotifications } from '../../services/TimerNotifications';
 
+const CATEGORY_ID = 'timer';
+const RESTART_ACTION_ID = 'restart';
+const RESTART_TASK_NAME = 'restart-timer';
+
+/** A channel's sound cannot change after its creation, so each setting has a channel. */
+const AUDIBLE_CHANNEL = { id: 'timers', options: { name: 'Timers' } };
+const SILENT_CHANNEL = { id: 'timers-silent', options: { name: 'Silent timers', sound: null } };
+
 export function createTimerNotifications(): TimerNotifications {
-  return {};
+  // Without a handler, a notification is discarded while the app is in front.
+  setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        // The notification's own sound and its channel still apply.
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    getScheduledIds: async () =>
+      (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
+    async schedule({ id, title, body, deliverAtMs, hasSound }) {
+      const channel = hasSound ? AUDIBLE_CHANNEL : SILENT_CHANNEL;
+      await setNotificationChannelAsync(channel.id, {
+        ...channel.options,
+        importance: AndroidImportance.HIGH,
+        enableVibrate: true,
+      });
+      await setNotificationCategoryAsync(CATEGORY_ID, [
+        {
+          identifier: RESTART_ACTION_ID,
+          buttonTitle: 'Restart',
+          options: { opensAppToForeground: false },
+        },
+      ]);
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: hasSound, categoryIdentifier: CATEGORY_ID },
+        trigger: {
+          type: SchedulableTriggerInputTypes.DATE,
+          date: deliverAtMs,
+          channelId: channel.id,
+          // Doze does not defer this kind of alarm.
+          delivery: 'alarmClock',
+        },
+      });
+    },
+
+    async remove(notificationId) {
+      await cancelScheduledNotificationAsync(notificationId);
+      await dismissNotificationAsync(notificationId);
+    },
+
+    isExactAlarmGranted: async () => (await getExactAlarmPermissionsAsync()).granted,
+
+    async requestExactAlarmPermission() {
+      await requestExactAlarmPermissionsAsync();
+    },
+
+    setRestartHandler(handleRestart) {
+      async function handlePayload(payload: NotificationTaskPayload): Promise<void> {
+        if ('actionIdentifier' in payload && payload.actionIdentifier === RESTART_ACTION_ID) {
+          await handleRestart(payload.notification.request.identifier);
+        }
+      }
+      // The listener needs a running process; the task runs only while the app is not in front.
+      addNotificationResponseReceivedListener((response) => void handlePayload(response));
+      defineTask<NotificationTaskPayload>(RESTART_TASK_NAME, ({ data }) => handlePayload(data));
+      void registerTaskAsync(RESTART_TASK_NAME);
+    },
+  };
 }
