@@ -1,2 +1,6 @@
-// SCAFFOLD
-export type FeedbackApi = object;
+import type { Feedback } from './backendContract';
+
+export interface FeedbackApi {
+  /** Resolves when the backend has stored `feedback`. */
+  sendFeedback(token: string, feedback: Feedback): Promise<void>;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSignedInEmail } from '../../features/entitlement/session';
+import { Button } from '../../ui/Button';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { PlanComparison } from './PlanComparison';
+import { ProHero } from './ProHero';
+import { PurchaseBar } from './PurchaseBar';
+import { UpgradeNoticeBanner } from './UpgradeNoticeBanner';
+import type { UpgradeFlow } from './useUpgradeFlow';
+
+export function ProOffer({ flow }: { flow: UpgradeFlow }): ReactNode {
+  const email = useSignedInEmail();
+  const footer = (
+    <>
+      <UpgradeNoticeBanner flow={flow} />
+      <PurchaseBar flow={flow} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <ScrollBody>
+        <ProHero
+          title="Float every tool at once"
+          message="Keep timers, prices and clues over the game, in as many windows as you like."
+        />
+        <PlanComparison />
+        <View style={{ paddingTop: SPACING.xs }}>
+          <Text variant="small" color="textMuted" align="center">
+            {`Pro is kept with ${email ?? 'your e-mail address'}, so it follows you to a new phone.`}
+          </Text>
+          <Button
+            variant="text"
+            label="Restore purchase"
+            isBusy={flow.runningAction === 'restore'}
+            disabled={flow.runningAction !== null}
+            onPress={() => flow.startAction('restore')}
+          />
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
