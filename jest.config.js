@@ -41,12 +41,17 @@ module.exports = {
       ...nodeProject,
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/test/contract/'],
+      testPathIgnorePatterns: ['<rootDir>/test/contract/', '<rootDir>/test/androidBuild/'],
     },
     {
       ...nodeProject,
       displayName: 'contract',
       testMatch: ['<rootDir>/test/contract/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'android-build',
+      testMatch: ['<rootDir>/test/androidBuild/*.test.ts'],
     },
     { ...androidProject, displayName: 'android', testMatch: ['<rootDir>/test/**/*.test.tsx'] },
     { ...androidProject, displayName: 'bench', testMatch: ['<rootDir>/bench/*.bench.tsx'] },

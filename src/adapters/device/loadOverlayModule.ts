@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
-import type { OverlayService } from '../../services/OverlayService';
+import { AppRegistry } from 'react-native';
+import { OVERLAY_TASK_KEY, type OverlayService } from '../../services/OverlayService';
 
 function rejectAsUnsupported(): Promise<never> {
   return Promise.reject(new Error('The Overlay module exists only on Android'));
@@ -16,5 +17,12 @@ const UNSUPPORTED_OVERLAY: OverlayService = {
 };
 
 export function loadOverlayModule(): OverlayService {
-  return requireOptionalNativeModule<OverlayService>('Overlay') ?? UNSUPPORTED_OVERLAY;
+  const overlayModule = requireOptionalNativeModule<OverlayService>('Overlay');
+  if (overlayModule === null) return UNSUPPORTED_OVERLAY;
+  // JS timers run in the background while this task is pending. The native side finishes it.
+  AppRegistry.registerHeadlessTask(
+    OVERLAY_TASK_KEY,
+    () => () => new Promise<void>(() => undefined),
+  );
+  return overlayModule;
 }
