@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { MailDraft, PermissionStatus } from '../../src/services/deviceServices';
 import type { LocalServices } from '../../src/services/Services';
 import { createFakeBackupFiles } from './createFakeBackupFiles';
@@ -67,6 +69,7 @@ export function createFakeLocalServices(): FakeLocalServices {
       systemDescription: 'Preview',
       getRegionCode: () => system.regionCode,
       createUuid: () => crypto.randomUUID(),
+      computeSha256: (bytes) => Promise.resolve(bytesToHex(sha256(bytes))),
       triggerHaptic: () => undefined,
       openAppSettings: () => Promise.resolve(void (system.appSettingsOpenCount += 1)),
       openExternalUrl: (url) => Promise.resolve(void system.externalUrls.push(url)),

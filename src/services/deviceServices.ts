@@ -11,6 +11,8 @@ export interface DeviceService {
   /** The ISO 3166-1 alpha-2 code of the device's region setting. */
   getRegionCode(): string | null;
   createUuid(): string;
+  /** In lower-case hexadecimal. */
+  computeSha256(bytes: Uint8Array): Promise<string>;
   triggerHaptic(): void;
   /** Needs an Activity. */
   openAppSettings(): Promise<void>;

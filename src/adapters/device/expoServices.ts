@@ -1,6 +1,7 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { impactAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
@@ -25,6 +26,8 @@ export const device: DeviceService = {
   systemDescription: `${Platform.OS} ${Platform.Version}`,
   getRegionCode: () => getLocales()[0].regionCode,
   createUuid: randomUUID,
+  computeSha256: async (bytes) =>
+    bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes)))),
   triggerHaptic: () => void impactAsync(),
   openAppSettings: () => Linking.openSettings(),
   async openExternalUrl(url) {

@@ -1,5 +1,6 @@
 import { BUNDLED_CONTENT } from '../../generated/bundledContent';
 import { useSingleton, type Runtime, type SingletonFactory } from '../../services/runtime';
+import { findDownload, removeDownloads } from './contentDownloads';
 
 /** The shape that every file of `content/` extends. */
 export interface ContentFile<ContentRecord> {
@@ -8,13 +9,20 @@ export interface ContentFile<ContentRecord> {
   records: ContentRecord[];
 }
 
-/** The prefix of the `contentStorage` keys that hold downloads of the content file `name`. */
-export function getDownloadKeyPrefix(name: string): string {
-  return `${name}@`;
+export function hasContent(runtime: Runtime, name: string): boolean {
+  return Object.hasOwn(BUNDLED_CONTENT, name) || findDownload(runtime, name) !== null;
 }
 
-export function hasContent(name: string): boolean {
-  return Object.hasOwn(BUNDLED_CONTENT, name);
+function loadDownload(runtime: Runtime, name: string): unknown {
+  const download = findDownload(runtime, name);
+  if (download === null) return null;
+  try {
+    return JSON.parse(runtime.services.contentStorage.getString(download.storageKey) ?? '');
+  } catch {
+    // The next refresh downloads the damaged file again.
+    removeDownloads(runtime, name);
+    return null;
+  }
 }
 
 /** Loads `content/<name>.json`, or its downloaded update. `name` may contain a directory. */
@@ -22,12 +30,12 @@ export function loadContent<File extends ContentFile<unknown>>(
   runtime: Runtime,
   name: string,
 ): File {
-  const bundledFile = BUNDLED_CONTENT[name];
-  if (bundledFile === undefined) throw new Error(`content/${name}.json does not exist`);
-  return bundledFile.load() as File;
+  const file = loadDownload(runtime, name) ?? BUNDLED_CONTENT[name]?.load();
+  if (file === undefined) throw new Error(`content/${name}.json does not exist`);
+  return file as File;
 }
 
-/** Defines a content file that is loaded on first use and then kept. */
+/** Defines a content file that is loaded on first use and then kept until the process ends. */
 export function defineContent<File extends ContentFile<unknown>>(
   name: string,
 ): SingletonFactory<File> {

@@ -33,13 +33,13 @@ export interface GuideSection {
 
 export type QuestGuide = ContentFile<GuideSection>;
 
-export function hasQuestGuide(questId: string): boolean {
-  return hasContent(`quest-guides/${questId}`);
+export function hasQuestGuide(runtime: Runtime, questId: string): boolean {
+  return hasContent(runtime, `quest-guides/${questId}`);
 }
 
 /** Reads the guide's file on each call, so a component memoises the result. */
 export function loadQuestGuide(runtime: Runtime, questId: string): QuestGuide | null {
-  return hasQuestGuide(questId)
+  return hasQuestGuide(runtime, questId)
     ? loadContent<QuestGuide>(runtime, `quest-guides/${questId}`)
     : null;
 }
