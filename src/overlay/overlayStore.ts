@@ -22,7 +22,7 @@ export interface FloatingWindow extends SavedWindow {
   isSwitcherOpen: boolean;
   /** The size that the front screen asked for. It is never saved. */
   sizeOverride: Size | null;
-  /** The label of the bubble's countdown, which keeps frame callbacks running. */
+  /** True while the bubble shows a countdown, which keeps frame callbacks running. */
   hasCountdown: boolean;
 }
 

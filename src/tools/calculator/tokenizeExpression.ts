@@ -29,7 +29,7 @@ function createToken(text: string): Token {
   if (!/^[\d.]/.test(text)) return { text: OPERATOR_ALIASES[text] ?? text, isNumber: false };
   const numberText = normalizeNumberText(text);
   if (numberText === null) {
-    throw new ExpressionError(text === '.' ? 'incomplete' : 'invalid', `"${text}" is not a number`);
+    throw new ExpressionError('invalid', `"${text}" is not a number`);
   }
   return { text: numberText, isNumber: true };
 }

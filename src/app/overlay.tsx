@@ -1,0 +1,1 @@
+export { OverlayControlScreen as default } from '../screens/overlayControl/OverlayControlScreen';
