@@ -1,11 +1,26 @@
-import type { ReactNode } from 'react';
+import maximizeIcon from '@iconify-icons/lucide/maximize-2';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 import type { WorldPoint } from '../../game/worldPoint';
+import { useToolHost } from '../../host/ToolHost';
+import type { MapRelease } from '../../services/MapApi';
+import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { useInstalledRelease } from './download/mapDownload';
+import { fitCamera } from './geometry/camera';
 import type { MapMarker } from './mapMarker';
-import { useIsMapReady } from './useIsMapReady';
+import { getMapRoute } from './mapRoute';
+import { MapButton, MapIconButton, MapTheme, ZoomButtons } from './viewer/mapControls';
+import { MapViewer } from './viewer/MapViewer';
+import { useCameraController } from './viewer/useCameraController';
+
+const UNMEASURED_VIEWPORT = { width: 0, height: 0 };
 
 interface MapPreviewProps {
-  /** The view centres on one marker, fits several, and shows the whole surface for none. */
+  /**
+   * The view centres on one marker, fits several, and shows the whole surface for none. A `player`
+   * marker never moves the view.
+   */
   markers: readonly MapMarker[];
   /** Must give the preview a size: a height, an aspect ratio or `flex`. */
   style?: StyleProp<ViewStyle>;
@@ -17,7 +32,74 @@ interface MapPreviewProps {
   onPressPoint?: (point: WorldPoint) => void;
 }
 
-/** The downloaded map around `markers`. It renders nothing while no map is downloaded. */
-export function MapPreview({ style }: MapPreviewProps): ReactNode {
-  return useIsMapReady() ? <View style={style} /> : null;
+function OpenMapButton({ marker }: { marker: MapMarker | undefined }): ReactNode {
+  const { navigateToTool } = useToolHost();
+  const { isCompact } = useTheme();
+  const Control = isCompact ? MapIconButton : MapButton;
+  return (
+    <Control
+      icon={maximizeIcon}
+      label="Open map"
+      onPress={() =>
+        navigateToTool(marker ? getMapRoute(marker.point, marker.label) : { toolId: 'world-map' })
+      }
+      style={useStyles().openButton}
+    />
+  );
 }
+
+function InstalledMapPreview({
+  release,
+  markers,
+  style,
+  hasOpenButton = false,
+  isInteractive = false,
+  onPressPoint,
+}: MapPreviewProps & { release: MapRelease }): ReactNode {
+  const styles = useStyles();
+  const points = markers.filter(({ kind }) => kind !== 'player').map(({ point }) => point);
+  const controller = useCameraController(
+    () => fitCamera(points, UNMEASURED_VIEWPORT),
+    UNMEASURED_VIEWPORT,
+  );
+  const viewport = useStore(controller.store, (state) => state.viewport);
+
+  // The key compares by value, so a caller need not memoise `markers`.
+  const pointsKey = points.map(({ x, y }) => `${x},${y}`).join(' ');
+  const fitMarkers = useEffectEvent(() => controller.setCamera(fitCamera(points, viewport)));
+  useLayoutEffect(() => fitMarkers(), [pointsKey, viewport.width, viewport.height]);
+
+  return (
+    <View style={[styles.frame, style]}>
+      <MapViewer
+        release={release}
+        controller={controller}
+        markers={markers}
+        isInteractive={isInteractive}
+        onPressPoint={onPressPoint}
+      />
+      <MapTheme>
+        {isInteractive && <ZoomButtons controller={controller} style={styles.zoomButtons} />}
+        {hasOpenButton && <OpenMapButton marker={markers[0]} />}
+      </MapTheme>
+    </View>
+  );
+}
+
+/** The downloaded map around `markers`. It renders nothing while no map is downloaded. */
+export function MapPreview(props: MapPreviewProps): ReactNode {
+  const release = useInstalledRelease();
+  return release && <InstalledMapPreview {...props} release={release} />;
+}
+
+const useStyles = createStylesHook(({ isCompact }) => {
+  const inset = isCompact ? SPACING.xs : SPACING.sm;
+  return {
+    frame: { overflow: 'hidden', borderRadius: isCompact ? RADIUS.small : RADIUS.card },
+    zoomButtons: { position: 'absolute', top: inset, right: inset },
+    // A window's resize handle takes the bottom-right corner.
+    openButton: isCompact
+      ? { position: 'absolute', top: inset, left: inset }
+      : { position: 'absolute', bottom: inset, right: inset },
+  };
+});

@@ -5,6 +5,8 @@ import { useSingleton, type Runtime } from '../../../services/runtime';
 import { listMapFiles, removeMapFiles } from './mapFiles';
 import { transferArchive } from './transferArchive';
 
+export const MAP_MANIFEST_QUERY_KEY = ['map-manifest'];
+
 export interface MapTransfer {
   status: 'downloading' | 'failed';
   bytes: number;
@@ -44,7 +46,7 @@ function readStoredState(fileStorage: FileStorage): MapDownloadState {
 }
 
 /** The download belongs to the runtime, so it continues when the screen that started it closes. */
-export function createMapDownload({ services }: Runtime): MapDownload {
+export function createMapDownload({ services, queryClient }: Runtime): MapDownload {
   const { fileStorage } = services;
   const store = createStore(() => readStoredState(fileStorage));
   let abortController = new AbortController();
@@ -66,6 +68,8 @@ export function createMapDownload({ services }: Runtime): MapDownload {
         signal,
         onProgress: (bytes, totalBytes) => updateTransfer({ bytes, totalBytes }),
       });
+      // An older cached manifest would be offered as an update.
+      queryClient.setQueryData(MAP_MANIFEST_QUERY_KEY, installedRelease);
       store.setState(signal.aborted ? { installedRelease } : { installedRelease, transfer: null });
     } catch (error) {
       updateTransfer({ status: 'failed', error });

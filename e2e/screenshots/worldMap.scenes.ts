@@ -1,0 +1,118 @@
+import type { Locator } from '@playwright/test';
+import { getMapRoute } from '../../src/features/map/mapRoute';
+import { testWithMapBackend } from '../support/mapBackend';
+import type { PreviewApp } from '../support/PreviewApp';
+import { seedMap } from '../support/seedMap';
+import { defineScenes } from './defineScenes';
+
+const destination = { toolId: 'world-map' } as const;
+const ALL_LAYERS = ['fairyRing', 'teleport', 'dungeon', 'farmingPatch'];
+
+async function pressDownload(surface: Locator, expectedText: string) {
+  await surface.getByRole('button', { name: /^Download ·/ }).click();
+  await surface.getByText(expectedText).waitFor();
+}
+
+/** Passes the first range to the backend; later ones fail or never answer. */
+async function interruptAfterFirstChunk(app: PreviewApp, outcome: 'abort' | 'stall') {
+  await app.page.route('**/map/*.pmtiles', async (route) => {
+    if (route.request().headers().range?.startsWith('bytes=0-')) await route.continue();
+    else if (outcome === 'abort') await route.abort();
+  });
+}
+
+async function zoomOut(surface: Locator, stepCount: number) {
+  for (let step = 0; step < stepCount; step += 1) {
+    await surface.getByRole('button', { name: 'Zoom out' }).click();
+  }
+}
+
+async function searchMap(surface: Locator, isWindow: boolean, query: string) {
+  if (isWindow) await surface.getByRole('button', { name: 'Search the map' }).click();
+  await surface.getByRole('textbox').fill(query);
+}
+
+defineScenes(
+  'world-map',
+  [
+    {
+      name: 'first-use',
+      destination,
+      act: (surface) => surface.getByText(/^Download ·/).waitFor(),
+    },
+    {
+      name: 'downloading',
+      destination,
+      arrange: (app) => interruptAfterFirstChunk(app, 'stall'),
+      act: (surface) => pressDownload(surface, '1 MB of'),
+    },
+    {
+      name: 'failed',
+      destination,
+      arrange: (app) => interruptAfterFirstChunk(app, 'abort'),
+      act: (surface) => pressDownload(surface, 'Download failed'),
+    },
+    {
+      name: 'no-storage',
+      destination,
+      async act(surface, app) {
+        await app.page.evaluate(
+          () => (window.preview.services.fileStorage.capacityBytes = 500_000),
+        );
+        await pressDownload(surface, 'Not enough storage');
+      },
+    },
+    {
+      name: 'update',
+      destination,
+      async arrange(app) {
+        const manifest = {
+          version: '2030-01-01',
+          totalBytes: 18_200_000,
+          sha256: '0'.repeat(64),
+          url: '/map/next.pmtiles',
+        };
+        await app.page.route('**/map/manifest.json', (route) => route.fulfill({ json: manifest }));
+        await seedMap(app);
+      },
+    },
+    { name: 'overview', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 2) },
+    {
+      name: 'layers',
+      destination,
+      async arrange(app) {
+        await app.seedRecord('map-preferences/default', { layers: ALL_LAYERS, recentPlaceIds: [] });
+        await seedMap(app);
+      },
+      async act(surface, _app, isWindow) {
+        if (isWindow) await surface.getByRole('button', { name: 'Layers' }).click();
+      },
+    },
+    {
+      name: 'pin',
+      destination: getMapRoute({ x: 3164, y: 3487, plane: 0 }, 'Grand Exchange booth'),
+      arrange: seedMap,
+    },
+    {
+      name: 'dungeon',
+      destination: getMapRoute({ x: 2412, y: 4434, plane: 0 }, 'BKS · Zanaris'),
+      arrange: seedMap,
+    },
+    {
+      name: 'search',
+      destination,
+      arrange: seedMap,
+      act: (surface, _app, isWindow) => searchMap(surface, isWindow, 'cath'),
+    },
+    {
+      name: 'selected',
+      destination,
+      arrange: seedMap,
+      async act(surface, _app, isWindow) {
+        await searchMap(surface, isWindow, 'castle wars ring');
+        await surface.getByRole('button', { name: /Ring of Dueling/ }).click();
+      },
+    },
+  ],
+  testWithMapBackend,
+);

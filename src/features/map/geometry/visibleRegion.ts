@@ -1,0 +1,51 @@
+import { clamp } from '../../../game/clamp';
+import type { Size } from '../../../host/ToolHost';
+import type { Camera } from './camera';
+import type { MapBounds } from './mapBounds';
+import { getSquaresPerTile, MAX_TILE_ZOOM, MIN_TILE_ZOOM } from './tiles';
+
+/** Tiles and labels this far outside the viewport are loaded ahead of a pan. */
+const PRELOAD_MARGIN_DP = 64;
+/** A level is enlarged by at most `2 ** 0.25` before the next one replaces it. */
+const MAX_ENLARGEMENT_EXPONENT = 0.25;
+
+/** What React renders. It changes in steps, while the camera changes with every frame. */
+export interface VisibleRegion {
+  zoom: number;
+  /** The camera's scale, rounded down to a power of √2. */
+  scaleStep: number;
+  /** Aligned to the tiles of `zoom`. */
+  bounds: MapBounds;
+}
+
+export function getVisibleRegion({ center, scale }: Camera, viewport: Size): VisibleRegion {
+  const exponent = Math.log2(scale);
+  // `|| 0` turns -0 into 0.
+  const zoom =
+    clamp(Math.ceil(exponent - MAX_ENLARGEMENT_EXPONENT), MIN_TILE_ZOOM, MAX_TILE_ZOOM) || 0;
+  const squaresPerTile = getSquaresPerTile(zoom);
+  const halfWidth = (viewport.width / 2 + PRELOAD_MARGIN_DP) / scale;
+  const halfHeight = (viewport.height / 2 + PRELOAD_MARGIN_DP) / scale;
+  const roundDown = (value: number): number => Math.floor(value / squaresPerTile) * squaresPerTile;
+  return {
+    zoom,
+    scaleStep: 2 ** (Math.floor(exponent * 2) / 2),
+    bounds: {
+      minX: roundDown(center.x - halfWidth),
+      maxX: roundDown(center.x + halfWidth) + squaresPerTile,
+      minY: roundDown(center.y - halfHeight),
+      maxY: roundDown(center.y + halfHeight) + squaresPerTile,
+    },
+  };
+}
+
+export function isSameRegion(first: VisibleRegion, second: VisibleRegion): boolean {
+  return (
+    first.zoom === second.zoom &&
+    first.scaleStep === second.scaleStep &&
+    first.bounds.minX === second.bounds.minX &&
+    first.bounds.maxX === second.bounds.maxX &&
+    first.bounds.minY === second.bounds.minY &&
+    first.bounds.maxY === second.bounds.maxY
+  );
+}

@@ -1,0 +1,34 @@
+import type { Runtime } from '../../services/runtime';
+import { MAX_QUERY_LENGTH, normalizeSearchText } from '../search/normalizeSearchText';
+import { createTextSearch } from '../search/textSearch';
+import { isWithinBounds, WORLD_BOUNDS } from './geometry/mapBounds';
+import { createMapPlaces, type MapPlace } from './mapPlaces';
+
+/** Reads world coordinates as the wiki and RuneLite show them: `3222, 3218` or `(3222,3218,1)`. */
+function parseCoordinates(query: string): MapPlace | null {
+  const match = /^(\d{3,4}) (\d{4,5})(?: ([0-3]))?$/.exec(query);
+  if (match === null) return null;
+  const point = { x: Number(match[1]), y: Number(match[2]), plane: Number(match[3] ?? 0) };
+  if (!isWithinBounds(point, WORLD_BOUNDS)) return null;
+  const name = `${point.x}, ${point.y}`;
+  return { id: name, category: 'label', name, detail: 'Coordinates', point };
+}
+
+/** A singleton factory. Pass a result to `describePlace` and `getMapRoute` to show and open it. */
+export function createMapPlaceSearch(runtime: Runtime): (query: string) => MapPlace[] {
+  const searchText = createTextSearch(runtime.getSingleton(createMapPlaces), (place) => ({
+    name: place.name,
+    keywords: place.detail,
+  }));
+
+  return (text) => {
+    const query = normalizeSearchText(text.slice(0, MAX_QUERY_LENGTH));
+    const coordinatePlace = parseCoordinates(query);
+    if (coordinatePlace) return [coordinatePlace];
+    // A town comes before the teleports and moorings that share its name.
+    const places = searchText(query);
+    const bestName = places[0]?.name;
+    const town = places.find(({ category, name }) => category === 'label' && name === bestName);
+    return town ? [town, ...places.filter((place) => place !== town)] : places;
+  };
+}

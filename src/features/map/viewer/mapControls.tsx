@@ -1,0 +1,58 @@
+import minusIcon from '@iconify-icons/lucide/minus';
+import plusIcon from '@iconify-icons/lucide/plus';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../ui/Button';
+import { applyAlpha, COLORS } from '../../../ui/colors';
+import { IconButton } from '../../../ui/IconButton';
+import { RADIUS, ThemeContext, THEMES, useTheme } from '../../../ui/theme';
+import type { CameraController } from './cameraController';
+
+export const MAP_CONTROL_COLOR = applyAlpha(COLORS.dark.background, 0.9);
+
+/** Whatever lies over the map is dark, also in the light theme. */
+export function MapTheme({ children }: { children: ReactNode }): ReactNode {
+  const { isCompact } = useTheme();
+  return <ThemeContext value={isCompact ? THEMES.window : THEMES.dark}>{children}</ThemeContext>;
+}
+
+export function MapIconButton({ style, ...props }: ComponentProps<typeof IconButton>): ReactNode {
+  return <IconButton color="text" {...props} style={[styles.control, style]} />;
+}
+
+export function MapButton({ style, ...props }: ComponentProps<typeof Button>): ReactNode {
+  return <Button variant="secondary" {...props} style={[styles.control, style]} />;
+}
+
+interface ZoomButtonsProps {
+  controller: CameraController;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ZoomButtons({ controller, style }: ZoomButtonsProps): ReactNode {
+  const canZoomIn = useStore(controller.store, (state) => state.canZoomIn);
+  const canZoomOut = useStore(controller.store, (state) => state.canZoomOut);
+  return (
+    <View style={[styles.control, style]}>
+      <IconButton
+        icon={plusIcon}
+        label="Zoom in"
+        color="text"
+        disabled={!canZoomIn}
+        onPress={() => controller.zoomBy(2)}
+      />
+      <IconButton
+        icon={minusIcon}
+        label="Zoom out"
+        color="text"
+        disabled={!canZoomOut}
+        onPress={() => controller.zoomBy(0.5)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { borderRadius: RADIUS.pill, backgroundColor: MAP_CONTROL_COLOR },
+});

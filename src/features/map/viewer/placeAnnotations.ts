@@ -1,0 +1,87 @@
+import { isWithinBounds, type Position } from '../geometry/mapBounds';
+import type { VisibleRegion } from '../geometry/visibleRegion';
+import type { MapLabel } from '../mapLabels';
+import type { MapBadge, MapMarker } from '../mapMarker';
+
+export const BADGE_SIZE = 22;
+export const TEXT_BADGE_WIDTH = 34;
+/** A longer label wraps. */
+export const MAX_LABEL_WIDTH = 130;
+/** The mean width of a character, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.52;
+const CAPTION_FONT_SIZE = 12;
+const SPACING_DP = 4;
+
+/** By label size. A label shows from `minScale` up to, but not at, `maxScale`. */
+export const LABEL_STYLES = {
+  2: { fontSize: 15, minScale: 0, maxScale: 1 },
+  1: { fontSize: 14, minScale: 0.5, maxScale: Infinity },
+  0: { fontSize: 12, minScale: 2, maxScale: Infinity },
+};
+
+/** A centre and a size, in dp. */
+interface Box extends Position {
+  width: number;
+  height: number;
+}
+
+interface Annotations {
+  badges: readonly MapBadge[];
+  labels: readonly MapLabel[];
+}
+
+function isOverlapping(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + SPACING_DP &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + SPACING_DP
+  );
+}
+
+function estimateTextSize(text: string, fontSize: number): { width: number; height: number } {
+  const width = text.length * fontSize * CHARACTER_WIDTH_RATIO;
+  const lineCount = Math.ceil(width / MAX_LABEL_WIDTH);
+  return { width: Math.min(width, MAX_LABEL_WIDTH), height: lineCount * fontSize * 1.2 };
+}
+
+/** Covers the pin above the marker's square and the caption below it. */
+function getMarkerBox({ point, label = '' }: MapMarker, scale: number): Box {
+  const captionWidth = estimateTextSize(label, CAPTION_FONT_SIZE).width;
+  const size = { width: Math.max(captionWidth + 16, 28), height: 76 };
+  return { x: point.x * scale, y: point.y * scale, ...size };
+}
+
+/** Chooses what fits in `region` without overlaps: pins first, then badges, then larger labels. */
+export function placeAnnotations(
+  { badges, labels }: Annotations,
+  markers: readonly MapMarker[],
+  { bounds, scaleStep: scale }: VisibleRegion,
+): Annotations {
+  const pins = markers.filter(({ kind = 'pin' }) => kind === 'pin');
+  const boxes = pins.map((marker) => getMarkerBox(marker, scale));
+
+  function reserveBox({ x, y }: Position, size: { width: number; height: number }): boolean {
+    const box = { x: x * scale, y: y * scale, width: size.width, height: size.height };
+    if (boxes.some((otherBox) => isOverlapping(box, otherBox))) return false;
+    boxes.push(box);
+    return true;
+  }
+
+  function isShownAtScale({ size }: MapLabel): boolean {
+    return scale >= LABEL_STYLES[size].minScale && scale < LABEL_STYLES[size].maxScale;
+  }
+
+  return {
+    badges: badges
+      .filter(({ point }) => isWithinBounds(point, bounds))
+      .filter(({ point, symbol }) => {
+        const width = typeof symbol === 'string' ? TEXT_BADGE_WIDTH : BADGE_SIZE;
+        return reserveBox(point, { width, height: BADGE_SIZE });
+      }),
+    labels: labels
+      .filter((label) => isShownAtScale(label) && isWithinBounds(label, bounds))
+      .sort((first, second) => second.size - first.size)
+      .filter((label) =>
+        reserveBox(label, estimateTextSize(label.name, LABEL_STYLES[label.size].fontSize)),
+      ),
+  };
+}

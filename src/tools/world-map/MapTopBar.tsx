@@ -1,0 +1,135 @@
+import layersIcon from '@iconify-icons/lucide/layers';
+import searchIcon from '@iconify-icons/lucide/search';
+import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { MapPlace } from '../../features/map/mapPlaces';
+import { MapIconButton } from '../../features/map/viewer/mapControls';
+import { readDocument, updateDocument } from '../../features/storage/document';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
+import { useRuntime } from '../../services/runtime';
+import { Button } from '../../ui/Button';
+import { Fill, Row } from '../../ui/layout';
+import { SearchField } from '../../ui/SearchField';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
+import { LayerChips } from './LayerChips';
+import { mapPreferencesDocument } from './mapPreferences';
+import { PlaceResults } from './PlaceResults';
+
+const MAX_RECENT_PLACE_COUNT = 8;
+/** A lower screen shows the layer chips only on request. */
+const MIN_HEIGHT_FOR_CHIPS = 420;
+
+const searchTextState = defineToolState({ query: '' });
+
+interface MapTopBarProps {
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
+  onSelectPlace: (place: MapPlace) => void;
+}
+
+/** The search and the layer switches. While searching, it covers the map with the results. */
+export function MapTopBar({
+  isSearching,
+  onSearchingChange,
+  onSelectPlace,
+}: MapTopBarProps): ReactNode {
+  const runtime = useRuntime();
+  const { contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  const [{ query }, setSearchText] = useToolState(searchTextState);
+  const [areLayersOpen, setAreLayersOpen] = useState(false);
+  const fieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const hasRoomForChips = !isCompact && contentSize.height >= MIN_HEIGHT_FOR_CHIPS;
+
+  const closeSearch = useCallback(() => {
+    fieldRef.current?.blur();
+    setSearchText({ query: '' });
+    onSearchingChange(false);
+  }, [setSearchText, onSearchingChange]);
+  useToolHeader({ onBack: isSearching ? closeSearch : undefined });
+
+  const selectResult = useCallback(
+    (place: MapPlace) => {
+      const { recentPlaceIds } = readDocument(runtime, mapPreferencesDocument);
+      updateDocument(runtime, mapPreferencesDocument, {
+        recentPlaceIds: [...new Set([place.id, ...recentPlaceIds])].slice(
+          0,
+          MAX_RECENT_PLACE_COUNT,
+        ),
+      });
+      closeSearch();
+      onSelectPlace(place);
+    },
+    [runtime, closeSearch, onSelectPlace],
+  );
+
+  return (
+    <View style={[styles.layer, isSearching && styles.searchBackdrop]}>
+      <View style={styles.column}>
+        <View style={styles.bar}>
+          <Row gap={isCompact ? SPACING.xs : SPACING.sm} style={styles.touchThrough}>
+            {isCompact && !isSearching ? (
+              <MapIconButton
+                icon={searchIcon}
+                label="Search the map"
+                onPress={() => onSearchingChange(true)}
+              />
+            ) : (
+              <Fill>
+                <SearchField
+                  ref={fieldRef}
+                  label="Search the map"
+                  value={query}
+                  onFocus={() => onSearchingChange(true)}
+                  onChangeText={(text) => {
+                    setSearchText({ query: text });
+                    onSearchingChange(true);
+                  }}
+                />
+              </Fill>
+            )}
+            {isSearching && !isCompact && (
+              <Button variant="text" label="Cancel" onPress={closeSearch} />
+            )}
+            {!isSearching && !hasRoomForChips && (
+              <MapIconButton
+                icon={layersIcon}
+                label="Layers"
+                aria-expanded={areLayersOpen}
+                color={areLayersOpen ? 'accent' : 'text'}
+                onPress={() => setAreLayersOpen(!areLayersOpen)}
+              />
+            )}
+          </Row>
+          {!isSearching && (hasRoomForChips || areLayersOpen) && <LayerChips />}
+        </View>
+        {isSearching && (
+          <Fill>
+            <PlaceResults query={query} onSelect={selectResult} />
+          </Fill>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  searchBackdrop: { backgroundColor: colors.background, pointerEvents: 'auto' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    paddingHorizontal: gutter,
+    paddingVertical: isCompact ? SPACING.xs : SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  touchThrough: { pointerEvents: 'box-none' },
+}));
