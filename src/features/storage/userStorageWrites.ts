@@ -1,6 +1,8 @@
 import type { Runtime } from '../../services/runtime';
 import { createStorageStatus } from './storageStatus';
 
+export const RECOVERY_KEY_PREFIX = 'recovery/';
+
 /**
  * Writes `text` to user storage, or removes `key` when `text` is null. A failed write is kept for
  * `retryPendingWrites` and shown by `StorageBanner`. Returns whether the write succeeded.
@@ -41,7 +43,7 @@ export function readUserValues(runtime: Runtime, prefix: string): Map<string, st
 
 /** Moves an unreadable record to a recovery key, and reports it to the player. */
 export function moveToRecovery(runtime: Runtime, key: string, text: string): void {
-  if (writeUserValue(runtime, `recovery/${Date.now()}/${key}`, text)) {
+  if (writeUserValue(runtime, `${RECOVERY_KEY_PREFIX}${Date.now()}/${key}`, text)) {
     writeUserValue(runtime, key, null);
   }
   runtime

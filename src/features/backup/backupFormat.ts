@@ -1,0 +1,37 @@
+import type { CollectionDefinition } from '../storage/collection';
+
+export const BACKUP_FORMAT = 'runeside-backup';
+export const BACKUP_VERSION = 1;
+export const MAX_BACKUP_BYTES = 50_000_000;
+
+export interface BackupRecord {
+  id: string;
+  version: number;
+  updatedAtMs: number;
+  value: unknown;
+}
+
+export interface BackupFile {
+  format: typeof BACKUP_FORMAT;
+  version: number;
+  exportedAtMs: number;
+  /** By collection name. */
+  collections: Record<string, BackupRecord[]>;
+  /** The raw text of records that could not be read, by storage key. An import ignores it. */
+  recovery: Record<string, string>;
+}
+
+/** A collection that backups contain. */
+export interface BackupCollection {
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- the list mixes value types, and `Schema` is invariant.
+  definition: CollectionDefinition<any>;
+  /** Its line in the import preview. Several collections can share one. */
+  label: string;
+  /** For notes: returns whether two values differ in a way that must keep both. */
+  isConflict?: (first: never, second: never) => boolean;
+}
+
+/** Carries the message that the player sees. Nothing was changed when it is thrown. */
+export class BackupError extends Error {
+  override name = 'BackupError';
+}

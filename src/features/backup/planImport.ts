@@ -1,0 +1,69 @@
+import type { Runtime } from '../../services/runtime';
+import { getCollection, serializeRecord, type StoredRecord } from '../storage/collection';
+import type { BackupCollection, BackupRecord } from './backupFormat';
+import type { Backup } from './readBackup';
+
+export type MergeOutcome = 'added' | 'updated' | 'keptBoth' | 'unchanged';
+
+export interface ImportPlan {
+  /** The text to store under each key, in a safe order: a copy precedes the record that it preserves. */
+  writes: [key: string, text: string][];
+  /** The number of records of each outcome, by collection label. */
+  counts: Map<string, Record<MergeOutcome, number>>;
+}
+
+type LocalRecords = ReadonlyMap<string, StoredRecord<unknown>>;
+
+interface Merge {
+  outcome: MergeOutcome;
+  recordsToWrite: StoredRecord<unknown>[];
+}
+
+function mergeRecord(
+  { isConflict }: BackupCollection,
+  localRecords: LocalRecords,
+  imported: BackupRecord,
+): Merge {
+  const local = localRecords.get(imported.id);
+  if (local === undefined) return { outcome: 'added', recordsToWrite: [imported] };
+
+  const isImportedNewer = imported.updatedAtMs > local.updatedAtMs;
+  if (isConflict?.(local.value as never, imported.value as never)) {
+    const older = isImportedNewer ? local : imported;
+    // The copy's id derives from the older version, so a second import adds no second copy.
+    const copy = { ...older, id: `${older.id}-${older.updatedAtMs}` };
+    if (!isImportedNewer && localRecords.has(copy.id))
+      return { outcome: 'unchanged', recordsToWrite: [] };
+    return { outcome: 'keptBoth', recordsToWrite: isImportedNewer ? [copy, imported] : [copy] };
+  }
+  const isChanged =
+    isImportedNewer && JSON.stringify(local.value) !== JSON.stringify(imported.value);
+  return isChanged
+    ? { outcome: 'updated', recordsToWrite: [imported] }
+    : { outcome: 'unchanged', recordsToWrite: [] };
+}
+
+/** Merges `backup` with the stored data, and changes nothing. The newer version of a record wins. */
+export function planImport(runtime: Runtime, backup: Backup): ImportPlan {
+  const plan: ImportPlan = { writes: [], counts: new Map() };
+  for (const { collection, records } of backup.collections) {
+    const { definition, label } = collection;
+    const localRecords = new Map(
+      getCollection<unknown>(runtime, definition)
+        .getRecords()
+        .map((record) => [record.id, record]),
+    );
+    for (const imported of records) {
+      const { outcome, recordsToWrite } = mergeRecord(collection, localRecords, imported);
+      const counts = plan.counts.get(label) ?? { added: 0, updated: 0, keptBoth: 0, unchanged: 0 };
+      plan.counts.set(label, { ...counts, [outcome]: counts[outcome] + 1 });
+      for (const { id, updatedAtMs, value } of recordsToWrite) {
+        plan.writes.push([
+          `${definition.name}/${id}`,
+          serializeRecord(definition.version, updatedAtMs, value),
+        ]);
+      }
+    }
+  }
+  return plan;
+}
