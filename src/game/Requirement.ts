@@ -37,3 +37,7 @@ export type Requirement = SingleRequirement | RequirementGroup;
 export function isRequirementGroup(requirement: Requirement): requirement is RequirementGroup {
   return requirement.type === 'anyOf' || requirement.type === 'allOf';
 }
+
+export function isAboutQuests({ type }: Requirement): boolean {
+  return type === 'quest' || type === 'questPoints' || type === 'allQuests';
+}

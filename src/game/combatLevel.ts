@@ -1,5 +1,7 @@
 import { MAX_LEVEL } from './experience';
 
+export const MAX_COMBAT_LEVEL = 126;
+
 export const COMBAT_SKILL_IDS = [
   'attack',
   'strength',

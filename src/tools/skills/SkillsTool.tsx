@@ -1,4 +1,41 @@
-// SCAFFOLD
-export function SkillsTool(): null {
-  return null;
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useXpGoal } from '../../features/skills/useXpGoal';
+import { parseTargetLevel } from '../../features/skills/xpGoal';
+import { useToolState } from '../../features/storage/toolState';
+import { XP_PER_HITPOINT } from '../../game/killXp';
+import { getSkillName, isSkillId, type SkillId } from '../../game/skills';
+import type { ToolProps } from '../../host/toolRoutes';
+import { useToolHeader } from '../../host/useToolHeader';
+import { ActionsTab } from './ActionsTab';
+import { KillsTab } from './KillsTab';
+import { SkillChooser } from './SkillChooser';
+import { skillsToolState } from './skillsToolState';
+import { TableTab } from './TableTab';
+
+function SkillCalculator({
+  skillId,
+  params,
+}: ToolProps<'skills'> & { skillId: SkillId }): ReactNode {
+  const [{ tab }, setState] = useToolState(skillsToolState);
+  const goal = useXpGoal(skillId, parseTargetLevel(params.targetLevel));
+  const xpPerHitpoint = XP_PER_HITPOINT[skillId];
+  useToolHeader({ title: getSkillName(skillId) });
+
+  // A link to a target or an action must show it, whichever tab and query were left behind.
+  useLayoutEffect(() => {
+    if (params.targetLevel === undefined && params.actionId === undefined) return;
+    setState(({ queries }) => ({ tab: 'actions', queries: { ...queries, [skillId]: '' } }));
+  }, [skillId, params.targetLevel, params.actionId, setState]);
+
+  if (tab === 'table') return <TableTab skillId={skillId} currentXp={goal.current.xp} />;
+  if (xpPerHitpoint !== undefined) {
+    return <KillsTab skillId={skillId} goal={goal} xpPerHitpoint={xpPerHitpoint} />;
+  }
+  return <ActionsTab skillId={skillId} goal={goal} pinnedActionId={params.actionId} />;
+}
+
+export function SkillsTool({ params }: ToolProps<'skills'>): ReactNode {
+  if (isSkillId(params.skillId))
+    return <SkillCalculator skillId={params.skillId} params={params} />;
+  return <SkillChooser isSkillUnknown={params.skillId !== undefined} />;
 }

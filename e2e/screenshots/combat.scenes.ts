@@ -1,0 +1,19 @@
+import { defineScenes } from './defineScenes';
+
+const destination = { toolId: 'combat' } as const;
+
+defineScenes('combat', [
+  { name: 'first-use', destination },
+  { name: 'filled', destination, arrange: (app) => app.seedDefaultPlayer('Oak Tree') },
+  { name: 'withheld', destination, arrange: (app) => app.seedDefaultPlayer('Hidden Elm') },
+  {
+    name: 'invalid',
+    destination,
+    async act(surface, _app, isWindow) {
+      if (!isWindow) return surface.getByLabel('Attack').fill('120');
+      for (const name of [/^Attack: /, /^1$/, /^2$/, /^0$/]) {
+        await surface.getByRole('button', { name }).click();
+      }
+    },
+  },
+]);

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stat } from '../../ui/figures';
+import { Row } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
+import { NumberField } from './NumberField';
+import type { NumberInput } from './numberInput';
+
+interface RateFieldProps {
+  input: NumberInput;
+  placeholder: string;
+  resultLabel: string;
+  result: string;
+}
+
+/** A number field beside the figure that is calculated from it. */
+export function RateField({ input, placeholder, resultLabel, result }: RateFieldProps): ReactNode {
+  return (
+    <Row gap={SPACING.lg}>
+      <NumberField input={input} placeholder={placeholder} style={styles.field} />
+      <Stat label={resultLabel} value={result} color="accent" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 } });

@@ -1,0 +1,67 @@
+import bookmarkletIcon from '@iconify-icons/game-icons/bookmarklet';
+import type { ReactNode } from 'react';
+import { getDiaryTierName } from '../../features/diaries/diaries';
+import { getClosestTiers, type TierEvaluation } from '../../features/diaries/evaluateTier';
+import { SkillIcon } from '../../features/icons/SkillIcon';
+import type { Account } from '../../game/evaluateRequirement';
+import { formatQuantity } from '../../game/quantity';
+import { getSkillName } from '../../game/skills';
+import { useToolHost } from '../../host/ToolHost';
+import { EmptyState } from '../../ui/EmptyState';
+import { Card } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { hasUnknownLevel } from './summarizeTier';
+
+export function ClosestTiers({
+  evaluations,
+  account,
+}: {
+  evaluations: readonly TierEvaluation[];
+  account: Account;
+}): ReactNode {
+  const { navigateToTool } = useToolHost();
+  const closestTiers = getClosestTiers(evaluations);
+
+  if (closestTiers.length === 0) {
+    const isUnknown = evaluations.some((evaluation) => hasUnknownLevel(evaluation, account));
+    return (
+      <EmptyState
+        icon={bookmarkletIcon}
+        title={isUnknown ? 'Your levels are needed' : 'No XP missing'}
+        message={
+          isUnknown
+            ? 'Set your player or type your levels to see which tiers are closest.'
+            : 'You have the levels for every tier.'
+        }
+      />
+    );
+  }
+  return (
+    <Card isPadded={false}>
+      {closestTiers.map((evaluation) => {
+        const { tier, missingXp } = evaluation;
+        const levels = [...evaluation.missingLevels].sort(
+          (first, second) => second.missingXp - first.missingXp,
+        );
+        return (
+          <ListRow
+            key={tier.id}
+            leading={levels[0] && <SkillIcon skillId={levels[0].skillId} />}
+            title={getDiaryTierName(tier)}
+            subtitle={levels
+              .map(({ skillId, level }) => `${level} ${getSkillName(skillId)}`)
+              .join(', ')}
+            trailing={
+              <Text variant="strong" color="accent">
+                {formatQuantity(missingXp)}
+                {hasUnknownLevel(evaluation, account) ? '+' : ''} XP
+              </Text>
+            }
+            onPress={() => navigateToTool({ toolId: 'diaries', params: { tierId: tier.id } })}
+          />
+        );
+      })}
+    </Card>
+  );
+}

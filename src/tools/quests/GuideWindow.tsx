@@ -1,0 +1,53 @@
+import trophyIcon from '@iconify-icons/lucide/trophy';
+import { useState, type ReactNode } from 'react';
+import { usePlayerRecords } from '../../features/player/playerCollection';
+import type { Quest } from '../../features/quests/quests';
+import { questStatesCollection } from '../../features/quests/questStates';
+import { useSetQuestState } from '../../features/quests/useSetQuestState';
+import { useToolHost } from '../../host/ToolHost';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { StepStrip } from './StepStrip';
+import type { GuideProgress } from './useGuideProgress';
+import { VariantChooser } from './VariantChooser';
+
+/** A guide in a floating window: the choice of route, the step strip, and the completion. */
+export function GuideWindow({
+  quest,
+  progress,
+}: {
+  quest: Quest;
+  progress: GuideProgress;
+}): ReactNode {
+  const { navigateToToolRoot } = useToolHost();
+  const setQuestState = useSetQuestState();
+  const isFinished = usePlayerRecords(questStatesCollection).values.get(quest.id) === 'finished';
+  // The guide of a quest that was finished earlier can still be read.
+  const [hasPressedFinish, setHasPressedFinish] = useState(false);
+
+  function finishQuest(): void {
+    setHasPressedFinish(true);
+    setQuestState(quest.id, 'finished');
+  }
+
+  if (progress.needsVariant) {
+    return (
+      <Screen>
+        <ScrollBody>
+          <VariantChooser progress={progress} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  if (hasPressedFinish && isFinished) {
+    return (
+      <EmptyState
+        icon={trophyIcon}
+        title="Quest complete"
+        message={quest.name}
+        action={{ label: 'All quests', onPress: navigateToToolRoot }}
+      />
+    );
+  }
+  return <StepStrip quest={quest} progress={progress} onFinish={finishQuest} />;
+}

@@ -1,0 +1,105 @@
+import playIcon from '@iconify-icons/lucide/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getQuestRequirements } from '../../features/quests/questProgress';
+import type { Quest } from '../../features/quests/quests';
+import { useSetQuestState } from '../../features/quests/useSetQuestState';
+import { STATUS_APPEARANCES } from '../../features/requirements/StatusLabel';
+import { evaluateAllRequirements, type Account } from '../../game/evaluateRequirement';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { CheckboxMark } from '../../ui/toggles';
+import { Touchable } from '../../ui/Touchable';
+import { describeQuest } from './describeQuest';
+import type { GuideProgress } from './useGuideProgress';
+
+const STATUS_HEADLINES = {
+  met: 'You meet the requirements',
+  boostable: 'Possible with boosts',
+  unknown: 'Some requirements unknown',
+  unmet: 'Some requirements unmet',
+};
+
+interface QuestSummaryProps {
+  quest: Quest;
+  account: Account;
+  progress: GuideProgress | null;
+  onOpenGuide: () => void;
+}
+
+/** The quest's name, whether the player can do it, and the two main actions. */
+export function QuestSummary({
+  quest,
+  account,
+  progress,
+  onOpenGuide,
+}: QuestSummaryProps): ReactNode {
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  const setQuestState = useSetQuestState();
+  const state = account.questStates.get(quest.id);
+  const isFinished = state === 'finished';
+  const status = evaluateAllRequirements(getQuestRequirements(quest, account.mode), account);
+  const unstartedLabel = isFinished ? 'Read guide' : 'Start guide';
+
+  return (
+    <>
+      <View>
+        {!isCompact && (
+          <Text role="heading" variant="title">
+            {quest.name}
+          </Text>
+        )}
+        <Text variant="small" color="textMuted">
+          {describeQuest(quest)}
+        </Text>
+        <Text
+          variant="smallStrong"
+          color={isFinished ? 'positive' : STATUS_APPEARANCES[status].color}
+        >
+          {isFinished ? 'Quest complete' : STATUS_HEADLINES[status]}
+        </Text>
+      </View>
+      <Row style={styles.actions}>
+        {progress && (
+          <Button
+            icon={playIcon}
+            label={state === 'started' ? 'Continue' : unstartedLabel}
+            onPress={onOpenGuide}
+            style={styles.action}
+          />
+        )}
+        <Touchable
+          role="checkbox"
+          aria-checked={isFinished}
+          onPress={() => setQuestState(quest.id, isFinished ? null : 'finished')}
+          style={[styles.action, styles.completeButton]}
+        >
+          <CheckboxMark isChecked={isFinished} />
+          <Text variant="strong">Mark complete</Text>
+        </Touchable>
+      </Row>
+      {progress === null && (
+        <Banner message="This quest has no steps yet. The wiki has a full guide." />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, touchSize, isCompact }) => ({
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
+  completeButton: {
+    minHeight: touchSize,
+    paddingHorizontal: isCompact ? SPACING.sm : SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

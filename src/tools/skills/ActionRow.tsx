@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ItemIcon } from '../../features/icons/ItemIcon';
+import { SkillIcon } from '../../features/icons/SkillIcon';
+import { formatNumber } from '../../game/quantity';
+import { applyAlpha } from '../../ui/colors';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme';
+import type { ActionRowData } from './actionRows';
+
+export const ActionRow = memo(function ActionRow({
+  action,
+  xpPerAction,
+  actionCount,
+  isLocked,
+  isPinned,
+}: ActionRowData & { isPinned: boolean }): ReactNode {
+  const styles = useStyles();
+  const textColor = isLocked ? 'textMuted' : 'text';
+  return (
+    <View accessible style={isPinned && styles.pinnedRow}>
+      <ListRow
+        leading={
+          <View style={isLocked && styles.lockedIcon}>
+            {action.itemId === undefined ? (
+              <SkillIcon skillId={action.skillId} />
+            ) : (
+              <ItemIcon itemId={action.itemId} />
+            )}
+          </View>
+        }
+        title={
+          <Text variant={isLocked ? 'body' : 'strong'} color={textColor}>
+            {action.name}
+          </Text>
+        }
+        subtitle={`${isLocked ? 'Needs level' : 'Level'} ${action.level} · ${formatNumber(xpPerAction, 2)} XP`}
+        trailing={
+          <Text variant="strong" color={isLocked ? 'textMuted' : 'accent'}>
+            {actionCount === null ? formatNumber(null) : `× ${formatNumber(actionCount)}`}
+          </Text>
+        }
+      />
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  pinnedRow: { backgroundColor: applyAlpha(colors.accent, 0.12) },
+  lockedIcon: { opacity: 0.4 },
+}));

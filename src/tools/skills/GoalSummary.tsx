@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { SkillIcon } from '../../features/icons/SkillIcon';
+import type { EditableXpGoal } from '../../features/skills/useXpGoal';
+import { describeXpGoal } from '../../features/skills/xpGoal';
+import { XpGoalCard } from '../../features/skills/XpGoalCard';
+import { XpGoalFields } from '../../features/skills/XpGoalFields';
+import type { SkillId } from '../../game/skills';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+
+/** The goal's figure and fields. A window has room for one line in place of the card. */
+export function GoalSummary({
+  skillId,
+  goal,
+}: {
+  skillId: SkillId;
+  goal: EditableXpGoal;
+}): ReactNode {
+  const { isCompact } = useTheme();
+  return (
+    <>
+      {!isCompact && <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />}
+      <XpGoalFields goal={goal} />
+      {isCompact && (
+        <Text variant="smallStrong" color="textMuted" align="right">
+          {describeXpGoal(goal)}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { useContent } from '../../features/content/content';
+import { createTextSearch } from '../../features/search/textSearch';
+import { skillActionsContent } from '../../features/skills/skillActions';
+import type { XpGoal } from '../../features/skills/xpGoal';
+import { useToolState } from '../../features/storage/toolState';
+import type { SkillId } from '../../game/skills';
+import { getActionRows, type ActionRowData } from './actionRows';
+import { skillsToolState } from './skillsToolState';
+
+/**
+ * The rows of the Actions tab: by level, or with the highest level first when only available actions
+ * are listed. Without a query, `pinnedActionId` comes first whatever the filters say.
+ */
+export function useActionRows(
+  skillId: SkillId,
+  { current, remainingXp }: XpGoal,
+  pinnedActionId: string | undefined,
+): ActionRowData[] {
+  const { records, bonuses } = useContent(skillActionsContent);
+  const [{ queries, activeBonusIds, isFreeOnly, isAvailableOnly }] = useToolState(skillsToolState);
+  const query = queries[skillId]?.trim() ?? '';
+  const bonusIds = activeBonusIds[skillId];
+  const currentLevel = current.levelInput.value;
+
+  const actions = useMemo(
+    () =>
+      records
+        .filter((action) => action.skillId === skillId)
+        .sort((first, second) => first.level - second.level),
+    [records, skillId],
+  );
+  const searchActions = useMemo(
+    () => createTextSearch(actions, ({ name }) => ({ name })),
+    [actions],
+  );
+
+  return useMemo(() => {
+    const activeBonuses = bonuses.filter(({ id }) => bonusIds?.includes(id));
+    const options = { currentLevel, remainingXp, activeBonuses, isFreeOnly, isAvailableOnly };
+    if (query !== '') return getActionRows(searchActions(query), options);
+
+    const pinnedActions = actions.filter(({ id }) => id === pinnedActionId);
+    const otherActions = actions.filter(({ id }) => id !== pinnedActionId);
+    return [
+      ...getActionRows(pinnedActions, { ...options, isFreeOnly: false, isAvailableOnly: false }),
+      ...getActionRows(isAvailableOnly ? otherActions.reverse() : otherActions, options),
+    ];
+  }, [
+    actions,
+    searchActions,
+    query,
+    pinnedActionId,
+    bonuses,
+    bonusIds,
+    currentLevel,
+    remainingXp,
+    isFreeOnly,
+    isAvailableOnly,
+  ]);
+}
