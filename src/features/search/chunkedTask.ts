@@ -1,5 +1,5 @@
 /** Indexing this many short names takes about one frame on a mid-range phone. */
-const DEFAULT_CHUNK_SIZE = 150;
+const DEFAULT_CHUNK_SIZE = 100;
 
 /** Processes each record once, in order, whichever of the two methods is called and how often. */
 export interface ChunkedTask {

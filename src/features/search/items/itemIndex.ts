@@ -1,0 +1,59 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { createChunkedTask, type ChunkedTask } from '../chunkedTask';
+import { createWordIndex } from '../wordIndex';
+import { createItemDocument, getInitials, splitItemWords, type NamedItem } from './itemDocument';
+import { searchItemDocuments, type ItemTables } from './searchItemDocuments';
+
+/** A record of `content/item-aliases.json`. */
+export interface ItemAlias {
+  alias: string;
+  itemId: number;
+}
+
+export interface ItemIndex<Item> {
+  /** Must finish before `search` can find every item. */
+  indexing: ChunkedTask;
+  /** Returns items best first, and none for an empty query. */
+  search: (query: string) => Item[];
+}
+
+function appendValue<Key, Value>(
+  map: { get: (key: Key) => Value[] | undefined; set: (key: Key, values: Value[]) => unknown },
+  key: Key,
+  value: Value,
+): void {
+  map.set(key, [...(map.get(key) ?? []), value]);
+}
+
+export function createItemIndex<Item extends NamedItem>(
+  items: readonly Item[],
+  aliases: readonly ItemAlias[],
+): ItemIndex<Item> {
+  const aliasesByItemId = new Map<number, string[]>();
+  for (const { itemId, alias } of aliases) appendValue(aliasesByItemId, itemId, alias);
+
+  const tables: ItemTables<Item> = {
+    documents: [],
+    wordIndex: createWordIndex(['name']),
+    byJoinedName: new SearchableMap(),
+    byInitials: new Map(),
+  };
+
+  const indexing = createChunkedTask(items, (item, id) => {
+    const itemAliases = aliasesByItemId.get(item.id) ?? [];
+    const document = createItemDocument(item, itemAliases.length > 0);
+    tables.documents.push(document);
+    tables.wordIndex.add({ id, name: document.words.join(' ') });
+    for (const words of [document.words, ...itemAliases.map(splitItemWords)]) {
+      appendValue(tables.byJoinedName, words.join(''), document);
+    }
+    for (const initials of getInitials(document)) {
+      appendValue(tables.byInitials, initials, document);
+    }
+  });
+
+  return {
+    indexing,
+    search: (query) => searchItemDocuments(tables, query).map(({ item }) => item),
+  };
+}
