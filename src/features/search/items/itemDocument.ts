@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../normalizeSearchText';
+import { COMPOUND_WORD_INITIALS } from './slangWords';
 
 export interface NamedItem {
   id: number;
@@ -36,10 +37,14 @@ export function createItemDocument<Item extends NamedItem>(
   return { item, words, baseWordCount, chargeCount: Number(words.at(-1)) || 0, hasAlias };
 }
 
-/** The initials of the name with and without its brackets. One word has none. */
+/** The initials of the name, of its words before the brackets, and of the parts of those words. */
 export function getInitials({ words, baseWordCount }: ItemDocument): string[] {
   const initials = words.map((word) => word.charAt(0)).join('');
-  return [...new Set([initials, initials.slice(0, baseWordCount)])].filter(
+  const compoundInitials = words
+    .slice(0, baseWordCount)
+    .map((word) => COMPOUND_WORD_INITIALS.get(word) ?? word.charAt(0))
+    .join('');
+  return [...new Set([initials, initials.slice(0, baseWordCount), compoundInitials])].filter(
     ({ length }) => length > 1,
   );
 }

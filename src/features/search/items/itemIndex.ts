@@ -2,7 +2,8 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { createChunkedTask, type ChunkedTask } from '../chunkedTask';
 import { createWordIndex } from '../wordIndex';
 import { createItemDocument, getInitials, splitItemWords, type NamedItem } from './itemDocument';
-import { searchItemDocuments, type ItemTables } from './searchItemDocuments';
+import type { ItemTables } from './itemTables';
+import { searchItemDocuments } from './searchItemDocuments';
 
 /** A record of `content/item-aliases.json`. */
 export interface ItemAlias {

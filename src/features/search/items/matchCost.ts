@@ -2,11 +2,12 @@ import type { ItemDocument } from './itemDocument';
 import type { QueryTerm } from './queryTerms';
 
 /** The item with the lowest total ranks first. */
-const COSTS = {
+export const COSTS = {
   unmatchedWord: 10,
   unmatchedBracketWord: 4,
-  unmatchedFirstWord: 1,
+  unmatchedFirstWord: 2,
   wordOutOfOrder: 5,
+  typo: 4,
   prefix: 3,
   synonym: 2,
   withoutAlias: 1.5,

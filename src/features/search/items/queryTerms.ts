@@ -2,6 +2,7 @@ import type { Vocabulary } from '../vocabulary';
 import { SLANG_WORDS } from './slangWords';
 
 const MIN_CORRECTED_TERM_LENGTH = 3;
+const MIN_SECOND_PART_LENGTH = 3;
 
 /** One word of a query, with the item words that it may stand for. */
 export interface QueryTerm {
@@ -43,4 +44,12 @@ export function joinCompoundWords(words: readonly string[], vocabulary: Vocabula
     else joinedWords.push(word);
   }
   return joinedWords;
+}
+
+/** Each way to read `word` as two words: `tbuck` gives `t` and `buck`, `tb` and `uck`, and so on. */
+export function getWordSplits(word: string): [string, string][] {
+  return Array.from({ length: word.length - MIN_SECOND_PART_LENGTH }, (_, index) => [
+    word.slice(0, index + 1),
+    word.slice(index + 1),
+  ]);
 }

@@ -59,3 +59,26 @@ export const SLANG_WORDS = new Map<string, readonly string[]>(
     zerker: ['berserker'],
   }),
 );
+
+/** Words that give two letters to an abbreviation: "Rune platebody" is `rpb`. */
+export const COMPOUND_WORD_INITIALS = new Map(
+  Object.entries({
+    battleaxe: 'ba',
+    battlestaff: 'bs',
+    blowpipe: 'bp',
+    chainbody: 'cb',
+    chainskirt: 'cs',
+    chestplate: 'cp',
+    crossbow: 'cb',
+    dragonfire: 'df',
+    godsword: 'gs',
+    kiteshield: 'ks',
+    longbow: 'lb',
+    longsword: 'ls',
+    platebody: 'pb',
+    platelegs: 'pl',
+    plateskirt: 'ps',
+    shortbow: 'sb',
+    warhammer: 'wh',
+  }),
+);
