@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import type { PriceQuote } from '../../../features/market/savedPrices';
+import type { Market } from '../../../features/market/useMarket';
+import { useIsOnline } from '../../../features/query/useDataAgeLabel';
+import { useToolHost } from '../../../host/ToolHost';
+import type { Item } from '../../../services/PricesApi';
+import { Screen, ScrollBody } from '../../../ui/Screen';
+import { useTheme } from '../../../ui/theme';
+import { getMarketNotice } from '../markets';
+import { PriceAgeLabel } from '../PriceAgeLabel';
+import { HeadlinePrice } from './HeadlinePrice';
+import { BuyLimitTimerButton, WikiButton } from './ItemActions';
+import { FlipFigures, ItemFigures } from './ItemFigures';
+import { ItemHeader } from './ItemHeader';
+import { PriceChartCard } from './PriceChartCard';
+import { PriceTiles } from './PriceTiles';
+import { usePriceHistory } from './usePriceHistory';
+
+/** Below this content height, the prices precede the chart so that they need no scrolling. */
+const CHART_FIRST_MIN_HEIGHT = 500;
+
+interface ItemDetailProps {
+  item: Item;
+  quote: PriceQuote;
+  market: Market;
+  query: Pick<UseQueryResult, 'isError'>;
+}
+
+export function ItemDetail({ item, quote, market, query }: ItemDetailProps): ReactNode {
+  const { contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const { range, historyQuery } = usePriceHistory(market.id, item.id);
+  const history = historyQuery.data;
+  const price = quote.data;
+  useEffect(() => market.saveQuote(item.id), [market, item.id]);
+  const isOutdated = !useIsOnline() || query.isError;
+  const ageLabel = (
+    <PriceAgeLabel
+      subject={isOutdated ? getMarketNotice(market.id) : 'OSRS Wiki prices'}
+      fetchedAtMs={quote.fetchedAtMs}
+      query={query}
+    />
+  );
+  const isChartFirst = !isCompact && contentSize.height >= CHART_FIRST_MIN_HEIGHT;
+  const tiles = <PriceTiles itemId={item.id} price={price} />;
+
+  return (
+    <Screen>
+      <ScrollBody>
+        <ItemHeader item={item} marketId={market.id} notice={isOutdated && ageLabel} />
+        {!isCompact && <HeadlinePrice price={price} history={history} range={range} />}
+        {!isChartFirst && tiles}
+        <PriceChartCard historyQuery={historyQuery} range={range} />
+        {isChartFirst && tiles}
+        <FlipFigures item={item} price={price} />
+        <BuyLimitTimerButton item={item} />
+        <ItemFigures item={item} price={price} market={market} history={history} range={range} />
+        <WikiButton item={item} />
+        {!isOutdated && ageLabel}
+      </ScrollBody>
+    </Screen>
+  );
+}

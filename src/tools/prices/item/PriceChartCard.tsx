@@ -1,0 +1,82 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeServiceError } from '../../../features/query/describeServiceError';
+import { useToolState } from '../../../features/storage/toolState';
+import { clamp } from '../../../game/clamp';
+import { useToolHost } from '../../../host/ToolHost';
+import type { PriceHistory } from '../../../services/PricesApi';
+import type { ChartData } from '../../../ui/chart/chartData';
+import { ChartFrame, type ChartState } from '../../../ui/chart/ChartFrame';
+import { Card } from '../../../ui/layout';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
+import { chartState } from '../pricesState';
+import { PRICE_RANGES, type PriceRange } from './priceRanges';
+import { BUY_SIDE, SELL_SIDE } from './priceSides';
+
+const MIN_CHART_HEIGHT = 88;
+const MAX_CHART_HEIGHT = 190;
+/** The height of the name and the prices above the chart of a window. */
+const WINDOW_SUMMARY_HEIGHT = 110;
+
+interface PriceChartCardProps {
+  historyQuery: UseQueryResult<PriceHistory>;
+  range: PriceRange;
+}
+
+function toChartData({ points, startMs, endMs, stepMs }: PriceHistory): ChartData {
+  return {
+    points: points.map(({ timeMs, high, low, volume }) => ({
+      timeMs,
+      values: [high, low],
+      volume,
+    })),
+    lines: [BUY_SIDE, SELL_SIDE],
+    hasBand: true,
+    maxStepMs: stepMs,
+    timeRange: { startMs, endMs },
+  };
+}
+
+function getChartState(
+  { historyQuery, range }: PriceChartCardProps,
+  data: ChartData | undefined,
+): ChartState {
+  if (data?.points.length) return { status: 'ready', data };
+  if (data) return { status: 'empty', message: `No trades ${range.period}` };
+  if (historyQuery.isPaused) return { status: 'empty', message: 'Offline – no saved chart' };
+  if (!historyQuery.isError || historyQuery.isFetching) return { status: 'loading' };
+  const message = describeServiceError(historyQuery.error);
+  return { status: 'failed', message, onRetry: () => void historyQuery.refetch() };
+}
+
+export function PriceChartCard(props: PriceChartCardProps): ReactNode {
+  const { contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  const [{ lookback }, setChartState] = useToolState(chartState);
+  const history = props.historyQuery.data;
+  const data = useMemo(() => history && toChartData(history), [history]);
+  const freeHeight = contentSize.height - WINDOW_SUMMARY_HEIGHT;
+  const Container = isCompact ? View : Card;
+
+  return (
+    <Container style={styles.card}>
+      <ChartFrame
+        label="Price history"
+        state={getChartState(props, data)}
+        height={clamp(freeHeight, MIN_CHART_HEIGHT, MAX_CHART_HEIGHT)}
+      />
+      <SegmentedControl
+        options={Object.values(PRICE_RANGES)}
+        selectedValue={lookback}
+        onSelect={(value) => setChartState({ lookback: value })}
+      />
+    </Container>
+  );
+}
+
+const useStyles = createStylesHook(({ isCompact }) => ({
+  card: isCompact ? { gap: SPACING.xs } : { padding: SPACING.md, paddingBottom: SPACING.xs },
+}));

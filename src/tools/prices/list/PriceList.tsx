@@ -1,0 +1,94 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Market } from '../../../features/market/useMarket';
+import type { NamedItem } from '../../../features/search/items/itemDocument';
+import { Divider, SectionHeading } from '../../../ui/layout';
+import { ListBody } from '../../../ui/Screen';
+import { createStylesHook, SPACING } from '../../../ui/theme';
+import { getMarketNotice } from '../markets';
+import { PriceAgeLabel } from '../PriceAgeLabel';
+import { PriceRow } from './PriceRow';
+
+const RESIZE_HANDLE_SIZE = 24;
+
+/** A string is the heading of a section. */
+type ListEntry = NamedItem | string;
+
+interface PriceListProps {
+  entries: readonly ListEntry[];
+  /** Names the list in the footer. */
+  subject: string | null;
+  /** Set for search results. */
+  searchText?: string;
+  market: Market;
+  query: Pick<UseQueryResult, 'isError'>;
+}
+
+/** Saved prices differ in age, and the footer must not understate it. */
+function getOldestFetchTimeMs(entries: readonly ListEntry[], market: Market): number {
+  const quotes = entries.flatMap((entry) =>
+    typeof entry === 'string' ? [] : (market.getQuote(entry.id) ?? []),
+  );
+  return Math.min(...quotes.map(({ fetchedAtMs }) => fetchedAtMs));
+}
+
+/** At least one item of `entries` must have a quote. */
+export function PriceList({
+  entries,
+  subject,
+  searchText,
+  market,
+  query,
+}: PriceListProps): ReactNode {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  function renderEntry({ item: entry }: { item: ListEntry }): ReactElement {
+    if (typeof entry !== 'string') {
+      return <PriceRow item={entry} market={market} searchText={searchText} />;
+    }
+    return (
+      <View style={styles.heading}>
+        <SectionHeading title={entry} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <ListBody
+        ref={listRef}
+        data={entries}
+        keyExtractor={(entry) => (typeof entry === 'string' ? entry : String(entry.id))}
+        getItemType={(entry) => typeof entry}
+        renderItem={renderEntry}
+        ItemSeparatorComponent={Divider}
+      />
+      <View style={styles.footer}>
+        <PriceAgeLabel
+          subject={getMarketNotice(market.id) ?? subject}
+          fetchedAtMs={getOldestFetchTimeMs(entries, market)}
+          query={query}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ gutter, isCompact }) => ({
+  heading: {
+    paddingHorizontal: gutter,
+    paddingTop: isCompact ? 0 : SPACING.md,
+    paddingBottom: isCompact ? SPACING.xs : SPACING.sm,
+  },
+  footer: {
+    paddingLeft: gutter,
+    paddingRight: RESIZE_HANDLE_SIZE,
+    paddingVertical: isCompact ? 2 : SPACING.sm,
+  },
+}));

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { isItemQuery, useItemSearch } from '../../../features/market/useItemSearch';
+import { useToolState } from '../../../features/storage/toolState';
+import { Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
+import { useTheme } from '../../../ui/theme';
+import { searchState } from '../pricesState';
+import { MarketButton, MarketPicker } from './MarketPicker';
+import { SearchResults } from './SearchResults';
+import { Watchlist } from './Watchlist';
+
+export function PriceListScreen(): ReactNode {
+  const { isCompact } = useTheme();
+  const [{ searchText }, setSearchState] = useToolState(searchState);
+  // Indexing starts at the first focus, so that it is usually done by the second character.
+  const [hasHadFocus, setHasHadFocus] = useState(false);
+  const isSearching = isItemQuery(searchText);
+  const { matches, itemsQuery } = useItemSearch(searchText, hasHadFocus || isSearching);
+
+  const header = (
+    <Row>
+      <SearchField
+        label="Search items"
+        value={searchText}
+        onChangeText={(text) => setSearchState({ searchText: text })}
+        onFocus={() => setHasHadFocus(true)}
+        trailing={isCompact ? <MarketButton /> : undefined}
+        containerStyle={styles.field}
+      />
+      {!isCompact && <MarketPicker />}
+    </Row>
+  );
+  return (
+    <Screen header={header}>
+      {isSearching ? (
+        <SearchResults searchText={searchText} matches={matches} itemsQuery={itemsQuery} />
+      ) : (
+        <Watchlist onSearch={(text) => setSearchState({ searchText: text })} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1, minWidth: 150 } });
