@@ -24,3 +24,8 @@ export function getCropReadyAtMs(
   const previousTickIndex = Math.floor((plantedAtMs + offsetMs) / tickMs);
   return (previousTickIndex + tickCount) * tickMs - offsetMs;
 }
+
+/** The smallest offset that explains a tick seen at `seenAtMs`. It can exceed the maximum. */
+export function getOffsetForSeenTick(tickMinutes: number, seenAtMs: number): number {
+  return (tickMinutes - (Math.floor(seenAtMs / MINUTE_MS) % tickMinutes)) % tickMinutes;
+}

@@ -15,6 +15,8 @@ export interface TimerPreset {
   /** For a crop, the upper bound. */
   durationSeconds: number;
   itemId?: number;
+  /** The id of a boss's sprite. */
+  metricId?: string;
   growth?: GrowthCycle;
 }
 
@@ -22,6 +24,7 @@ export interface TimerPreset {
 interface PresetOrigin {
   id: string;
   itemId: number | null;
+  metricId?: string;
   growth: GrowthCycle | null;
   /** Whose tick offset applies; null stands for the default player. */
   playerName: string | null;
@@ -48,6 +51,7 @@ export const timersCollection = defineCollection<Timer>({
     preset: object({
       id: string().required(),
       itemId: number().integer().nullable().defined(),
+      metricId: string().optional(),
       growth: object({
         tickMinutes: number().integer().positive().required(),
         tickCount: number().integer().positive().required(),

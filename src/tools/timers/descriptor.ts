@@ -1,5 +1,6 @@
 import hourglassIcon from '@iconify-icons/game-icons/hourglass';
 import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE, type ToolDescriptor } from '../ToolDescriptor';
+import { useNextCountdown } from './useNextCountdown';
 
 export const timersDescriptor: ToolDescriptor<'timers'> = {
   id: 'timers',
@@ -7,6 +8,8 @@ export const timersDescriptor: ToolDescriptor<'timers'> = {
   group: 'everyday',
   icon: hourglassIcon,
   defaultSize: DEFAULT_WINDOW_SIZE,
-  minSize: MIN_WINDOW_SIZE,
+  // The height fits the editor's fields and its keypad.
+  minSize: { ...MIN_WINDOW_SIZE, height: 212 },
   loadComponent: () => (require('./TimersTool') as typeof import('./TimersTool')).TimersTool,
+  useCountdown: useNextCountdown,
 };

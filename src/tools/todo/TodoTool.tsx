@@ -1,4 +1,28 @@
-// SCAFFOLD
-export function TodoTool(): null {
-  return null;
+import checklistIcon from '@iconify-icons/game-icons/checklist';
+import type { ReactNode } from 'react';
+import { useToolHost } from '../../host/ToolHost';
+import type { ToolProps } from '../../host/toolRoutes';
+import { EmptyState } from '../../ui/EmptyState';
+import { ScrollBody } from '../../ui/Screen';
+import { TodoEditor } from './TodoEditor';
+import { TodoListScreen } from './TodoListScreen';
+import { useTodos } from './useTodos';
+
+function TodoRoute({ todoId }: { todoId: string }): ReactNode {
+  const { navigateToToolRoot } = useToolHost();
+  const record = useTodos().records.find(({ id }) => id === todoId);
+  if (record) return <TodoEditor record={record} />;
+  return (
+    <ScrollBody>
+      <EmptyState
+        icon={checklistIcon}
+        title="This to-do no longer exists"
+        action={{ label: 'Show the list', onPress: navigateToToolRoot }}
+      />
+    </ScrollBody>
+  );
+}
+
+export function TodoTool({ params: { todoId } }: ToolProps<'todo'>): ReactNode {
+  return todoId === undefined ? <TodoListScreen /> : <TodoRoute todoId={todoId} />;
 }

@@ -1,0 +1,169 @@
+import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
+import copyIcon from '@iconify-icons/lucide/copy';
+import trashIcon from '@iconify-icons/lucide/trash-2';
+import { useRef, useState, type ReactNode } from 'react';
+import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH, notesCollection } from '../../features/notes/notesCollection';
+import { useCollection } from '../../features/storage/storageHooks';
+import { formatNumber } from '../../game/quantity';
+import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
+import { useRuntime } from '../../services/runtime';
+import { FONT_FAMILIES } from '../../ui/fonts';
+import { IconButton } from '../../ui/IconButton';
+import { Fill, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField, type TextInputHandle } from '../../ui/TextField';
+import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
+import { deleteNote, saveNoteField, type NoteField } from './noteActions';
+import { useClipboardReader } from './useClipboardReader';
+
+/** Below this height, the buttons share a line with the title. */
+const FOOTER_MIN_HEIGHT = 400;
+/** The title's counter appears from this length. */
+const TITLE_COUNTER_MIN_LENGTH = 60;
+
+interface NoteEditorProps {
+  noteId: string;
+  title: string;
+  body: string;
+}
+
+/** The fields show the stored note, so every editor of one note shows the same text. */
+export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode {
+  const runtime = useRuntime();
+  const { navigateBack, requestConfirmation, showToast, contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  const notes = useCollection(notesCollection);
+  const readClipboard = useClipboardReader();
+  const titleRef = useRef<TextInputHandle>(null);
+  const bodyRef = useRef<TextInputHandle>(null);
+  const selectionRef = useRef<{ start: number; end: number }>(null);
+  const [errors, setErrors] = useState<Partial<Record<NoteField, string | null>>>({});
+  const isBlank = title === '' && body === '';
+  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  useToolHeader({ title: isBlank ? 'New note' : 'Note' });
+
+  function saveField(field: NoteField, text: string): void {
+    setErrors({ [field]: saveNoteField(runtime, noteId, field, text) });
+  }
+
+  /** Android reports a selection at index 0 before the field is touched, so it needs focus. */
+  function getSelection(bodyLength: number): { start: number; end: number } {
+    const selection = bodyRef.current?.isFocused() ? selectionRef.current : null;
+    return selection ?? { start: bodyLength, end: bodyLength };
+  }
+
+  async function copyText(): Promise<void> {
+    const { start, end } = getSelection(body.length);
+    await runtime.services.clipboard.setText(body.slice(start, end) || body || title);
+    showToast({ message: start === end ? 'Note copied' : 'Selection copied' });
+  }
+
+  async function pasteText(): Promise<void> {
+    const text = await readClipboard(() =>
+      [titleRef, bodyRef].some(({ current }) => current?.isFocused()),
+    );
+    if (text === '') return showToast({ message: 'There’s no text to paste' });
+    const currentBody = notes.get(noteId)?.body ?? '';
+    const { start, end } = getSelection(currentBody.length);
+    saveField('body', currentBody.slice(0, start) + text + currentBody.slice(end));
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this note?',
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigateBack();
+    deleteNote(runtime, noteId);
+  }
+
+  const showClipboardError = (): void => showToast({ message: 'The clipboard isn’t available' });
+  const buttons = (
+    <Row gap={0}>
+      <IconButton
+        icon={copyIcon}
+        label="Copy"
+        disabled={isBlank}
+        onPress={() => void copyText().catch(showClipboardError)}
+      />
+      <IconButton
+        icon={clipboardPasteIcon}
+        label="Paste"
+        onPress={() => void pasteText().catch(showClipboardError)}
+      />
+      <IconButton
+        icon={trashIcon}
+        label="Delete"
+        disabled={isBlank}
+        onPress={() => void confirmDelete()}
+      />
+    </Row>
+  );
+  const header = (
+    <Row gap={SPACING.xs} style={styles.titleRow}>
+      <TextField
+        ref={titleRef}
+        label="Title"
+        placeholder="Title"
+        returnKeyType="next"
+        value={title}
+        error={errors.title}
+        trailing={
+          title.length >= TITLE_COUNTER_MIN_LENGTH && (
+            <Text variant="caption" color="textMuted" style={styles.titleCounter}>
+              {title.length} / {MAX_NOTE_TITLE_LENGTH}
+            </Text>
+          )
+        }
+        onChangeText={(text) => saveField('title', text)}
+        onSubmitEditing={() => bodyRef.current?.focus()}
+        containerStyle={styles.fill}
+        style={styles.titleInput}
+      />
+      {!hasFooter && buttons}
+    </Row>
+  );
+
+  return (
+    <Screen header={header}>
+      <Fill style={styles.body}>
+        <TextField
+          ref={bodyRef}
+          label="Note text"
+          placeholder="Write something. It saves as you type."
+          multiline
+          value={body}
+          error={errors.body}
+          onChangeText={(text) => saveField('body', text)}
+          onSelectionChange={({ nativeEvent }) => {
+            selectionRef.current = nativeEvent.selection;
+          }}
+          containerStyle={styles.fill}
+        />
+        <Row style={styles.statusRow}>
+          <Fill>
+            <Text variant="caption" color="textMuted">
+              {formatNumber(body.length)} / {formatNumber(MAX_NOTE_BODY_LENGTH)}
+            </Text>
+          </Fill>
+          {hasFooter && buttons}
+        </Row>
+      </Fill>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ gutter, isCompact }) => ({
+  fill: { flex: 1 },
+  titleRow: { alignItems: 'flex-start' },
+  titleInput: { fontFamily: FONT_FAMILIES.semibold },
+  titleCounter: { paddingRight: SPACING.sm },
+  body: { paddingHorizontal: gutter, paddingTop: isCompact ? SPACING.xs : 0 },
+  statusRow: { paddingLeft: SPACING.xs, paddingVertical: isCompact ? 2 : SPACING.xs },
+}));

@@ -1,0 +1,107 @@
+import quillInkIcon from '@iconify-icons/game-icons/quill-ink';
+import plusIcon from '@iconify-icons/lucide/plus';
+import searchXIcon from '@iconify-icons/lucide/search-x';
+import { useCallback, useDeferredValue, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { formatAge } from '../../features/clock/formatAge';
+import { useNow } from '../../features/clock/useNow';
+import { notesCollection } from '../../features/notes/notesCollection';
+import {
+  createNoteSearch,
+  sortNotesByUpdateTime,
+  type NoteRecord,
+} from '../../features/notes/noteSearch';
+import { useCollection } from '../../features/storage/storageHooks';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { useToolHost } from '../../host/ToolHost';
+import { useRuntime, useSingleton } from '../../services/runtime';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { ListBody, Screen, ScrollBody } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { SPACING, useTheme } from '../../ui/theme';
+import { createBlankNote } from './noteActions';
+import { NoteRow } from './NoteRow';
+
+/** Below this height, "New note" sits beside the search field. */
+const FOOTER_MIN_HEIGHT = 400;
+
+const noteListState = defineToolState({ query: '' });
+
+/** A list that the editor covers does not follow the keystrokes, whose cost would grow with it. */
+function useNotesWhileVisible(): readonly NoteRecord[] {
+  const notes = useCollection(notesCollection);
+  const { isVisible } = useToolHost();
+  const subscribe = useCallback(
+    (listener: () => void) => (isVisible ? notes.subscribe(listener) : () => undefined),
+    [notes, isVisible],
+  );
+  return useSyncExternalStore(subscribe, notes.getRecords);
+}
+
+export function NoteList(): ReactNode {
+  const runtime = useRuntime();
+  const { navigateToTool, contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const [{ query: typedQuery }, setState] = useToolState(noteListState);
+  const query = useDeferredValue(typedQuery.trim());
+  const searchNotes = useSingleton(createNoteSearch);
+  const allRecords = useNotesWhileVisible();
+  const records = useMemo(
+    () => (query === '' ? sortNotesByUpdateTime(allRecords) : searchNotes(query)),
+    [allRecords, query, searchNotes],
+  );
+  const nowMs = useNow();
+  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  const newNoteAction = {
+    label: 'New note',
+    icon: plusIcon,
+    onPress() {
+      setState({ query: '' });
+      navigateToTool({ toolId: 'notepad', params: { noteId: createBlankNote(runtime) } });
+    },
+  };
+
+  if (allRecords.length === 0) {
+    return (
+      <ScrollBody>
+        <EmptyState
+          icon={quillInkIcon}
+          title="No notes yet"
+          message="Keep gear lists, routes and loot splits here. Notes save as you type."
+          action={newNoteAction}
+        />
+      </ScrollBody>
+    );
+  }
+
+  const header = (
+    <Row gap={SPACING.xs}>
+      <SearchField
+        label="Search notes"
+        value={typedQuery}
+        onChangeText={(text) => setState({ query: text })}
+        containerStyle={{ flex: 1 }}
+      />
+      {!hasFooter && <IconButton {...newNoteAction} color="accent" />}
+    </Row>
+  );
+  return (
+    <Screen header={header} footer={hasFooter && <Button {...newNoteAction} />}>
+      {records.length > 0 ? (
+        <ListBody
+          data={records}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <NoteRow record={item} query={query} ageLabel={formatAge(nowMs - item.updatedAtMs)} />
+          )}
+        />
+      ) : (
+        <ScrollBody>
+          <EmptyState icon={searchXIcon} title="No matching note" message="Try fewer words." />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

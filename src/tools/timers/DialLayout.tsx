@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../game/clamp';
+import { useToolHost } from '../../host/ToolHost';
+import type { ColorName } from '../../ui/colors';
+import { Fill, Row } from '../../ui/layout';
+import { ProgressRing } from '../../ui/progress';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { TimerIcon, type TimerIconProps } from './TimerIcon';
+
+const TALL_LAYOUT_MIN_HEIGHT = 480;
+
+interface DialLayoutProps {
+  preset: TimerIconProps['preset'];
+  figure: string;
+  caption: string;
+  fraction: number;
+  colors: { ring: ColorName; figure: ColorName };
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+/** One large figure: inside a ring where there is height, otherwise beside it. */
+export function DialLayout(props: DialLayoutProps): ReactNode {
+  const { preset, figure, caption, fraction, colors, footer, children } = props;
+  const { contentSize } = useToolHost();
+  const { isCompact } = useTheme();
+  const isTall = !isCompact && contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  const sideRingSize = isCompact ? 56 : 96;
+  const ringSize = isTall ? clamp(contentSize.height * 0.4, 200, 280) : sideRingSize;
+  const figureText = (
+    <Text variant="display" color={colors.figure} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      {figure}
+    </Text>
+  );
+  const captionText = (
+    <Text color="textMuted" align={isTall ? 'center' : undefined}>
+      {caption}
+    </Text>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScrollBody>
+        {isTall ? (
+          <View style={styles.tallDial}>
+            <ProgressRing size={ringSize} fraction={fraction} color={colors.ring}>
+              <TimerIcon preset={preset} size={ringSize * 0.28} />
+              <View style={styles.tallFigure}>{figureText}</View>
+            </ProgressRing>
+            {captionText}
+          </View>
+        ) : (
+          <Row gap={SPACING.md} style={styles.wideDial}>
+            <ProgressRing size={ringSize} fraction={fraction} color={colors.ring}>
+              <TimerIcon preset={preset} size={ringSize * 0.78} />
+            </ProgressRing>
+            <Fill>
+              {figureText}
+              {captionText}
+            </Fill>
+          </Row>
+        )}
+        {children}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tallDial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  tallFigure: { paddingTop: SPACING.sm },
+  wideDial: { flexGrow: 1 },
+});

@@ -1,0 +1,39 @@
+import playIcon from '@iconify-icons/lucide/play';
+import type { ReactNode } from 'react';
+import { useNow } from '../../features/clock/useNow';
+import type { TimerPreset } from '../../features/timers/timersCollection';
+import { getRunEndMs } from '../../features/timers/timerState';
+import { formatDuration } from '../../game/duration';
+import { useToolHeader } from '../../host/useToolHeader';
+import { Button } from '../../ui/Button';
+import { DialLayout } from './DialLayout';
+import { STATE_COLORS } from './stateColors';
+import { TickOffsetRow } from './TickOffsetRow';
+import { formatEndTime } from './timerLabels';
+import { useStartPreset } from './usePresets';
+import { useTickOffset } from './useTickOffset';
+
+export function PresetDetail({ preset }: { preset: TimerPreset }): ReactNode {
+  const startPreset = useStartPreset();
+  const [offsetMinutes] = useTickOffset();
+  const nowMs = useNow();
+  useToolHeader({ title: preset.name });
+  const endTime = formatEndTime(getRunEndMs(preset, nowMs, offsetMinutes), nowMs);
+
+  return (
+    <DialLayout
+      preset={preset}
+      figure={formatDuration(preset.durationSeconds)}
+      caption={
+        preset.growth
+          ? `Ready ${endTime} if planted now`
+          : `${preset.group} · ends ${endTime} if started now`
+      }
+      fraction={0}
+      colors={STATE_COLORS.running}
+      footer={<Button icon={playIcon} label="Start timer" onPress={() => startPreset(preset)} />}
+    >
+      {preset.growth && <TickOffsetRow />}
+    </DialLayout>
+  );
+}

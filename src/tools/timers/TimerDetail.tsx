@@ -1,0 +1,90 @@
+import pencilIcon from '@iconify-icons/lucide/pencil';
+import timerResetIcon from '@iconify-icons/lucide/timer-reset';
+import trashIcon from '@iconify-icons/lucide/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { deleteTimer, resetTimer } from '../../features/timers/timerActions';
+import type { Timer } from '../../features/timers/timersCollection';
+import { getElapsedFraction, getTimerState } from '../../features/timers/timerState';
+import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
+import { useRuntime } from '../../services/runtime';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { SPACING, useTheme } from '../../ui/theme';
+import { DialLayout } from './DialLayout';
+import { STATE_COLORS } from './stateColors';
+import { formatTimerFigure, formatTimerStatus, getTickIntervalMs } from './timerLabels';
+import { useMainAction } from './useMainAction';
+import { useTimerClock } from './useTimerClock';
+
+export function TimerDetail({ timerId, timer }: { timerId: string; timer: Timer }): ReactNode {
+  const runtime = useRuntime();
+  const { navigateToTool, navigateBack, requestConfirmation } = useToolHost();
+  const { isCompact } = useTheme();
+  const nowMs = useTimerClock([timer], getTickIntervalMs);
+  const state = getTimerState(timer, nowMs);
+  const mainAction = useMainAction(timerId, state);
+  useToolHeader({ title: timer.name });
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this timer?',
+      message: timer.name,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigateBack();
+    deleteTimer(runtime, timerId);
+  }
+
+  const secondaryActions = [
+    { label: 'Delete', icon: trashIcon, onPress: () => void confirmDelete() },
+    {
+      label: 'Edit',
+      icon: pencilIcon,
+      onPress: () => navigateToTool({ toolId: 'timers', params: { timerId, view: 'edit' } }),
+    },
+    {
+      label: 'Reset',
+      icon: timerResetIcon,
+      disabled: state === 'idle',
+      onPress: () => resetTimer(runtime, timerId),
+    },
+  ];
+  const footer = isCompact ? (
+    <Row gap={SPACING.xs}>
+      {secondaryActions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+      <Button {...mainAction} style={styles.button} />
+    </Row>
+  ) : (
+    <>
+      <Row style={styles.secondaryRow}>
+        {secondaryActions.map((action) => (
+          <Button key={action.label} {...action} variant="secondary" style={styles.secondary} />
+        ))}
+      </Row>
+      <Button {...mainAction} />
+    </>
+  );
+  return (
+    <DialLayout
+      preset={timer.preset}
+      figure={formatTimerFigure(timer, nowMs)}
+      caption={formatTimerStatus(timer, nowMs)}
+      fraction={getElapsedFraction(timer, nowMs)}
+      colors={STATE_COLORS[state]}
+      footer={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  secondaryRow: { flexWrap: 'wrap' },
+  secondary: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

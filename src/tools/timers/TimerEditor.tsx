@@ -1,0 +1,118 @@
+import checkIcon from '@iconify-icons/lucide/check';
+import playIcon from '@iconify-icons/lucide/play';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration, parseDuration } from '../../game/duration';
+import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
+import { Button } from '../../ui/Button';
+import { Keypad } from '../../ui/Keypad';
+import { Row } from '../../ui/layout';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { SPACING, useTheme } from '../../ui/theme';
+import { applyDurationKey, createWideKeypad, TALL_KEYPAD } from './durationKeypad';
+import type { TimerRecord } from './timerOrder';
+import { useTimerEditor } from './useTimerEditor';
+
+const TALL_LAYOUT_MIN_HEIGHT = 480;
+const SUBMIT_KEY_VALUE = 'submit';
+
+/** Shows how a text without units was read, such as `1h 20m` for `80`. */
+function DurationPreview({ text }: { text: string }): ReactNode {
+  const seconds = parseDuration(text);
+  if (seconds === null || formatDuration(seconds) === text) return null;
+  return (
+    <Text variant="small" color="accent" numberOfLines={1} style={styles.preview}>
+      {formatDuration(seconds)}
+    </Text>
+  );
+}
+
+/** Edits `record`, or creates a timer without one. */
+export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'value'> }): ReactNode {
+  const { contentSize } = useToolHost();
+  const { isCompact, gap } = useTheme();
+  const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
+  const isNew = record === undefined;
+  const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  useToolHeader({ title: isNew ? 'New timer' : 'Edit timer', onBack: leave });
+
+  const mainAction = {
+    label: isNew ? 'Start' : 'Save',
+    icon: isNew ? playIcon : checkIcon,
+    onPress: () => submit({ shouldStart: isNew }),
+  };
+  const { label, icon } = mainAction;
+  const wideKeypad = createWideKeypad(
+    isCompact ? { value: SUBMIT_KEY_VALUE, label, icon, kind: 'primary' } : undefined,
+  );
+
+  function pressKey(keyValue: string): void {
+    if (keyValue === SUBMIT_KEY_VALUE) mainAction.onPress();
+    else updateDraft({ durationText: applyDurationKey(draft.durationText, keyValue) });
+  }
+
+  const footer = (
+    <Row>
+      {isNew && (
+        <Button
+          variant="secondary"
+          label="Save"
+          onPress={() => submit({ shouldStart: false })}
+          style={styles.fill}
+        />
+      )}
+      <Button {...mainAction} style={styles.fill} />
+    </Row>
+  );
+  return (
+    <Screen footer={!isCompact && footer}>
+      <ScrollBody contentContainerStyle={styles.content}>
+        <View style={[{ gap }, !isTall && styles.fieldRow]}>
+          <TextField
+            label="Name"
+            placeholder="Name"
+            isLabelVisible={isTall}
+            selectTextOnFocus
+            value={draft.name}
+            error={errors.name}
+            onChangeText={(name) => updateDraft({ name })}
+            containerStyle={!isTall && styles.nameColumn}
+          />
+          <TextField
+            label="Duration"
+            placeholder="80m, 1h20, 1:20:00"
+            isLabelVisible={isTall}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={draft.durationText}
+            error={errors.durationSeconds}
+            trailing={<DurationPreview text={draft.durationText} />}
+            onChangeText={(durationText) => updateDraft({ durationText })}
+            onSubmitEditing={mainAction.onPress}
+            containerStyle={!isTall && styles.durationColumn}
+            style={isTall && styles.largeInput}
+          />
+        </View>
+        <Keypad
+          rows={isTall ? TALL_KEYPAD : wideKeypad}
+          onPressKey={pressKey}
+          style={styles.keypad}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xs, justifyContent: 'space-between' },
+  fill: { flex: 1 },
+  fieldRow: { flexDirection: 'row' },
+  nameColumn: { flex: 2 },
+  durationColumn: { flex: 3 },
+  largeInput: { fontSize: 22, minHeight: 60 },
+  preview: { paddingRight: SPACING.md, maxWidth: '55%' },
+  keypad: { flexGrow: 1, maxHeight: 360 },
+});

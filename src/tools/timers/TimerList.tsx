@@ -1,0 +1,116 @@
+import hourglassIcon from '@iconify-icons/game-icons/hourglass';
+import plusIcon from '@iconify-icons/lucide/plus';
+import sproutIcon from '@iconify-icons/lucide/sprout';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRecords } from '../../features/storage/storageHooks';
+import { timersCollection } from '../../features/timers/timersCollection';
+import { useToolHost } from '../../host/ToolHost';
+import { Button } from '../../ui/Button';
+import { Chip, ChipRow } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Fill, Row, SectionHeading } from '../../ui/layout';
+import { ListBody, Screen, ScrollBody } from '../../ui/Screen';
+import { SPACING, useTheme } from '../../ui/theme';
+import { AlertBanner } from './AlertBanner';
+import { TimerIcon } from './TimerIcon';
+import { getTickIntervalMs } from './timerLabels';
+import { sortTimers, type TimerRecord } from './timerOrder';
+import { TimerRow } from './TimerRow';
+import { useQuickPresets, useStartPreset } from './usePresets';
+import { useTimerClock } from './useTimerClock';
+
+/** Below this height, the two actions share a line with the presets. */
+const FOOTER_MIN_HEIGHT = 400;
+
+const QuickPresets = memo(function QuickPresets(): ReactNode {
+  const startPreset = useStartPreset();
+  const { isCompact } = useTheme();
+  return (
+    <ChipRow>
+      {useQuickPresets().map((preset) => (
+        <Chip
+          key={preset.id}
+          label={preset.name}
+          leading={<TimerIcon preset={preset} size={isCompact ? 20 : 24} />}
+          onPress={() => startPreset(preset)}
+        />
+      ))}
+    </ChipRow>
+  );
+});
+
+function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode {
+  const nowMs = useTimerClock(
+    records.map(({ value }) => value),
+    getTickIntervalMs,
+  );
+  return (
+    <ListBody
+      data={sortTimers(records, nowMs)}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={AlertBanner}
+      renderItem={({ item }) => <TimerRow timerId={item.id} timer={item.value} nowMs={nowMs} />}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+export function TimerList(): ReactNode {
+  const { navigateToTool, contentSize } = useToolHost();
+  const { gutter, isCompact } = useTheme();
+  const records = useRecords(timersCollection);
+  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  const presetsAction = {
+    label: 'Presets',
+    icon: sproutIcon,
+    onPress: () => navigateToTool({ toolId: 'timers', params: { view: 'presets' } }),
+  };
+  const newTimerAction = {
+    label: 'New timer',
+    icon: plusIcon,
+    onPress: () => navigateToTool({ toolId: 'timers', params: { view: 'new' } }),
+  };
+
+  const header = hasFooter ? (
+    <>
+      <SectionHeading title="Tap to start" />
+      <QuickPresets />
+    </>
+  ) : (
+    <Row gap={0}>
+      <Fill style={{ paddingRight: gutter }}>
+        <QuickPresets />
+      </Fill>
+      <IconButton {...presetsAction} color="accent" />
+      <IconButton {...newTimerAction} color="accent" />
+    </Row>
+  );
+  const footer = (
+    <Row>
+      <Button {...presetsAction} variant="secondary" style={styles.button} />
+      <Button {...newTimerAction} style={styles.button} />
+    </Row>
+  );
+  return (
+    <Screen header={header} footer={hasFooter && footer}>
+      {records.length > 0 ? (
+        <TimerRows records={records} />
+      ) : (
+        <ScrollBody>
+          <EmptyState
+            icon={hourglassIcon}
+            title="No timers yet"
+            message="Tap a preset above, or make your own timer. It alerts you even while you play."
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  listContent: { paddingTop: 2, paddingBottom: SPACING.lg },
+});

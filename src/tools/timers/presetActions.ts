@@ -1,0 +1,40 @@
+import { getPlayerKey } from '../../features/player/defaultPlayer';
+import { settingsDocument } from '../../features/settings/settings';
+import { getCollection } from '../../features/storage/collection';
+import { readDocument } from '../../features/storage/document';
+import { recentPresetsCollection } from '../../features/timers/recentPresets';
+import { createTimer, restartTimer } from '../../features/timers/timerActions';
+import { timersCollection, type TimerPreset } from '../../features/timers/timersCollection';
+import { getRemainingMs, getTimerState } from '../../features/timers/timerState';
+import type { Runtime } from '../../services/runtime';
+import type { TimerRecord } from './timerOrder';
+
+/** The default player's timers of `presetId`: one that is not in progress, or the first to end. */
+export function findPresetTimer(
+  runtime: Runtime,
+  presetId: string,
+): { timerId: string; isInProgress: boolean } | undefined {
+  const nowMs = Date.now();
+  const playerKey = getPlayerKey(readDocument(runtime, settingsDocument).defaultPlayer);
+  const isInProgress = ({ value }: TimerRecord): boolean =>
+    ['running', 'paused'].includes(getTimerState(value, nowMs));
+  const records = getCollection(runtime, timersCollection)
+    .getRecords()
+    .filter(
+      ({ value: { preset } }) =>
+        preset?.id === presetId &&
+        (preset.playerName === null || getPlayerKey(preset.playerName) === playerKey),
+    )
+    .sort((first, second) => getRemainingMs(first.value, nowMs) - getRemainingMs(second.value, nowMs));
+  const record = records.find((candidate) => !isInProgress(candidate)) ?? records[0];
+  return record && { timerId: record.id, isInProgress: isInProgress(record) };
+}
+
+/** Restarts the timer `timerId` of `preset`, or starts a new one. */
+export function startPreset(runtime: Runtime, preset: TimerPreset, timerId?: string): void {
+  const { id, itemId = null, metricId, growth = null } = preset;
+  const playerName = growth && readDocument(runtime, settingsDocument).defaultPlayer;
+  const origin = { id, itemId, metricId, growth, playerName };
+  restartTimer(runtime, timerId ?? createTimer(runtime, preset, origin));
+  getCollection(runtime, recentPresetsCollection).put(id, { usedAtMs: Date.now() });
+}

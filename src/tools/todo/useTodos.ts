@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useDefaultPlayer } from '../../features/player/defaultPlayer';
+import { useRecords } from '../../features/storage/storageHooks';
+import { levelGoalsCollection, todosCollection } from '../../features/todos/todoCollections';
+import { mergeTodoRecords, type TodoRecord } from '../../features/todos/todoList';
+
+/** The default player's list, and the number of goals that other players hold. */
+export function useTodos(): { records: TodoRecord[]; otherGoalCount: number } {
+  const sharedRecords = useRecords(todosCollection);
+  const goalRecords = useRecords(levelGoalsCollection);
+  const playerName = useDefaultPlayer()?.name ?? null;
+  return useMemo(
+    () => ({
+      records: mergeTodoRecords(sharedRecords, goalRecords, playerName),
+      otherGoalCount: goalRecords.length - mergeTodoRecords([], goalRecords, playerName).length,
+    }),
+    [sharedRecords, goalRecords, playerName],
+  );
+}
