@@ -4,7 +4,11 @@ import { defineScenes } from './defineScenes';
 const toolId = 'todo';
 
 const TODOS = {
-  'player.level-goals/oak tree/agility': { text: 'Get 99 Agility', skillId: 'agility', targetLevel: 99 },
+  'player.level-goals/oak tree/agility': {
+    text: 'Get 99 Agility',
+    skillId: 'agility',
+    targetLevel: 99,
+  },
   'todos/seeds': { text: 'Buy ranarr seeds', skillId: 'farming' },
   'todos/quests': {
     text: 'Finish Recipe for Disaster, then buy the gloves and start on the Fremennik diary',

@@ -7,7 +7,10 @@ export interface FormValidation<Values> {
 }
 
 /** Validates every field, and returns one message per invalid field. */
-export function validateForm<Values>(schema: Schema<Values>, values: object): FormValidation<Values> {
+export function validateForm<Values>(
+  schema: Schema<Values>,
+  values: object,
+): FormValidation<Values> {
   try {
     return { input: schema.validateSync(values, { abortEarly: false }), errors: {} };
   } catch (error) {

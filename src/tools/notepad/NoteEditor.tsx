@@ -2,7 +2,11 @@ import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
 import copyIcon from '@iconify-icons/lucide/copy';
 import trashIcon from '@iconify-icons/lucide/trash-2';
 import { useRef, useState, type ReactNode } from 'react';
-import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH, notesCollection } from '../../features/notes/notesCollection';
+import {
+  MAX_NOTE_BODY_LENGTH,
+  MAX_NOTE_TITLE_LENGTH,
+  notesCollection,
+} from '../../features/notes/notesCollection';
 import { useCollection } from '../../features/storage/storageHooks';
 import { formatNumber } from '../../game/quantity';
 import { useToolHost } from '../../host/ToolHost';

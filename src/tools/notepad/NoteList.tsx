@@ -1,7 +1,13 @@
 import quillInkIcon from '@iconify-icons/game-icons/quill-ink';
 import plusIcon from '@iconify-icons/lucide/plus';
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import { useCallback, useDeferredValue, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { formatAge } from '../../features/clock/formatAge';
 import { useNow } from '../../features/clock/useNow';
 import { notesCollection } from '../../features/notes/notesCollection';

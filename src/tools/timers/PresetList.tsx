@@ -141,7 +141,8 @@ export function PresetList(): ReactNode {
             message="Check the spelling, or set the time yourself."
             action={{
               label: 'New timer',
-              onPress: () => navigateToTool({ toolId: 'timers', params: { view: 'new' } }, 'replace'),
+              onPress: () =>
+                navigateToTool({ toolId: 'timers', params: { view: 'new' } }, 'replace'),
             }}
           />
         </ScrollBody>

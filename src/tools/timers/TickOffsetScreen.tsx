@@ -83,9 +83,9 @@ export function TickOffsetScreen(): ReactNode {
         </Card>
         <Button icon={sproutIcon} label="A crop just grew" onPress={() => void calibrateOffset()} />
         <Text color="textMuted">
-          Crops grow on a shared clock, and each account runs up to {MAX_TICK_OFFSET_MINUTES} minutes
-          ahead of it. Stand by a patch and tap the button as it changes, or enter RuneLite’s farming
-          tick offset. It applies to the timers that you start from now on.
+          Crops grow on a shared clock, and each account runs up to {MAX_TICK_OFFSET_MINUTES}{' '}
+          minutes ahead of it. Stand by a patch and tap the button as it changes, or enter
+          RuneLite’s farming tick offset. It applies to the timers that you start from now on.
         </Text>
         <PlayerPicker />
       </ScrollBody>

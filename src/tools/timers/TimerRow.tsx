@@ -19,7 +19,11 @@ interface TimerRowProps {
   nowMs: number;
 }
 
-export const TimerRow = memo(function TimerRow({ timerId, timer, nowMs }: TimerRowProps): ReactNode {
+export const TimerRow = memo(function TimerRow({
+  timerId,
+  timer,
+  nowMs,
+}: TimerRowProps): ReactNode {
   const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();

@@ -40,7 +40,9 @@ function PresetRoute({ presetId }: { presetId: string }): ReactNode {
   return preset ? <PresetDetail preset={preset} /> : <NotFound title="Preset not found" />;
 }
 
-export function TimersTool({ params: { timerId, presetId, view } }: ToolProps<'timers'>): ReactNode {
+export function TimersTool({
+  params: { timerId, presetId, view },
+}: ToolProps<'timers'>): ReactNode {
   if (timerId !== undefined) return <TimerRoute timerId={timerId} isEditing={view === 'edit'} />;
   if (presetId !== undefined) return <PresetRoute presetId={presetId} />;
   if (view === 'new') return <TimerEditor />;

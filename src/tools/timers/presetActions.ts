@@ -25,7 +25,9 @@ export function findPresetTimer(
         preset?.id === presetId &&
         (preset.playerName === null || getPlayerKey(preset.playerName) === playerKey),
     )
-    .sort((first, second) => getRemainingMs(first.value, nowMs) - getRemainingMs(second.value, nowMs));
+    .sort(
+      (first, second) => getRemainingMs(first.value, nowMs) - getRemainingMs(second.value, nowMs),
+    );
   const record = records.find((candidate) => !isInProgress(candidate)) ?? records[0];
   return record && { timerId: record.id, isInProgress: isInProgress(record) };
 }

@@ -24,7 +24,9 @@ export function formatRemainingTime(remainingMs: number): string {
   if (seconds > DAY_SECONDS) return `${Math.floor(hours / 24)}d ${hours % 24}h`;
   const minutes = Math.floor(seconds / 60) % 60;
   const secondsText = padTwoDigits(seconds % 60);
-  return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${secondsText}` : `${minutes}:${secondsText}`;
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${secondsText}`
+    : `${minutes}:${secondsText}`;
 }
 
 /** At most four characters: `45s`, `42m`, `1h20`, `13h` or `3d`. */

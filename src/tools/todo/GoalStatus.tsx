@@ -20,7 +20,7 @@ export function GoalStatus({ skillId, targetLevel, skills }: GoalStatusProps): R
   if (progress === null || progress.remainingXp === 0) {
     return (
       <Text variant="small" color={progress ? 'positive' : 'textMuted'}>
-        {progress ? `Level ${targetLevel} reached` : `Level – of ${targetLevel}`}
+        {progress ? `Level ${targetLevel} reached` : `Goal: level ${targetLevel}`}
       </Text>
     );
   }

@@ -33,7 +33,13 @@ export function NewTodoField({ onAdd }: { onAdd: () => void }): ReactNode {
       onChangeText={(newText) => setState({ text: newText, error: null })}
       onSubmitEditing={addTodo}
       trailing={
-        <IconButton icon={plusIcon} label="Add" color="accent" onPress={addTodo} style={styles.add} />
+        <IconButton
+          icon={plusIcon}
+          label="Add"
+          color="accent"
+          onPress={addTodo}
+          style={styles.add}
+        />
       }
       containerStyle={styles.field}
     />

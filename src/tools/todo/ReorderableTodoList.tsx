@@ -16,7 +16,11 @@ interface ReorderableTodoListProps {
 }
 
 /** The dragged row is drawn above the list, because the list may recycle its cell. */
-export function ReorderableTodoList({ records, skills, footer }: ReorderableTodoListProps): ReactNode {
+export function ReorderableTodoList({
+  records,
+  skills,
+  footer,
+}: ReorderableTodoListProps): ReactNode {
   const runtime = useRuntime();
   const styles = useStyles();
   const [draggedId, setDraggedId] = useState<string | null>(null);
@@ -45,7 +49,10 @@ export function ReorderableTodoList({ records, skills, footer }: ReorderableTodo
       {draggedRecord && (
         <>
           <Animated.View style={[styles.dropLine, { transform: [{ translateY: dropLineY }] }]} />
-          <Animated.View aria-hidden style={[styles.floating, { transform: [{ translateY: rowY }] }]}>
+          <Animated.View
+            aria-hidden
+            style={[styles.floating, { transform: [{ translateY: rowY }] }]}
+          >
             <TodoRow {...rowProps} record={draggedRecord} dragRole="floating" />
           </Animated.View>
         </>
@@ -58,7 +65,14 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
   viewport: { overflow: 'hidden' },
   // The last handle can scroll clear of a window's resize handle.
   listContent: { paddingBottom: SPACING.xl },
-  floating: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.92, pointerEvents: 'none' },
+  floating: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.92,
+    pointerEvents: 'none',
+  },
   dropLine: {
     position: 'absolute',
     top: isCompact ? 1 : 3,

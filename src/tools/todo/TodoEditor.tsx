@@ -32,7 +32,13 @@ const SKILL_OPTIONS: ChoiceOption<SkillId | 'none'>[] = [
 
 const todoDrafts = defineDrafts<TodoDraft>();
 
-function GoalPreview({ skillId, targetLevel }: { skillId: SkillId; targetLevel: number }): ReactNode {
+function GoalPreview({
+  skillId,
+  targetLevel,
+}: {
+  skillId: SkillId;
+  targetLevel: number;
+}): ReactNode {
   const { player, skills } = usePlayerProfile();
   if (player === null) return <PlayerPicker />;
   return (
@@ -112,7 +118,7 @@ export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord
                 Skill
               </Text>
             )}
-            <Picker
+            <Picker<SkillId | 'none'>
               label="Skill"
               options={SKILL_OPTIONS}
               selectedValue={draft.skillId ?? 'none'}

@@ -32,7 +32,8 @@ const FILTER_OPTIONS: { value: TodoFilter; label: string }[] = [
 const EMPTY_TEXTS = {
   all: {
     title: 'No to-dos yet',
-    message: 'Add one above. A goal like “Get 70 agility” follows your hiscores and ticks itself off.',
+    message:
+      'Add one above. A goal like “Get 70 agility” follows your hiscores and ticks itself off.',
   },
   open: { title: 'Nothing open', message: 'Everything is done. Add your next goal above.' },
   done: { title: 'Nothing done yet', message: 'Tick a to-do and it shows up here.' },
@@ -44,7 +45,8 @@ function GoalOwner({ otherGoalCount }: { otherGoalCount: number }): ReactNode {
       <PlayerPicker />
       {otherGoalCount > 0 && (
         <Text variant="small" color="textMuted" align="center">
-          {formatCount(otherGoalCount, 'level goal belongs', 'level goals belong')} to another player.
+          {formatCount(otherGoalCount, 'level goal belongs', 'level goals belong')} to another
+          player.
         </Text>
       )}
     </View>
@@ -93,7 +95,8 @@ export function TodoListScreen(): ReactNode {
       {hasTabs && <SegmentedControl {...filterProps} />}
     </>
   );
-  const hasGoals = otherGoalCount > 0 || shownRecords.some(({ value }) => value.targetLevel !== null);
+  const hasGoals =
+    otherGoalCount > 0 || shownRecords.some(({ value }) => value.targetLevel !== null);
   const goalOwner = hasGoals && <GoalOwner otherGoalCount={otherGoalCount} />;
 
   return (
@@ -108,7 +111,10 @@ export function TodoListScreen(): ReactNode {
         />
       ) : (
         <ScrollBody>
-          <EmptyState icon={checklistIcon} {...EMPTY_TEXTS[records.length === 0 ? 'all' : filter]} />
+          <EmptyState
+            icon={checklistIcon}
+            {...EMPTY_TEXTS[records.length === 0 ? 'all' : filter]}
+          />
           {goalOwner}
         </ScrollBody>
       )}

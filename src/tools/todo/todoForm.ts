@@ -28,7 +28,11 @@ const formSchema = object({
 });
 
 /** A target level without a skill is ignored. */
-export function validateTodoDraft({ text, skillId, targetLevelText }: TodoDraft): FormValidation<TodoInput> {
+export function validateTodoDraft({
+  text,
+  skillId,
+  targetLevelText,
+}: TodoDraft): FormValidation<TodoInput> {
   const hasTarget = skillId !== null && targetLevelText.trim() !== '';
   const values = {
     text: text.replace(/\s+/g, ' ').trim(),
