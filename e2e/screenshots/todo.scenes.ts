@@ -41,8 +41,8 @@ defineScenes('todo', [
     async act(surface, { page }) {
       const handle = surface.getByLabel('Reorder Get 99 Agility');
       await handle.hover();
-      await page.mouse.down();
       const { x = 0, y = 0 } = (await handle.boundingBox()) ?? {};
+      await page.mouse.down();
       await page.mouse.move(x, y + 100, { steps: 4 });
     },
   },

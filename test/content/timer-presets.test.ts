@@ -1,4 +1,7 @@
-import { createTimerPresetSearch, timerPresetsContent } from '../../src/features/timers/timerPresets';
+import {
+  createTimerPresetSearch,
+  timerPresetsContent,
+} from '../../src/features/timers/timerPresets';
 import { timersCollection } from '../../src/features/timers/timersCollection';
 import { getCollection } from '../../src/features/storage/collection';
 import { startPreset } from '../../src/tools/timers/presetActions';

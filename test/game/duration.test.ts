@@ -23,12 +23,23 @@ test.each([
   expect(parseDuration(text)).toBe(expectedSeconds);
 });
 
-test.each(['', ' ', 'h', '-5m', '1:75', '1:2:3:4', '20m1h', '5m5m', '1 20', '10s5', '5x', '⏰', '<b>1m</b>'])(
-  'rejects "%s"',
-  (text) => {
-    expect(parseDuration(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  ' ',
+  'h',
+  '-5m',
+  '1:75',
+  '1:2:3:4',
+  '20m1h',
+  '5m5m',
+  '1 20',
+  '10s5',
+  '5x',
+  '⏰',
+  '<b>1m</b>',
+])('rejects "%s"', (text) => {
+  expect(parseDuration(text)).toBeNull();
+});
 
 test('rejects a 100,000-character paste', () => {
   expect(parseDuration('1'.repeat(100_000))).toBeNull();

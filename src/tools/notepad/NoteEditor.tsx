@@ -118,13 +118,6 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
         returnKeyType="next"
         value={title}
         error={errors.title}
-        trailing={
-          title.length >= TITLE_COUNTER_MIN_LENGTH && (
-            <Text variant="caption" color="textMuted" style={styles.titleCounter}>
-              {title.length} / {MAX_NOTE_TITLE_LENGTH}
-            </Text>
-          )
-        }
         onChangeText={(text) => saveField('title', text)}
         onSubmitEditing={() => bodyRef.current?.focus()}
         containerStyle={styles.fill}
@@ -153,6 +146,8 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
         <Row style={styles.statusRow}>
           <Fill>
             <Text variant="caption" color="textMuted">
+              {title.length >= TITLE_COUNTER_MIN_LENGTH &&
+                `Title ${title.length} / ${MAX_NOTE_TITLE_LENGTH} · `}
               {formatNumber(body.length)} / {formatNumber(MAX_NOTE_BODY_LENGTH)}
             </Text>
           </Fill>
@@ -167,7 +162,6 @@ const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   fill: { flex: 1 },
   titleRow: { alignItems: 'flex-start' },
   titleInput: { fontFamily: FONT_FAMILIES.semibold },
-  titleCounter: { paddingRight: SPACING.sm },
   body: { paddingHorizontal: gutter, paddingTop: isCompact ? SPACING.xs : 0 },
   statusRow: { paddingLeft: SPACING.xs, paddingVertical: isCompact ? 2 : SPACING.xs },
 }));

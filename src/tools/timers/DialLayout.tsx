@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
 import type { ColorName } from '../../ui/colors';
-import { Fill, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -57,10 +57,10 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
             <ProgressRing size={ringSize} fraction={fraction} color={colors.ring}>
               <TimerIcon preset={preset} size={ringSize * 0.78} />
             </ProgressRing>
-            <Fill>
+            <View style={styles.wideLabels}>
               {figureText}
               {captionText}
-            </Fill>
+            </View>
           </Row>
         )}
         {children}
@@ -72,5 +72,6 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
 const styles = StyleSheet.create({
   tallDial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   tallFigure: { paddingTop: SPACING.sm },
-  wideDial: { flexGrow: 1 },
+  wideDial: { flexGrow: 1, justifyContent: 'center' },
+  wideLabels: { flexShrink: 1 },
 });

@@ -18,12 +18,17 @@ export function PresetDetail({ preset }: { preset: TimerPreset }): ReactNode {
   const [offsetMinutes] = useTickOffset();
   const nowMs = useNow();
   useToolHeader({ title: preset.name });
-  const endTime = formatEndTime(getRunEndMs(preset, nowMs, offsetMinutes), nowMs);
+  const endsAtMs = getRunEndMs(preset, nowMs, offsetMinutes);
+  const endTime = formatEndTime(endsAtMs, nowMs);
+  // A crop planted between two growth ticks needs less than its full duration.
+  const runSeconds = preset.growth
+    ? Math.ceil((endsAtMs - nowMs) / 60_000) * 60
+    : preset.durationSeconds;
 
   return (
     <DialLayout
       preset={preset}
-      figure={formatDuration(preset.durationSeconds)}
+      figure={formatDuration(runSeconds)}
       caption={
         preset.growth
           ? `Ready ${endTime} if planted now`

@@ -26,7 +26,7 @@ export function TickOffsetScreen(): ReactNode {
   const { requestChoice, showToast } = useToolHost();
   const [offsetMinutes, setOffsetMinutes] = useTickOffset();
   const nowMs = useNow();
-  useToolHeader({ title: 'Growth ticks' });
+  useToolHeader({ title: 'Tick offset' });
   const nextTickTimes = [1, 2, 3].map((tickCount) =>
     formatClockTime(
       getCropReadyAtMs({ tickMinutes: HERB_TICK_MINUTES, tickCount }, nowMs, offsetMinutes),
@@ -66,7 +66,7 @@ export function TickOffsetScreen(): ReactNode {
             />
             <Fill>
               <Text variant="display" align="center" aria-live="polite">
-                {offsetMinutes} min early
+                {offsetMinutes} min
               </Text>
             </Fill>
             <IconButton

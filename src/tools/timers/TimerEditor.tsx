@@ -9,7 +9,6 @@ import { Button } from '../../ui/Button';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING, useTheme } from '../../ui/theme';
 import { applyDurationKey, createWideKeypad, TALL_KEYPAD } from './durationKeypad';
@@ -19,15 +18,11 @@ import { useTimerEditor } from './useTimerEditor';
 const TALL_LAYOUT_MIN_HEIGHT = 480;
 const SUBMIT_KEY_VALUE = 'submit';
 
-/** Shows how a text without units was read, such as `1h 20m` for `80`. */
-function DurationPreview({ text }: { text: string }): ReactNode {
-  const seconds = parseDuration(text);
-  if (seconds === null || formatDuration(seconds) === text) return null;
-  return (
-    <Text variant="small" color="accent" numberOfLines={1} style={styles.preview}>
-      {formatDuration(seconds)}
-    </Text>
-  );
+/** Shows how the duration was read, such as `1h 20m timer` for `80`. */
+function getTitle(durationText: string, isNew: boolean): string {
+  const seconds = parseDuration(durationText);
+  if (seconds) return `${formatDuration(seconds)} timer`;
+  return isNew ? 'New timer' : 'Edit timer';
 }
 
 /** Edits `record`, or creates a timer without one. */
@@ -37,7 +32,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
   const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
   const isNew = record === undefined;
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
-  useToolHeader({ title: isNew ? 'New timer' : 'Edit timer', onBack: leave });
+  useToolHeader({ title: getTitle(draft.durationText, isNew), onBack: leave });
 
   const mainAction = {
     label: isNew ? 'Start' : 'Save',
@@ -89,7 +84,6 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
             autoCorrect={false}
             value={draft.durationText}
             error={errors.durationSeconds}
-            trailing={<DurationPreview text={draft.durationText} />}
             onChangeText={(durationText) => updateDraft({ durationText })}
             onSubmitEditing={mainAction.onPress}
             containerStyle={!isTall && styles.durationColumn}
@@ -113,6 +107,5 @@ const styles = StyleSheet.create({
   nameColumn: { flex: 2 },
   durationColumn: { flex: 3 },
   largeInput: { fontSize: 22, minHeight: 60 },
-  preview: { paddingRight: SPACING.md, maxWidth: '55%' },
   keypad: { flexGrow: 1, maxHeight: 360 },
 });

@@ -53,6 +53,7 @@ export function useStartPreset(): (preset: TimerPreset) => void {
           : 'restart';
         if (choice === null) return;
         startPreset(runtime, preset, choice === 'restart' ? existing?.timerId : undefined);
+        runtime.services.device.triggerHaptic();
         // The prompt belongs to this screen, so it comes before the navigation.
         await promptForPermissions();
         navigateToToolRoot();

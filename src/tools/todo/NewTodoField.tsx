@@ -1,16 +1,17 @@
 import plusIcon from '@iconify-icons/lucide/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useToolState } from '../../features/storage/toolState';
 import { addTodos } from '../../features/todos/todoList';
 import { useRuntime } from '../../services/runtime';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
+import { createStylesHook } from '../../ui/theme';
 import { validateQuickTodo } from './todoForm';
 import { newTodoState } from './todoListState';
 
 export function NewTodoField({ onAdd }: { onAdd: () => void }): ReactNode {
   const runtime = useRuntime();
+  const styles = useStyles();
   const [{ text, error }, setState] = useToolState(newTodoState);
 
   function addTodo(): void {
@@ -22,28 +23,31 @@ export function NewTodoField({ onAdd }: { onAdd: () => void }): ReactNode {
   }
 
   return (
-    <TextField
-      label="New to-do"
-      placeholder="Add a to-do"
-      isRounded
-      returnKeyType="done"
-      submitBehavior="submit"
-      value={text}
-      error={error}
-      onChangeText={(newText) => setState({ text: newText, error: null })}
-      onSubmitEditing={addTodo}
-      trailing={
-        <IconButton
-          icon={plusIcon}
-          label="Add"
-          color="accent"
-          onPress={addTodo}
-          style={styles.add}
-        />
-      }
-      containerStyle={styles.field}
-    />
+    <>
+      <TextField
+        label="New to-do"
+        placeholder="Add a to-do"
+        isRounded
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={text}
+        error={error}
+        onChangeText={(newText) => setState({ text: newText, error: null })}
+        onSubmitEditing={addTodo}
+        containerStyle={styles.field}
+      />
+      <IconButton
+        icon={plusIcon}
+        label="Add"
+        color="onAccent"
+        onPress={addTodo}
+        style={styles.addButton}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 }, add: { marginVertical: -1 } });
+const useStyles = createStylesHook(({ colors }) => ({
+  field: { flex: 1 },
+  addButton: { backgroundColor: colors.accent },
+}));

@@ -88,7 +88,7 @@ export function TodoListScreen(): ReactNode {
   };
   const header = (
     <>
-      <Row gap={SPACING.xs} style={styles.fieldRow}>
+      <Row gap={isCompact ? SPACING.xs : SPACING.sm} style={styles.fieldRow}>
         <NewTodoField onAdd={showNewTodo} />
         {!hasTabs && <Picker label="Show" {...filterProps} />}
       </Row>

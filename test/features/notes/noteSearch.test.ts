@@ -16,7 +16,10 @@ function createSearch(notesById: Record<string, ReturnType<typeof createNote>>) 
 }
 
 test('ranks a title match above a text match', () => {
-  const { findIds } = createSearch({ text: createNote('', 'herb'), title: createNote('Herbs', '') });
+  const { findIds } = createSearch({
+    text: createNote('', 'herb'),
+    title: createNote('Herbs', ''),
+  });
   expect(findIds('HERB')).toEqual(['title', 'text']);
 });
 
@@ -26,7 +29,10 @@ test('requires every word, in any order', () => {
 });
 
 test.each(['🌿', 'أعشاب', '<b>', '(4'])('finds the text "%s"', (query) => {
-  const { findIds } = createSearch({ match: createNote('', `a ${query} b`), other: createNote('a', '') });
+  const { findIds } = createSearch({
+    match: createNote('', `a ${query} b`),
+    other: createNote('a', ''),
+  });
   expect(findIds(query)).toEqual(['match']);
 });
 

@@ -121,7 +121,9 @@ test('a timer imported with the notification id of another phone is scheduled', 
   getCollection(runtime, timersCollection).reload();
   await flushPromises();
 
-  expect([...runtime.services.timerNotifications.scheduled.values()]).toMatchObject([{ title: 'Tea' }]);
+  expect([...runtime.services.timerNotifications.scheduled.values()]).toMatchObject([
+    { title: 'Tea' },
+  ]);
 });
 
 test('a grant of the exact alarm permission reschedules a running timer', async () => {
@@ -186,7 +188,8 @@ test('one corrupt timer leaves the others scheduled', async () => {
 
 describe('random actions, clock jumps and restarts', () => {
   type Session = { runtime: ReturnType<typeof launchApp> };
-  const getRecords = ({ runtime }: Session) => getCollection(runtime, timersCollection).getRecords();
+  const getRecords = ({ runtime }: Session) =>
+    getCollection(runtime, timersCollection).getRecords();
   const getSystem = ({ runtime }: Session) => runtime.services.timerNotifications;
 
   function onTimer(action) {
@@ -239,31 +242,34 @@ describe('random actions, clock jumps and restarts', () => {
     microtaskCount: fc.integer({ min: 0, max: 12 }),
   });
 
-  test.each([1, 2, 3])('keep the notifications equal to the running timers, seed %d', async (seed) => {
-    const property = fc.asyncProperty(
-      fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
-      async (steps) => {
-        const session = { runtime: launchApp() };
-        for (const { action, amount, microtaskCount } of steps) {
-          await ACTIONS[action]!(session, amount);
-          for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
-        }
-        await flushPromises();
+  test.each([1, 2, 3])(
+    'keep the notifications equal to the running timers, seed %d',
+    async (seed) => {
+      const property = fc.asyncProperty(
+        fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
+        async (steps) => {
+          const session = { runtime: launchApp() };
+          for (const { action, amount, microtaskCount } of steps) {
+            await ACTIONS[action]!(session, amount);
+            for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+          }
+          await flushPromises();
 
-        const hasSound = readDocument(session.runtime, settingsDocument).timerSound;
-        const expectedAlarms = getRecords(session)
-          .filter(({ value }) => getTimerState(value, Date.now()) === 'running')
-          .map(({ value: { name, run } }) => ({
-            id: run!.notificationId,
-            title: name,
-            deliverAtMs: run!.endsAtMs,
-            hasSound,
-          }));
-        const { scheduled } = getSystem(session);
-        expect(expectedAlarms.map(({ id }) => scheduled.get(id))).toMatchObject(expectedAlarms);
-        expect(scheduled.size).toBe(expectedAlarms.length);
-      },
-    );
-    await fc.assert(property, { seed });
-  });
+          const hasSound = readDocument(session.runtime, settingsDocument).timerSound;
+          const expectedAlarms = getRecords(session)
+            .filter(({ value }) => getTimerState(value, Date.now()) === 'running')
+            .map(({ value: { name, run } }) => ({
+              id: run!.notificationId,
+              title: name,
+              deliverAtMs: run!.endsAtMs,
+              hasSound,
+            }));
+          const { scheduled } = getSystem(session);
+          expect(expectedAlarms.map(({ id }) => scheduled.get(id))).toMatchObject(expectedAlarms);
+          expect(scheduled.size).toBe(expectedAlarms.length);
+        },
+      );
+      await fc.assert(property, { seed });
+    },
+  );
 });

@@ -132,7 +132,9 @@ test('a preset reuses its finished timer', async () => {
 
   await pressButton('Herbs');
 
-  expect(getTimers(runtime)).toMatchObject([{ run: { endsAtMs: Date.parse('2027-01-11T15:20Z') } }]);
+  expect(getTimers(runtime)).toMatchObject([
+    { run: { endsAtMs: Date.parse('2027-01-11T15:20Z') } },
+  ]);
 });
 
 test('a preset that is running can get a second timer', async () => {
@@ -200,8 +202,8 @@ describe('permission banners', () => {
 
   test('a window opens the app instead of the system settings', async () => {
     const services = createDeniedServices();
-    services.isAppActive.set(false);
     await renderWindow({ toolId }, { services, arrange: startTea });
+    await act(async () => services.isAppActive.set(false));
 
     await pressButton('Turn on');
 

@@ -1,9 +1,12 @@
 import * as fc from 'fast-check';
 import { validateQuickTodo, validateTodoDraft } from '../../../src/tools/todo/todoForm';
 
-test.each(['Get 70 agility', '70 Agility', ' reach level 70 AGILITY '])('"%s" is a level goal', (text) => {
-  expect(validateQuickTodo(text).input).toMatchObject({ skillId: 'agility', targetLevel: 70 });
-});
+test.each(['Get 70 agility', '70 Agility', ' reach level 70 AGILITY '])(
+  '"%s" is a level goal',
+  (text) => {
+    expect(validateQuickTodo(text).input).toMatchObject({ skillId: 'agility', targetLevel: 70 });
+  },
+);
 
 test.each(['Get 70 prayer potions', 'Buy 70 magic', 'Get 500 agility', '🌿', 'أعشاب', '<b>a</b>'])(
   '"%s" is a plain item',
