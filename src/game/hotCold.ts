@@ -30,6 +30,11 @@ export interface HotColdReading extends HotColdPosition {
   temperature: Temperature;
 }
 
+/** Only beginner and master trails have hot-cold steps; any other `tier` gives master. */
+export function getHotColdTier(tier: string): HotColdTier {
+  return tier === 'beginner' ? 'beginner' : 'master';
+}
+
 /** The inclusive range of distances, in squares, at which the device reports `temperature`. */
 function getDistanceRange(temperature: Temperature, tier: HotColdTier): [number, number] {
   const ranges: Record<Temperature, [number, number]> = {

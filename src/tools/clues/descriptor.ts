@@ -1,5 +1,5 @@
 import treasureMapIcon from '@iconify-icons/game-icons/treasure-map';
-import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE, type ToolDescriptor } from '../ToolDescriptor';
+import { DEFAULT_WINDOW_SIZE, type ToolDescriptor } from '../ToolDescriptor';
 
 export const cluesDescriptor: ToolDescriptor<'clues'> = {
   id: 'clues',
@@ -7,6 +7,7 @@ export const cluesDescriptor: ToolDescriptor<'clues'> = {
   group: 'adventure',
   icon: treasureMapIcon,
   defaultSize: DEFAULT_WINDOW_SIZE,
-  minSize: MIN_WINDOW_SIZE,
+  // The keypad and the shortcuts beside it need this much room.
+  minSize: { width: 304, height: 212 },
   loadComponent: () => (require('./CluesTool') as typeof import('./CluesTool')).CluesTool,
 };

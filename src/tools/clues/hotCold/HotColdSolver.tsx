@@ -1,0 +1,118 @@
+import mapPinIcon from '@iconify-icons/lucide/map-pin';
+import rotateIcon from '@iconify-icons/lucide/rotate-ccw';
+import undoIcon from '@iconify-icons/lucide/undo-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isOnSurface } from '../../../features/map/geometry/mapBounds';
+import type { MapMarker } from '../../../features/map/mapMarker';
+import { MapPreview } from '../../../features/map/MapPreview';
+import { useIsMapReady } from '../../../features/map/useIsMapReady';
+import { getSpotPoint } from '../../../game/hotCold';
+import type { WorldPoint } from '../../../game/worldPoint';
+import { useToolHost } from '../../../host/ToolHost';
+import { useToolHeader } from '../../../host/useToolHeader';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Fill, Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { createStylesHook, useTheme } from '../../../ui/theme';
+import { PlaceList } from './PlaceList';
+import { SpotList } from './SpotList';
+import { TemperatureGrid } from './TemperatureGrid';
+import { useSolver, type Solver } from './useSolver';
+
+/** A finger on the map is less exact than a named place. */
+const MAP_TAP_TOLERANCE_SQUARES = 12;
+/** More pins than this would cover each other, so the spots become dots. */
+const MAX_PIN_COUNT = 10;
+/** A window grows to this size, so that its map is large enough to tap. */
+const WINDOW_SIZE_WITH_MAP = { width: 460, height: 280 };
+
+export function HotColdSolver(): ReactNode {
+  const solver = useSolver();
+  const { placeQuery, position } = solver;
+  const windowSize = useIsMapReady() ? WINDOW_SIZE_WITH_MAP : undefined;
+  useToolHeader(
+    placeQuery === null
+      ? { windowSize, title: position ? `At ${position.name}` : 'Hot-cold' }
+      : { windowSize, title: 'Where are you?', onBack: () => solver.setPlaceQuery(null) },
+  );
+  if (placeQuery !== null) return <PlaceList query={placeQuery} solver={solver} />;
+  return <SolverScreen solver={solver} />;
+}
+
+function listMarkers({ spots, position }: Solver): MapMarker[] {
+  const spotMarkers = spots.flatMap((spot): MapMarker[] => {
+    const point = getSpotPoint(spot);
+    return point ? [{ point, kind: spots.length <= MAX_PIN_COUNT ? 'pin' : 'dot' }] : [];
+  });
+  return position ? [...spotMarkers, { point: position.point, kind: 'player' }] : spotMarkers;
+}
+
+function SolverControls({ solver }: { solver: Solver }): ReactNode {
+  const { isCompact } = useTheme();
+  const { position, canUndo } = solver;
+  return (
+    <Row gap={0}>
+      <Fill>
+        <Button
+          variant={position ? 'secondary' : 'primary'}
+          icon={isCompact ? undefined : mapPinIcon}
+          label={position ? 'Change place' : "I'm at…"}
+          onPress={() => solver.setPlaceQuery('')}
+        />
+      </Fill>
+      <IconButton icon={undoIcon} label="Undo" disabled={!canUndo} onPress={solver.undo} />
+      {position === null && (
+        <IconButton
+          icon={rotateIcon}
+          label="Start over"
+          disabled={!canUndo}
+          onPress={solver.reset}
+        />
+      )}
+    </Row>
+  );
+}
+
+function SolverScreen({ solver }: { solver: Solver }): ReactNode {
+  const { position } = solver;
+  const styles = useStyles();
+  const { contentSize } = useToolHost();
+  const isMapReady = useIsMapReady();
+
+  const isWide = contentSize.width > contentSize.height;
+
+  function markPoint(point: WorldPoint): void {
+    if (!isOnSurface(point)) return;
+    const name = `${point.x}, ${point.y}`;
+    solver.setPosition({ name, point, toleranceSquares: MAP_TAP_TOLERANCE_SQUARES });
+  }
+
+  return (
+    <View style={isWide ? styles.mapBeside : styles.mapAbove}>
+      <Fill>
+        <Screen header={<SolverControls solver={solver} />}>
+          {position ? (
+            <TemperatureGrid onSelect={solver.addReading} />
+          ) : (
+            <SpotList solver={solver} hasMap={isMapReady} />
+          )}
+        </Screen>
+      </Fill>
+      <MapPreview
+        markers={listMarkers(solver)}
+        isInteractive
+        onPressPoint={markPoint}
+        style={isWide ? styles.sideMap : styles.topMap}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ gap, gutter }) => ({
+  mapBeside: { flex: 1, flexDirection: 'row' },
+  mapAbove: { flex: 1, flexDirection: 'column-reverse', gap },
+  sideMap: { width: '54%', borderRadius: 0 },
+  topMap: { height: '42%', marginHorizontal: gutter },
+}));
