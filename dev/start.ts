@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { runScript } from '../scripts/runScript';
-import { startDevBackend } from './backend/startDevBackend';
+import { startConsoleBackend } from './backend/startConsoleBackend';
 import { startGameServers } from './gameServers/startGameServers';
 import { DEV_PORTS } from './ports';
 
@@ -20,7 +20,7 @@ Press Ctrl-C to stop.
 runScript(async () => {
   const { values } = parseArgs({ options: { live: { type: 'boolean', default: false } } });
   const gameServers = await startGameServers({ port: DEV_PORTS.gameServers, isLive: values.live });
-  const backend = await startDevBackend({ port: DEV_PORTS.backend });
+  const backend = await startConsoleBackend(DEV_PORTS.backend);
   printInstructions(values.live);
 
   const expoArguments = ['start', '--dev-client', '--localhost', '--port', String(DEV_PORTS.expo)];

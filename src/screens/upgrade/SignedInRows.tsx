@@ -34,7 +34,7 @@ export function SignedInRows({ email, isPro }: { email: string; isPro: boolean }
 
   async function confirmDeletion(): Promise<void> {
     const consequence = isPro
-      ? 'You lose Pro on every phone, without a refund, and can’t restore it.'
+      ? 'You lose Pro without a refund, and can’t restore it.'
       : 'This can’t be undone.';
     const isConfirmed = await requestConfirmation({
       title: 'Delete your account?',
