@@ -9,6 +9,8 @@ const ESM_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'kysely',
+  'cookie',
+  'content-disposition',
   'fast-check',
   'pure-rand',
 ];

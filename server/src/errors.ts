@@ -1,6 +1,5 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import Stripe from 'stripe';
-import { ValidationError } from 'yup';
 import type { BackendErrorCode } from '../../src/services/backendContract';
 
 const STATUS_CODES: Record<BackendErrorCode, number> = {
@@ -42,9 +41,6 @@ export class ApiError extends Error {
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
-  if (ValidationError.isError(error)) {
-    return new ApiError('INVALID_REQUEST', `${error.path || 'body'}: ${error.message}`);
-  }
   if (error instanceof Stripe.errors.StripeError) {
     return new ApiError('UPSTREAM_UNAVAILABLE', 'The payment gateway failed', { cause: error });
   }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSession } from '../../server/src/auth/sessions';
 import { setUpBackend } from './support/setUpBackend';
 

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import { emailSchema, signInCodeSchema } from '../../../src/services/backendContract';
 import type { ServerDependencies } from '../dependencies';
+import { parseRequest } from '../parseRequest';
 import { consumeRateLimit, getIpKey, releaseRateLimit } from '../rateLimits';
 import { authenticateRequest, createSession, getTokenHash } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
@@ -18,7 +19,7 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: ServerDep
   });
 
   app.post('/auth/codes', async (request, reply) => {
-    const { email } = codeRequestSchema.validateSync(request.body, { stripUnknown: true });
+    const { email } = parseRequest(codeRequestSchema, request.body);
     await consumeRateLimit(dependencies, 'codesPerIp', getIpKey(request));
     await consumeRateLimit(dependencies, 'codesPerAddress', email);
     await sendSignInCode(dependencies, email);
@@ -26,7 +27,7 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: ServerDep
   });
 
   app.post('/auth/email-sessions', async (request, reply) => {
-    const { email, code } = signInRequestSchema.validateSync(request.body, { stripUnknown: true });
+    const { email, code } = parseRequest(signInRequestSchema, request.body);
     await consumeRateLimit(dependencies, 'attemptsPerIp', getIpKey(request));
     // The attempt counts as failed until it succeeds, so concurrent requests cannot exceed the limit.
     await consumeRateLimit(dependencies, 'failedAttemptsPerAddress', email);

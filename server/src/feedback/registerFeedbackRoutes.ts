@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { feedbackSchema, type Feedback } from '../../../src/services/backendContract';
 import { authenticateRequest } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
+import { parseRequest } from '../parseRequest';
 import { consumeRateLimit, getIpKey } from '../rateLimits';
 
 function formatMailBody({ message, appVersion, systemDescription }: Feedback): string {
@@ -17,7 +18,7 @@ export function registerFeedbackRoutes(
 
   app.post('/feedback', async (request, reply) => {
     const user = await authenticateRequest(database, request);
-    const feedback = feedbackSchema.validateSync(request.body, { stripUnknown: true });
+    const feedback = parseRequest(feedbackSchema, request.body);
     await consumeRateLimit(dependencies, 'feedbackPerUser', user.id);
     await consumeRateLimit(dependencies, 'feedbackPerIp', getIpKey(request));
     await database

@@ -3,6 +3,7 @@ import { object, string } from 'yup';
 import { authenticateRequest } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../errors';
+import { parseRequest } from '../parseRequest';
 import { consumeRateLimit, getIpKey } from '../rateLimits';
 import { getCheckoutUrl } from './getCheckoutUrl';
 import { syncPayment } from './syncPayment';
@@ -42,7 +43,7 @@ export async function registerPaymentRoutes(
   const { database, paymentGateway, allowedRegions } = dependencies;
 
   function isRegionAllowed(parameters: unknown): boolean {
-    const { regionCode } = regionRequestSchema.validateSync(parameters, { stripUnknown: true });
+    const { regionCode } = parseRequest(regionRequestSchema, parameters);
     return allowedRegions.includes(regionCode ?? '');
   }
 
