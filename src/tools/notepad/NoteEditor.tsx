@@ -10,6 +10,8 @@ import {
 import { useCollection } from '../../features/storage/storageHooks';
 import { formatNumber } from '../../game/quantity';
 import { useToolHost } from '../../host/ToolHost';
+import { useDeleteAction } from '../../host/useDeleteAction';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { FONT_FAMILIES } from '../../ui/fonts';
@@ -18,12 +20,10 @@ import { Fill, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField, type TextInputHandle } from '../../ui/TextField';
-import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
+import { createStylesHook, SPACING } from '../../ui/theme';
 import { deleteNote, saveNoteField, type NoteField } from './noteActions';
 import { useClipboardReader } from './useClipboardReader';
 
-/** Below this height, the buttons share a line with the title. */
-const FOOTER_MIN_HEIGHT = 400;
 /** The title's counter appears from this length. */
 const TITLE_COUNTER_MIN_LENGTH = 60;
 
@@ -36,8 +36,7 @@ interface NoteEditorProps {
 /** The fields show the stored note, so every editor of one note shows the same text. */
 export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode {
   const runtime = useRuntime();
-  const { navigateBack, requestConfirmation, showToast, contentSize } = useToolHost();
-  const { isCompact } = useTheme();
+  const { showToast } = useToolHost();
   const styles = useStyles();
   const notes = useCollection(notesCollection);
   const readClipboard = useClipboardReader();
@@ -46,7 +45,7 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
   const selectionRef = useRef<{ start: number; end: number }>(null);
   const [errors, setErrors] = useState<Partial<Record<NoteField, string | null>>>({});
   const isBlank = title === '' && body === '';
-  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  const hasFooter = useIsTallScreen();
   useToolHeader({ title: isBlank ? 'New note' : 'Note' });
 
   function saveField(field: NoteField, text: string): void {
@@ -75,17 +74,10 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
     saveField('body', currentBody.slice(0, start) + text + currentBody.slice(end));
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this note?',
-      message: 'This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigateBack();
-    deleteNote(runtime, noteId);
-  }
+  const confirmDelete = useDeleteAction(
+    { title: 'Delete this note?', message: 'This can’t be undone.' },
+    () => deleteNote(runtime, noteId),
+  );
 
   const showClipboardError = (): void => showToast({ message: 'The clipboard isn’t available' });
   const buttons = (
@@ -101,12 +93,7 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
         label="Paste"
         onPress={() => void pasteText().catch(showClipboardError)}
       />
-      <IconButton
-        icon={trashIcon}
-        label="Delete"
-        disabled={isBlank}
-        onPress={() => void confirmDelete()}
-      />
+      <IconButton icon={trashIcon} label="Delete" disabled={isBlank} onPress={confirmDelete} />
     </Row>
   );
   const header = (

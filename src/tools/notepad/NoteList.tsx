@@ -19,6 +19,7 @@ import {
 import { useCollection } from '../../features/storage/storageHooks';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useRuntime, useSingleton } from '../../services/runtime';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -26,12 +27,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { ListBody, Screen, ScrollBody } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { SPACING, useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { createBlankNote } from './noteActions';
 import { NoteRow } from './NoteRow';
-
-/** Below this height, "New note" sits beside the search field. */
-const FOOTER_MIN_HEIGHT = 400;
 
 const noteListState = defineToolState({ query: '' });
 
@@ -48,8 +46,7 @@ function useNotesWhileVisible(): readonly NoteRecord[] {
 
 export function NoteList(): ReactNode {
   const runtime = useRuntime();
-  const { navigateToTool, contentSize } = useToolHost();
-  const { isCompact } = useTheme();
+  const { navigateToTool } = useToolHost();
   const [{ query: typedQuery }, setState] = useToolState(noteListState);
   const query = useDeferredValue(typedQuery.trim());
   const searchNotes = useSingleton(createNoteSearch);
@@ -59,7 +56,7 @@ export function NoteList(): ReactNode {
     [allRecords, query, searchNotes],
   );
   const nowMs = useNow();
-  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  const hasFooter = useIsTallScreen();
   const newNoteAction = {
     label: 'New note',
     icon: plusIcon,

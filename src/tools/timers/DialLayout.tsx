@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import type { ColorName } from '../../ui/colors';
 import { Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress';
@@ -9,8 +10,6 @@ import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { TimerIcon, type TimerIconProps } from './TimerIcon';
-
-const TALL_LAYOUT_MIN_HEIGHT = 480;
 
 interface DialLayoutProps {
   preset: TimerIconProps['preset'];
@@ -27,7 +26,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
   const { preset, figure, caption, fraction, colors, footer, children } = props;
   const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
-  const isTall = !isCompact && contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  const isTall = useIsTallScreen();
   const sideRingSize = isCompact ? 56 : 96;
   const ringSize = isTall ? clamp(contentSize.height * 0.4, 200, 280) : sideRingSize;
   const figureText = (

@@ -7,6 +7,7 @@ import { deleteTimer, resetTimer } from '../../features/timers/timerActions';
 import type { Timer } from '../../features/timers/timersCollection';
 import { getElapsedFraction, getTimerState } from '../../features/timers/timerState';
 import { useToolHost } from '../../host/ToolHost';
+import { useDeleteAction } from '../../host/useDeleteAction';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { Button } from '../../ui/Button';
@@ -21,27 +22,19 @@ import { useTimerClock } from './useTimerClock';
 
 export function TimerDetail({ timerId, timer }: { timerId: string; timer: Timer }): ReactNode {
   const runtime = useRuntime();
-  const { navigateToTool, navigateBack, requestConfirmation } = useToolHost();
+  const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
   const nowMs = useTimerClock([timer], getTickIntervalMs);
   const state = getTimerState(timer, nowMs);
   const mainAction = useMainAction(timerId, state);
   useToolHeader({ title: timer.name });
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this timer?',
-      message: timer.name,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigateBack();
-    deleteTimer(runtime, timerId);
-  }
+  const confirmDelete = useDeleteAction({ title: 'Delete this timer?', message: timer.name }, () =>
+    deleteTimer(runtime, timerId),
+  );
 
   const secondaryActions = [
-    { label: 'Delete', icon: trashIcon, onPress: () => void confirmDelete() },
+    { label: 'Delete', icon: trashIcon, onPress: confirmDelete },
     {
       label: 'Edit',
       icon: pencilIcon,

@@ -3,7 +3,7 @@ import playIcon from '@iconify-icons/lucide/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration, parseDuration } from '../../game/duration';
-import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { Keypad } from '../../ui/Keypad';
@@ -15,7 +15,6 @@ import { applyDurationKey, createWideKeypad, TALL_KEYPAD } from './durationKeypa
 import type { TimerRecord } from './timerOrder';
 import { useTimerEditor } from './useTimerEditor';
 
-const TALL_LAYOUT_MIN_HEIGHT = 480;
 const SUBMIT_KEY_VALUE = 'submit';
 
 /** Shows how the duration was read, such as `1h 20m timer` for `80`. */
@@ -27,11 +26,10 @@ function getTitle(durationText: string, isNew: boolean): string {
 
 /** Edits `record`, or creates a timer without one. */
 export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'value'> }): ReactNode {
-  const { contentSize } = useToolHost();
   const { isCompact, gap } = useTheme();
   const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
   const isNew = record === undefined;
-  const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  const isTall = useIsTallScreen();
   useToolHeader({ title: getTitle(draft.durationText, isNew), onBack: leave });
 
   const mainAction = {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useRecords } from '../../features/storage/storageHooks';
 import { timersCollection } from '../../features/timers/timersCollection';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Button } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,15 +22,14 @@ import { TimerRow } from './TimerRow';
 import { useQuickPresets, useStartPreset } from './usePresets';
 import { useTimerClock } from './useTimerClock';
 
-/** Below this height, the two actions share a line with the presets. */
-const FOOTER_MIN_HEIGHT = 400;
-
 const QuickPresets = memo(function QuickPresets(): ReactNode {
   const startPreset = useStartPreset();
   const { isCompact } = useTheme();
+  const presets = useQuickPresets();
   return (
-    <ChipRow>
-      {useQuickPresets().map((preset) => (
+    // A started preset moves to the front, and the new key scrolls there.
+    <ChipRow key={presets[0]?.id}>
+      {presets.map((preset) => (
         <Chip
           key={preset.id}
           label={preset.name}
@@ -58,10 +58,10 @@ function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode 
 }
 
 export function TimerList(): ReactNode {
-  const { navigateToTool, contentSize } = useToolHost();
-  const { gutter, isCompact } = useTheme();
+  const { navigateToTool } = useToolHost();
+  const { gutter } = useTheme();
   const records = useRecords(timersCollection);
-  const hasFooter = !isCompact && contentSize.height >= FOOTER_MIN_HEIGHT;
+  const hasFooter = useIsTallScreen();
   const presetsAction = {
     label: 'Presets',
     icon: sproutIcon,

@@ -70,7 +70,6 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     top: 0,
     left: 0,
     right: 0,
-    opacity: 0.92,
     pointerEvents: 'none',
   },
   dropLine: {

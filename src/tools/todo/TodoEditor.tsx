@@ -8,6 +8,7 @@ import { defineDrafts, useDraft } from '../../features/storage/useDraft';
 import { deleteTodo, type TodoRecord } from '../../features/todos/todoList';
 import { getSkillName, SKILL_IDS, type SkillId } from '../../game/skills';
 import { useToolHost, type ChoiceOption } from '../../host/ToolHost';
+import { useDeleteAction } from '../../host/useDeleteAction';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { Button } from '../../ui/Button';
@@ -56,7 +57,7 @@ function GoalPreview({
 
 export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord }): ReactNode {
   const runtime = useRuntime();
-  const { navigateBack, requestConfirmation } = useToolHost();
+  const { navigateBack } = useToolHost();
   const { isCompact } = useTheme();
   const { draft, updateDraft, clearDraft, leave } = useDraft(todoDrafts, id, {
     text: todo.text,
@@ -74,18 +75,10 @@ export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord
     navigateBack();
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this to-do?',
-      message: todo.text,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigateBack();
+  const confirmDelete = useDeleteAction({ title: 'Delete this to-do?', message: todo.text }, () => {
     deleteTodo(runtime, id);
     clearDraft();
-  }
+  });
 
   const footer = (
     <Row>
@@ -93,7 +86,7 @@ export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord
         variant="destructive"
         icon={trashIcon}
         label="Delete"
-        onPress={() => void confirmDelete()}
+        onPress={confirmDelete}
         style={styles.fill}
       />
       <Button label="Save" onPress={saveAndLeave} style={styles.fill} />

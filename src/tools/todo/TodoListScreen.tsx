@@ -6,6 +6,7 @@ import { usePlayerProfile } from '../../features/player/usePlayerProfile';
 import { useToolState } from '../../features/storage/toolState';
 import { formatCount } from '../../game/quantity';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useRuntime } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
@@ -19,9 +20,6 @@ import { ReorderableTodoList } from './ReorderableTodoList';
 import { completeReachedGoals } from './todoActions';
 import { todoFilterState, type TodoFilter } from './todoListState';
 import { useTodos } from './useTodos';
-
-/** Below this height, the filter shares a line with the field. */
-const TABS_MIN_HEIGHT = 400;
 
 const FILTER_OPTIONS: { value: TodoFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -55,7 +53,7 @@ function GoalOwner({ otherGoalCount }: { otherGoalCount: number }): ReactNode {
 
 export function TodoListScreen(): ReactNode {
   const runtime = useRuntime();
-  const { contentSize, showToast, isVisible } = useToolHost();
+  const { showToast, isVisible } = useToolHost();
   const { isCompact, gutter } = useTheme();
   const [{ filter }, setState] = useToolState(todoFilterState);
   const { records, otherGoalCount } = useTodos();
@@ -80,7 +78,7 @@ export function TodoListScreen(): ReactNode {
     setAddCount(addCount + 1);
   }
 
-  const hasTabs = !isCompact && contentSize.height >= TABS_MIN_HEIGHT;
+  const hasTabs = useIsTallScreen();
   const filterProps = {
     options: FILTER_OPTIONS,
     selectedValue: filter,
