@@ -80,6 +80,7 @@ export function TextField({
           }}
           style={[styles.input, props.multiline && styles.multilineInput, style]}
         />
+        {trailing}
       </View>
       {error ? (
         <Text role="alert" variant="small" color="negative">
