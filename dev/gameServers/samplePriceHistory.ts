@@ -44,12 +44,11 @@ export function createSampleHistory(
   const data = [];
 
   for (let timestamp = startTimestamp; price && timestamp < endTimestamp; timestamp += timestep) {
-    const meanVolume = (timestep * 40) / price ** 0.55;
+    const meanVolume = (timestep * 10) / price ** 0.42;
     const basePrice = price * getPriceFactor(itemId, endTimestamp - timestamp);
     const [high, low] = [1, 0.988].map((spread) => {
-      const volume = Math.floor(
-        meanVolume * (0.2 + 1.6 * getNoise(timestamp, itemId * spread)) + 0.2,
-      );
+      const noise = getNoise(timestamp, itemId * spread);
+      const volume = Math.floor(meanVolume * (0.2 + 1.6 * noise) + noise);
       const average = basePrice * spread * (0.997 + 0.006 * getNoise(timestamp, spread));
       return { volume, average: volume === 0 ? null : Number(average.toFixed(2)) };
     });

@@ -96,7 +96,7 @@ defineScenes('prices', [
     name: 'chart-error',
     destination: getItemRoute('22486'),
     arrange: failRequests(/\/timeseries/),
-    act: (surface) => expect(surface.getByText('Try again')).toBeAttached(),
+    act: (surface) => expect(surface.getByRole('button', { name: 'Try again' })).toBeAttached(),
   },
   { name: 'not-found', destination: getItemRoute('abc') },
 ]);

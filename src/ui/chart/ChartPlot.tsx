@@ -44,10 +44,11 @@ export const ChartPlot = memo(function ChartPlot({
           stroke={colors.iconBackground}
           strokeWidth={VOLUME_BAR_PITCH - 1.5}
         />
-        {lines.map(({ label, color, solid, gaps }) => (
+        {lines.map(({ label, color, solid, dots, gaps }) => (
           <G key={label} stroke={colors[color]} strokeLinecap="round" strokeLinejoin="round">
-            <Path d={gaps} strokeOpacity={0.45} strokeDasharray="1 3" />
+            <Path d={gaps} strokeOpacity={0.6} strokeDasharray="1 3" />
             <Path d={solid} strokeWidth={isCompact ? 1.5 : 1.75} />
+            <Path d={dots} strokeWidth={isCompact ? 2.5 : 3.5} />
           </G>
         ))}
       </Svg>

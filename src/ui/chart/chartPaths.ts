@@ -27,21 +27,22 @@ export function splitAtGaps(
   return runs;
 }
 
-/** `solid` holds the runs of one line; `gaps` joins the end of each run to the start of the next. */
+/** `solid` holds the runs of one line, `dots` its isolated points, and `gaps` what lies between. */
 export function getLinePaths(
   data: ChartData,
   { getX, getY }: ChartLayout,
   lineIndex: number,
-): { solid: string; gaps: string } {
+): { solid: string; dots: string; gaps: string } {
   const runs = splitAtGaps(data, ({ values }) => values[lineIndex] !== null).map((run) =>
     run.map(({ timeMs, values }): Position => [getX(timeMs), getY(values[lineIndex] ?? 0)]),
   );
-  // A very short segment with round caps shows an isolated point as a dot.
-  const solid = runs.map((run) => (run.length > 1 ? drawLine(run) : `M${run.join()}h0.1`));
+  const solid = runs.filter((run) => run.length > 1).map((run) => drawLine(run));
+  // A very short segment with round caps is a dot.
+  const dots = runs.filter((run) => run.length === 1).map((run) => `M${run.join()}h0.1`);
   const gaps = runs
     .slice(1)
     .map((run, index) => drawLine([...(runs[index]?.slice(-1) ?? []), ...run.slice(0, 1)]));
-  return { solid: solid.join(''), gaps: gaps.join('') };
+  return { solid: solid.join(''), dots: dots.join(''), gaps: gaps.join('') };
 }
 
 export function getBandPath(data: ChartData, { getX, getY, linesBottom }: ChartLayout): string {

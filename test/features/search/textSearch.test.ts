@@ -46,9 +46,9 @@ test('indexes each record once when a query arrives during the warm-up', async (
   expect(search('guild')).toHaveLength(2);
 });
 
-test('returns only given records for any query', () => {
+test('returns only given records for any query', async () => {
   const search = createTextSearch(PLACES, (place) => place);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (query) => {
       expect(PLACES).toEqual(expect.arrayContaining(search(query)));
     }),

@@ -49,7 +49,7 @@ const matchUnknownWords: Matcher = (tables, words) => {
 const matchCompoundWords: Matcher = (tables, words) =>
   matchWords(tables, joinCompoundWords(words, tables.wordIndex.vocabulary));
 
-/** A typo that spells another word: `dragon bores`. */
+/** A typo that starts another word: `nature runi`. */
 const matchCorrectedWords: Matcher = (tables, words) => {
   const { vocabulary } = tables.wordIndex;
   const terms = words.map((word) => addCorrections(createQueryTerm(word, vocabulary), vocabulary));

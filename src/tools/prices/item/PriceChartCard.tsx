@@ -47,7 +47,7 @@ function getChartState(
   if (data) return { status: 'empty', message: `No trades ${range.period}` };
   if (historyQuery.isPaused) return { status: 'empty', message: 'Offline – no saved chart' };
   if (!historyQuery.isError || historyQuery.isFetching) return { status: 'loading' };
-  const message = describeServiceError(historyQuery.error);
+  const message = `Chart unavailable. ${describeServiceError(historyQuery.error)}`;
   return { status: 'failed', message, onRetry: () => void historyQuery.refetch() };
 }
 

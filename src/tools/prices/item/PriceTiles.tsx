@@ -14,7 +14,7 @@ import { formatShortCoins } from '../formatCoins';
 import { BUY_SIDE, SELL_SIDE } from './priceSides';
 
 /** Longer figures overflow half of a small phone at the full size. */
-const MAX_LARGE_FIGURE_LENGTH = 10;
+const MAX_LARGE_FIGURE_LENGTH = 9;
 
 interface SideTileProps {
   side: ChartLine;
@@ -26,7 +26,7 @@ function SideTile({ side, coinCount, tradedAtMs }: SideTileProps): ReactNode {
   const { colors, isCompact } = useTheme();
   const styles = useStyles();
   const nowMs = useNow();
-  const figure = isCompact ? formatShortCoins(coinCount) : formatNumber(coinCount);
+  const figure = formatNumber(coinCount);
   const Container = isCompact ? Fill : Card;
   return (
     <Container accessible style={styles.tile}>

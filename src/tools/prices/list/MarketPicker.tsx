@@ -1,6 +1,5 @@
 import globeIcon from '@iconify-icons/lucide/globe';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { marketChoiceDocument } from '../../../features/market/marketData';
 import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolHost } from '../../../host/ToolHost';
@@ -22,7 +21,7 @@ export function MarketPicker(): ReactNode {
   );
 }
 
-/** The picker of a window, where it fits inside the search field. */
+/** The picker of a window, which has room for an icon only. */
 export function MarketButton(): ReactNode {
   const { requestChoice } = useToolHost();
   const [{ marketId }, updateChoice] = useDocument(marketChoiceDocument);
@@ -39,10 +38,6 @@ export function MarketButton(): ReactNode {
       label={LABEL}
       color={marketId === 'main' ? 'textMuted' : 'accent'}
       onPress={() => void chooseMarket()}
-      style={styles.button}
     />
   );
 }
-
-// The negative margin offsets the border of the search field, so that the field keeps its height.
-const styles = StyleSheet.create({ button: { marginVertical: -1 } });

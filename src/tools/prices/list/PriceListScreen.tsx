@@ -20,16 +20,15 @@ export function PriceListScreen(): ReactNode {
   const { matches, itemsQuery } = useItemSearch(searchText, hasHadFocus || isSearching);
 
   const header = (
-    <Row>
+    <Row gap={isCompact ? 0 : undefined}>
       <SearchField
         label="Search items"
         value={searchText}
         onChangeText={(text) => setSearchState({ searchText: text })}
         onFocus={() => setHasHadFocus(true)}
-        trailing={isCompact ? <MarketButton /> : undefined}
         containerStyle={styles.field}
       />
-      {!isCompact && <MarketPicker />}
+      {isCompact ? <MarketButton /> : <MarketPicker />}
     </Row>
   );
   return (

@@ -18,8 +18,9 @@ import { getChangeColor } from '../../../ui/figures';
 import { HighlightedText } from '../../../ui/HighlightedText';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme';
 import { formatShortCoins } from '../formatCoins';
+
+const MIN_WIDTH_FOR_MARGIN_AND_AGE = 360;
 
 interface PriceRowProps {
   item: NamedItem;
@@ -70,8 +71,7 @@ export const PriceRow = memo(function PriceRow({
   market,
   searchText,
 }: PriceRowProps): ReactNode {
-  const { showToast } = useToolHost();
-  const { isCompact } = useTheme();
+  const { showToast, contentSize } = useToolHost();
   const openItem = useOpenItem();
   const toggleWatchedItem = useToggleWatchedItem();
   const price = useSeenQuote(market, item.id)?.data;
@@ -88,7 +88,7 @@ export const PriceRow = memo(function PriceRow({
     <>
       {`Sell ${formatShortCoins(price.low)}`}
       <StaleMark tradedAtMs={price.lowTimeMs} />
-      {margin !== null && !isCompact && (
+      {margin !== null && contentSize.width >= MIN_WIDTH_FOR_MARGIN_AND_AGE && (
         <>
           {' · '}
           <TradeAge price={price} />
