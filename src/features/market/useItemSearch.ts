@@ -7,7 +7,7 @@ import { createItemIndex, type ItemAlias } from '../search/items/itemIndex';
 import { defineToolState, useToolState } from '../storage/toolState';
 import { useItems } from './useItems';
 
-export const MIN_ITEM_QUERY_LENGTH = 2;
+const MIN_ITEM_QUERY_LENGTH = 2;
 
 const itemAliasesContent = defineContent<ContentFile<ItemAlias>>('item-aliases');
 
