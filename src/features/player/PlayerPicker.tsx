@@ -3,13 +3,13 @@ import userIcon from '@iconify-icons/lucide/user-round';
 import type { ReactNode } from 'react';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { useToolHost } from '../../host/ToolHost';
-import { isServiceError } from '../../services/ServiceError';
 import { useRuntime } from '../../services/runtime';
 import { Icon } from '../../ui/Icon';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useDataAgeLabel } from '../query/useDataAgeLabel';
 import { setDefaultPlayer } from './defaultPlayer';
+import { describeHiscoresStatus } from './describeHiscoresStatus';
 import { useFavouritePlayers } from './favouritePlayers';
 import { getPlayerId } from './player';
 import { usePlayerProfile, type PlayerProfile } from './usePlayerProfile';
@@ -20,9 +20,7 @@ function useProfileStatus({ player, query }: PlayerProfile): string {
   const ageLabel = useDataAgeLabel(query);
   if (player === null) return 'Fills in your levels from the hiscores';
   if (query.data !== undefined) return `${GAME_MODE_NAMES[player.mode]} · ${ageLabel}`;
-  if (query.isPaused) return 'Offline – no saved data';
-  if (isServiceError(query.error, 'notFound')) return 'Player not found in this mode';
-  return query.isError ? 'Hiscores unavailable' : 'Loading levels…';
+  return describeHiscoresStatus(query);
 }
 
 /** Returns a function that lets the player switch the default player to a favourite, or type one. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { defineCollection } from '../storage/collection';
-import { useRecords } from '../storage/storageHooks';
-import { playerSchema, type Player } from './player';
+import { useCollection, useRecord, useRecords } from '../storage/storageHooks';
+import { getPlayerId, playerSchema, type Player } from './player';
 
 /** Keyed by `getPlayerId`. */
 export const favouritePlayersCollection = defineCollection<Player>({
@@ -20,4 +20,11 @@ export function useFavouritePlayers(): Player[] {
         .map(({ value }) => value),
     [records],
   );
+}
+
+export function useFavouriteToggle(player: Player): [isFavourite: boolean, toggle: () => void] {
+  const id = getPlayerId(player);
+  const favourites = useCollection(favouritePlayersCollection);
+  const isFavourite = useRecord(favouritePlayersCollection, id) !== undefined;
+  return [isFavourite, () => (isFavourite ? favourites.remove(id) : favourites.put(id, player))];
 }

@@ -1,21 +1,36 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useToolHost } from '../../host/ToolHost';
 import type { Hiscores } from '../../services/HiscoresApi';
-import { useServices } from '../../services/runtime';
+import { useServices, type Runtime } from '../../services/runtime';
 import { PERSISTED_QUERY_META } from '../query/persistQueryCache';
 import { getPlayerId, type Player } from './player';
 
-const HISCORES_STALE_TIME_MS = 5 * 60_000;
+const CACHE_OPTIONS = { staleTime: 5 * 60_000, meta: PERSISTED_QUERY_META };
+
+function getQueryKey(player: Player | null): unknown[] {
+  return ['hiscores', player && getPlayerId(player)];
+}
 
 /** Fetches only while the screen is visible and `player` is not null. */
 export function useHiscores(player: Player | null): UseQueryResult<Hiscores> {
   const { hiscoresApi } = useServices();
   const { isVisible } = useToolHost();
   return useQuery({
-    queryKey: ['hiscores', player && getPlayerId(player)],
+    queryKey: getQueryKey(player),
     queryFn: player ? () => hiscoresApi.getHiscores(player.name, player.mode) : skipToken,
     enabled: isVisible && player !== null,
-    staleTime: HISCORES_STALE_TIME_MS,
-    meta: PERSISTED_QUERY_META,
+    ...CACHE_OPTIONS,
+  });
+}
+
+/** Shares its request and its cache entry with `useHiscores`. */
+export function fetchHiscores(
+  { queryClient, services }: Runtime,
+  player: Player,
+): Promise<Hiscores> {
+  return queryClient.fetchQuery({
+    queryKey: getQueryKey(player),
+    queryFn: () => services.hiscoresApi.getHiscores(player.name, player.mode),
+    ...CACHE_OPTIONS,
   });
 }

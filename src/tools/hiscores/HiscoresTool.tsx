@@ -1,4 +1,9 @@
-// SCAFFOLD
-export function HiscoresTool(): null {
-  return null;
+import type { ReactNode } from 'react';
+import type { ToolProps } from '../../host/toolRoutes';
+import { DefaultPlayerForm } from './DefaultPlayerForm';
+import { HiscoresScreen } from './HiscoresScreen';
+
+export function HiscoresTool({ params }: ToolProps<'hiscores'>): ReactNode {
+  if (params.view === 'default-player') return <DefaultPlayerForm />;
+  return <HiscoresScreen params={params} />;
 }

@@ -1,0 +1,90 @@
+import historyIcon from '@iconify-icons/lucide/history';
+import searchIcon from '@iconify-icons/lucide/search';
+import userIcon from '@iconify-icons/lucide/user-round';
+import usersIcon from '@iconify-icons/lucide/users-round';
+import type { ReactNode } from 'react';
+import { GAME_MODE_NAMES } from '../../game/gameModes';
+import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
+import { Icon } from '../../ui/Icon';
+import { IconPlate } from '../../ui/IconPlate';
+import { ListRow } from '../../ui/ListRow';
+import { ListBody, ScrollBody } from '../../ui/Screen';
+import { getValuesNewestFirst } from '../storage/recentRecords';
+import { useRecords } from '../storage/storageHooks';
+import { useDefaultPlayer } from './defaultPlayer';
+import { FavouriteButton } from './FavouriteButton';
+import { useFavouritePlayers } from './favouritePlayers';
+import { getPlayerId, type Player } from './player';
+import { rankPlayerSuggestions, type PlayerSuggestion } from './playerSuggestions';
+import { recentPlayersCollection } from './recentPlayers';
+
+const SOURCES = {
+  default: { icon: userIcon, label: 'Your player' },
+  favourite: { icon: usersIcon, label: 'Favourite' },
+  recent: { icon: historyIcon, label: 'Recent' },
+};
+
+interface PlayerSuggestionListProps {
+  draft: Player;
+  /** Shown while there is neither a saved player nor a valid name. */
+  emptyState: ReactNode;
+  onSelect: (player: Player) => void;
+}
+
+function useSuggestions(text: string): PlayerSuggestion[] {
+  const defaultPlayer = useDefaultPlayer();
+  const favourites = useFavouritePlayers();
+  const recentPlayers = getValuesNewestFirst(useRecords(recentPlayersCollection));
+  const suggestions: PlayerSuggestion[] = [
+    ...(defaultPlayer ? [{ player: defaultPlayer, source: 'default' as const }] : []),
+    ...favourites.map((player) => ({ player, source: 'favourite' as const })),
+    ...recentPlayers.map((player) => ({ player, source: 'recent' as const })),
+  ];
+  return rankPlayerSuggestions(suggestions, text);
+}
+
+/** The typed name, then the default, favourite and recent players. */
+export function PlayerSuggestionList({
+  draft,
+  emptyState,
+  onSelect,
+}: PlayerSuggestionListProps): ReactNode {
+  const suggestions = useSuggestions(draft.name);
+  const isDraftOffered =
+    getPlayerNameError(draft.name) === null &&
+    !suggestions.some(({ player }) => getPlayerId(player) === getPlayerId(draft));
+  if (!isDraftOffered && suggestions.length === 0) return <ScrollBody>{emptyState}</ScrollBody>;
+
+  return (
+    <ListBody
+      data={suggestions}
+      keyExtractor={({ player }) => getPlayerId(player)}
+      ListHeaderComponent={
+        isDraftOffered ? (
+          <ListRow
+            title={`Look up “${cleanPlayerName(draft.name)}”`}
+            leading={
+              <IconPlate>
+                <Icon icon={searchIcon} color="text" />
+              </IconPlate>
+            }
+            onPress={() => onSelect(draft)}
+          />
+        ) : null
+      }
+      renderItem={({ item: { player, source } }) => (
+        <ListRow
+          title={player.name}
+          subtitle={`${GAME_MODE_NAMES[player.mode]} · ${SOURCES[source].label}`}
+          leading={
+            <IconPlate>
+              <Icon icon={SOURCES[source].icon} color="text" />
+            </IconPlate>
+          }
+          accessory={<FavouriteButton player={player} />}
+          onPress={() => onSelect(player)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { Collection, StoredRecord } from './collection';
+
+/** The values of `records`, with the most recently written first. */
+export function getValuesNewestFirst<Value>(records: readonly StoredRecord<Value>[]): Value[] {
+  return sortNewestFirst(records).map(({ value }) => value);
+}
+
+function sortNewestFirst<Value>(records: readonly StoredRecord<Value>[]): StoredRecord<Value>[] {
+  return [...records].sort((first, second) => first.updatedAtMs - second.updatedAtMs).reverse();
+}
+
+/** Writes a record, then removes the oldest records beyond `maxRecordCount`. */
+export function putRecentRecord<Value>(
+  collection: Collection<Value>,
+  id: string,
+  value: Value,
+  maxRecordCount: number,
+): void {
+  collection.put(id, value);
+  for (const record of sortNewestFirst(collection.getRecords()).slice(maxRecordCount)) {
+    collection.remove(record.id);
+  }
+}

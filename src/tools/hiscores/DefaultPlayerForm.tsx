@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { setDefaultPlayer, useDefaultPlayer } from '../../features/player/defaultPlayer';
+import { favouritePlayersCollection } from '../../features/player/favouritePlayers';
+import { getPlayerId, type Player } from '../../features/player/player';
+import { MAX_NAME_INPUT_LENGTH } from '../../features/player/PlayerNameField';
+import { useCollection } from '../../features/storage/storageHooks';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
+import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
+import { useRuntime } from '../../services/runtime';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
+import { AccountModeField } from './AccountModeField';
+
+const EMPTY_PLAYER: Player = { name: '', mode: 'normal' };
+
+const formState = defineToolState<{ draft: Player | null }>({ draft: null });
+
+/** Sets, changes or clears the default player. */
+export function DefaultPlayerForm(): ReactNode {
+  const runtime = useRuntime();
+  const { navigateBack, requestConfirmation } = useToolHost();
+  const { isCompact } = useTheme();
+  const defaultPlayer = useDefaultPlayer();
+  const favourites = useCollection(favouritePlayersCollection);
+  const [{ draft }, setState] = useToolState(formState);
+  const [isErrorShown, setIsErrorShown] = useState(false);
+  const player = draft ?? defaultPlayer ?? EMPTY_PLAYER;
+  const nameError = getPlayerNameError(player.name);
+  useToolHeader({ title: 'Your player' });
+
+  function validateName(): boolean {
+    setIsErrorShown(true);
+    return nameError === null;
+  }
+
+  function closeWith(nextPlayer: Player | null): void {
+    setDefaultPlayer(runtime, nextPlayer);
+    setState({ draft: null });
+    navigateBack();
+  }
+
+  function savePlayer(): void {
+    if (!validateName()) return;
+    const nextPlayer = { ...player, name: cleanPlayerName(player.name) };
+    // The quick switch lists favourites, so this keeps the player reachable after a switch.
+    favourites.put(getPlayerId(nextPlayer), nextPlayer);
+    closeWith(nextPlayer);
+  }
+
+  async function removePlayer(name: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Stop using ${name}?`,
+      message: 'Their quests, diaries and goals stay saved for when you set them again.',
+      confirmLabel: 'Stop using',
+      isDestructive: true,
+    });
+    if (isConfirmed) closeWith(null);
+  }
+
+  return (
+    <Screen>
+      <ScrollBody>
+        {!isCompact && (
+          <Text color="textMuted">
+            Calculators, diaries and quests fill in this player’s levels from the public hiscores.
+            No password is needed.
+          </Text>
+        )}
+        <TextField
+          label="Player name"
+          isLabelVisible={!isCompact}
+          placeholder="Your name in the game"
+          value={player.name}
+          error={isErrorShown ? nameError : null}
+          maxLength={MAX_NAME_INPUT_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          onChangeText={(name) => setState({ draft: { ...player, name } })}
+        />
+        <AccountModeField
+          key={player.name}
+          player={player}
+          validateName={validateName}
+          onChangeMode={(mode) => setState({ draft: { ...player, mode } })}
+        />
+        <Row style={styles.buttons}>
+          {defaultPlayer && (
+            <Button
+              variant="destructive"
+              label="Remove"
+              onPress={() => void removePlayer(defaultPlayer.name)}
+              style={styles.button}
+            />
+          )}
+          <Button label="Save" onPress={savePlayer} style={styles.button} />
+        </Row>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { marginTop: 'auto' }, button: { flex: 1 } });

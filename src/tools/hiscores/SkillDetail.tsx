@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { HiscoresRow } from '../../features/player/hiscoresRows';
+import { formatNumber } from '../../game/quantity';
+import { Fill, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { getSkillGoal } from './getSkillGoal';
+
+export function formatSkillDetail({ xp, rank }: HiscoresRow): string {
+  if (xp === null) return 'Not shown on the hiscores';
+  return `${formatNumber(xp)} XP · Rank ${formatNumber(rank)}`;
+}
+
+interface SkillDetailProps {
+  skill: HiscoresRow;
+  hasVirtualLevels: boolean;
+}
+
+export function SkillDetail({ skill, hasVirtualLevels }: SkillDetailProps): ReactNode {
+  const goal = getSkillGoal(skill, hasVirtualLevels);
+  return (
+    <Row accessible aria-live="polite">
+      <Fill>
+        <Text variant="strong">{`${skill.name} ${formatNumber(skill.value)}`}</Text>
+        <Text variant="small" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+          {formatSkillDetail(skill)}
+        </Text>
+      </Fill>
+      {goal !== null && goal.remainingXp > 0 && (
+        <View>
+          <Text variant="strong" align="right">
+            {formatNumber(goal.remainingXp)}
+          </Text>
+          <Text variant="small" color="textMuted" align="right">
+            {goal.label}
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+}
