@@ -4,7 +4,7 @@ import userIcon from '@iconify-icons/lucide/user-round';
 import usersIcon from '@iconify-icons/lucide/users-round';
 import type { ReactNode } from 'react';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
-import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
+import { cleanPlayerName, getPlayerNameError, normalizePlayerName } from '../../game/playerName';
 import { Icon } from '../../ui/Icon';
 import { IconPlate } from '../../ui/IconPlate';
 import { ListRow } from '../../ui/ListRow';
@@ -26,6 +26,8 @@ const SOURCES = {
 
 interface PlayerSuggestionListProps {
   draft: Player;
+  /** A player who is already chosen. */
+  excludedName?: string;
   /** Shown while there is neither a saved player nor a valid name. */
   emptyState: ReactNode;
   onSelect: (player: Player) => void;
@@ -46,10 +48,13 @@ function useSuggestions(text: string): PlayerSuggestion[] {
 /** The typed name, then the default, favourite and recent players. */
 export function PlayerSuggestionList({
   draft,
+  excludedName = '',
   emptyState,
   onSelect,
 }: PlayerSuggestionListProps): ReactNode {
-  const suggestions = useSuggestions(draft.name);
+  const suggestions = useSuggestions(draft.name).filter(
+    ({ player }) => normalizePlayerName(player.name) !== normalizePlayerName(excludedName),
+  );
   const isDraftOffered =
     getPlayerNameError(draft.name) === null &&
     !suggestions.some(({ player }) => getPlayerId(player) === getPlayerId(draft));

@@ -18,5 +18,7 @@ export function rankPlayerSuggestions(
   const query = normalizePlayerName(text);
   const isMatch = ({ player }: PlayerSuggestion): boolean =>
     normalizePlayerName(player.name).includes(query);
-  return uniqueSuggestions.sort((first, second) => Number(isMatch(second)) - Number(isMatch(first)));
+  return uniqueSuggestions.sort(
+    (first, second) => Number(isMatch(second)) - Number(isMatch(first)),
+  );
 }

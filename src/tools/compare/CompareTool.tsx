@@ -1,4 +1,58 @@
-// SCAFFOLD
-export function CompareTool(): null {
-  return null;
+import type { ReactNode } from 'react';
+import type { Player } from '../../features/player/player';
+import { recordPlayerLookup } from '../../features/player/recentPlayers';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import type { ToolProps } from '../../host/toolRoutes';
+import { useRuntime } from '../../services/runtime';
+import type { Side } from './compareRows';
+import { Comparison } from './Comparison';
+import { OpponentSearch } from './OpponentSearch';
+import { useMatchup } from './useMatchup';
+
+/** The name that is being typed, by route, because two screens can be mounted at once. */
+const draftsState = defineToolState<Record<string, { side: Side; name: string } | undefined>>({});
+
+export function CompareTool({ params }: ToolProps<'compare'>): ReactNode {
+  const runtime = useRuntime();
+  const [matchup, setMatchup] = useMatchup(params);
+  const [drafts, setDrafts] = useToolState(draftsState);
+  const routeKey = JSON.stringify([params.name, params.otherName]);
+  const draft = drafts[routeKey];
+  const { left, right, mode } = matchup;
+  const editName = (side: Side, name = ''): void => setDrafts({ [routeKey]: { side, name } });
+  const clearDraft = (): void => setDrafts({ [routeKey]: undefined });
+
+  if (draft === undefined && left !== undefined && right !== undefined) {
+    return (
+      <Comparison
+        players={{ left: { name: left, mode }, right: { name: right, mode } }}
+        onChangePlayer={editName}
+        onChangeMode={(nextMode) => setMatchup({ ...matchup, mode: nextMode })}
+      />
+    );
+  }
+
+  const side = draft?.side ?? (left === undefined ? 'left' : 'right');
+  const otherName = side === 'left' ? right : left;
+
+  function selectPlayer(typedPlayer: Player): void {
+    const player = recordPlayerLookup(runtime, typedPlayer);
+    clearDraft();
+    // The first player chosen brings their mode along.
+    setMatchup({ ...matchup, [side]: player.name, mode: otherName ? mode : player.mode });
+  }
+
+  return (
+    <OpponentSearch
+      // Each side starts with an empty field and no error.
+      key={side}
+      matchup={matchup}
+      side={side}
+      name={draft?.name ?? ''}
+      onChangeName={editName}
+      onChangeMode={(nextMode) => setMatchup({ ...matchup, mode: nextMode })}
+      onSelect={selectPlayer}
+      onCancel={left !== undefined && right !== undefined ? clearDraft : undefined}
+    />
+  );
 }

@@ -58,7 +58,12 @@ export function HiscoresScreen({ params }: ToolProps<'hiscores'>): ReactNode {
     }
     const result = { player, hiscores: query.data, query };
     if (!isCompact) return <FullScreenResult result={result} />;
-    return <WindowResult result={result} onChangePlayer={() => lookup.setDraft({ ...player, name: '' })} />;
+    return (
+      <WindowResult
+        result={result}
+        onChangePlayer={() => lookup.setDraft({ ...player, name: '' })}
+      />
+    );
   }
 
   const hasSearchBar = !isCompact || query.data === undefined;

@@ -4,20 +4,18 @@ import { SkillIcon } from '../../features/icons/SkillIcon';
 import { MAX_LEVEL } from '../../game/experience';
 import { formatNumber } from '../../game/quantity';
 import { getSkillName, SKILL_GRID_ORDER, type SkillId } from '../../game/skills';
-import { useToolHost } from '../../host/ToolHost';
 import { applyAlpha } from '../../ui/colors';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getSkillGoal } from './getSkillGoal';
+import { useHasWideLayout } from './useHasWideLayout';
 import type { HiscoresView } from './useHiscoresView';
-
-const MIN_WIDE_LAYOUT_WIDTH = 600;
 
 /** The game's three columns, or six where height is scarce. */
 export function useSkillColumnCount(): number {
-  const { density, contentSize } = useToolHost();
-  return density === 'compact' || contentSize.width >= MIN_WIDE_LAYOUT_WIDTH ? 6 : 3;
+  const { isCompact } = useTheme();
+  return useHasWideLayout() || isCompact ? 6 : 3;
 }
 
 function SkillCell({ skillId, view }: { skillId: SkillId; view: HiscoresView }): ReactNode {
@@ -33,6 +31,7 @@ function SkillCell({ skillId, view }: { skillId: SkillId; view: HiscoresView }):
     <Touchable
       aria-label={`${getSkillName(skillId)}, level ${level ?? 'unknown'}`}
       aria-selected={isSelected}
+      hitSlop={2}
       onPress={() => view.toggleSkill(skillId)}
       style={[styles.cell, isSelected && styles.selectedCell]}
     >

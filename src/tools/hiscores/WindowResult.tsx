@@ -19,9 +19,6 @@ import { SkillGrid } from './SkillGrid';
 import { useHiscoresActions } from './useHiscoresActions';
 import { useHiscoresView, type HiscoresResult, type HiscoresView } from './useHiscoresView';
 
-/** The window's outline takes 1 dp at the top and at the bottom of `contentSize`. */
-const OUTLINE_HEIGHT = 2;
-
 interface WindowResultProps {
   result: HiscoresResult;
   onChangePlayer: () => void;
@@ -56,7 +53,7 @@ function PlayerBar({
 /** One bar above the grid. A selected skill's detail takes the bar, so that the grid stays. */
 export function WindowResult({ result, onChangePlayer }: WindowResultProps): ReactNode {
   const { touchSize } = useTheme();
-  const gridHeight = useToolHost().contentSize.height - touchSize - OUTLINE_HEIGHT;
+  const gridHeight = useToolHost().contentSize.height - touchSize;
   const view = useHiscoresView(result.hiscores);
   const { selectedSkill } = view;
 

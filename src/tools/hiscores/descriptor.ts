@@ -7,6 +7,7 @@ export const hiscoresDescriptor: ToolDescriptor<'hiscores'> = {
   group: 'account',
   icon: laurelsTrophyIcon,
   defaultSize: DEFAULT_WINDOW_SIZE,
-  minSize: MIN_WINDOW_SIZE,
+  // Four rows of skills need the default height to keep their touch size.
+  minSize: { ...MIN_WINDOW_SIZE, height: DEFAULT_WINDOW_SIZE.height },
   loadComponent: () => (require('./HiscoresTool') as typeof import('./HiscoresTool')).HiscoresTool,
 };

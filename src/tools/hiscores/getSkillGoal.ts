@@ -16,5 +16,9 @@ export function getSkillGoal({ id, xp }: HiscoresRow, hasVirtualLevels: boolean)
   if (level < (hasVirtualLevels ? MAX_VIRTUAL_LEVEL : MAX_LEVEL)) {
     return { remainingXp, label: `to level ${level + 1}`, fraction };
   }
-  return { remainingXp: MAX_XP - xp, label: 'to 200m XP', fraction: hasVirtualLevels ? fraction : 1 };
+  return {
+    remainingXp: MAX_XP - xp,
+    label: 'to 200m XP',
+    fraction: hasVirtualLevels ? fraction : 1,
+  };
 }

@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { HiscoresRowIcon } from '../../features/player/HiscoresRowIcon';
+import { formatChange, formatNumber, formatQuantity } from '../../game/quantity';
+import { Fill, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
+import type { ComparedRow, Side } from './compareRows';
+
+/** The first player's lead or deficit, such as "+25 · +5.1m XP". */
+function formatDifference({ valueDifference, xpDifference, winner, left }: ComparedRow): string {
+  if (winner === null) return valueDifference === 0 && left?.value ? 'Tied' : '';
+  const parts = [
+    valueDifference ? formatChange(valueDifference) : null,
+    xpDifference ? `${formatChange(xpDifference, formatQuantity)} XP` : null,
+  ];
+  return parts.filter((part) => part !== null).join(' · ');
+}
+
+function SideValue({ row, side }: { row: ComparedRow; side: Side }): ReactNode {
+  const { value = null, xp = null } = row[side] ?? {};
+  const neutralColor = value === null ? 'textMuted' : 'text';
+  return (
+    <View style={useStyles().value}>
+      <Text
+        variant="strong"
+        color={row.winner === side ? 'positive' : neutralColor}
+        align={side}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {formatNumber(value)}
+      </Text>
+      {xp !== null && (
+        <Text variant="caption" color="textMuted" align={side} numberOfLines={1}>
+          {formatQuantity(xp)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const ComparedRowView = memo(function ComparedRowView({
+  row,
+}: {
+  row: ComparedRow;
+}): ReactNode {
+  const { isCompact } = useTheme();
+  const difference = formatDifference(row);
+  const values = `${formatNumber(row.left?.value)} against ${formatNumber(row.right?.value)}`;
+  return (
+    <Row accessible aria-label={`${row.name}: ${values} ${difference}`} style={useStyles().row}>
+      <SideValue row={row} side="left" />
+      <HiscoresRowIcon row={row} size={isCompact ? 28 : 36} />
+      <Fill>
+        <Text variant="strong" numberOfLines={2}>
+          {row.name}
+        </Text>
+        {difference !== '' && (
+          <Text variant={isCompact ? 'caption' : 'small'} color="textMuted">
+            {difference}
+          </Text>
+        )}
+      </Fill>
+      <SideValue row={row} side="right" />
+    </Row>
+  );
+});
+
+const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
+  row: {
+    minHeight: isCompact ? 40 : 56,
+    marginHorizontal: isCompact ? 0 : gutter,
+    paddingHorizontal: isCompact ? gutter : SPACING.md,
+    paddingVertical: isCompact ? 2 : SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: isCompact ? colors.border : colors.surfaceRaised,
+  },
+  value: { width: '19%' },
+}));

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Text } from '../../ui/Text';
+import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import type { Side } from './compareRows';
+
+export const SIDE_LABELS: Record<Side, string> = { left: 'First player', right: 'Second player' };
+
+interface PlayerSlotProps {
+  side: Side;
+  name: string | undefined;
+  detail: string;
+  isActive?: boolean;
+  onPress: () => void;
+}
+
+/** The heading of one side's column. Pressing it changes that player. */
+export function PlayerSlot({
+  side,
+  name,
+  detail,
+  isActive = false,
+  onPress,
+}: PlayerSlotProps): ReactNode {
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${SIDE_LABELS[side]}: ${name ?? 'not chosen'}, ${detail}`}
+      accessibilityHint="Changes this player"
+      onPress={onPress}
+      style={[styles.slot, isActive && styles.activeSlot]}
+    >
+      <Text
+        variant={isCompact ? 'strong' : 'title'}
+        color={name === undefined ? 'textMuted' : 'text'}
+        align={side}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
+        {name ?? SIDE_LABELS[side]}
+      </Text>
+      <Text variant="small" color="textMuted" align={side} numberOfLines={1}>
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, cardColor, isCompact, touchSize }) => ({
+  slot: {
+    flex: 1,
+    minHeight: touchSize,
+    justifyContent: 'center',
+    ...(isCompact
+      ? { paddingHorizontal: SPACING.sm }
+      : {
+          paddingHorizontal: SPACING.md,
+          paddingVertical: SPACING.sm,
+          borderRadius: RADIUS.card,
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: cardColor,
+        }),
+  },
+  activeSlot: { borderColor: colors.accent },
+  name: isCompact ? {} : { fontSize: 19 },
+}));

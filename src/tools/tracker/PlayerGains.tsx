@@ -1,0 +1,116 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatAge } from '../../features/clock/formatAge';
+import { useNow } from '../../features/clock/useNow';
+import type { Player } from '../../features/player/player';
+import { PlayerButton } from '../../features/player/PlayerButton';
+import { useStaleDataLabel } from '../../features/query/useStaleDataLabel';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { getTotalGain, isTrackedMode } from '../../features/tracker/gains';
+import { useGains } from '../../features/tracker/trackerQueries';
+import { GAME_MODE_NAMES } from '../../game/gameModes';
+import { formatChange } from '../../game/quantity';
+import type { TrackerPeriod, TrackerResult } from '../../services/TrackerApi';
+import { Banner } from '../../ui/Banner';
+import { Fill, Row } from '../../ui/layout';
+import { Picker } from '../../ui/Picker';
+import { ScrollBody } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Text } from '../../ui/Text';
+import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
+import { GainsFallback } from './GainsFallback';
+import { GainsReport } from './GainsReport';
+import { PERIOD_OPTIONS } from './periods';
+import { UpdateButton } from './UpdateButton';
+import { usePlayerUpdate } from './usePlayerUpdate';
+
+const periodState = defineToolState<{ period: TrackerPeriod }>({ period: 'week' });
+
+function SourceLabel({ query }: { query: UseQueryResult<TrackerResult> }): ReactNode {
+  const nowMs = useNow();
+  const staleDataLabel = useStaleDataLabel(query);
+  const coverage = query.data?.coverage;
+  const snapshotLabel = coverage ? `Snapshot ${formatAge(nowMs - coverage.endMs)}` : 'No snapshot';
+  return (
+    <View accessible>
+      <Text variant="smallStrong">{staleDataLabel ?? snapshotLabel}</Text>
+      <Text variant="caption" color="textMuted">
+        Data from Wise Old Man
+      </Text>
+    </View>
+  );
+}
+
+interface PlayerGainsProps {
+  player: Player;
+  onChangePlayer: () => void;
+}
+
+export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): ReactNode {
+  const { isCompact } = useTheme();
+  const styles = useStyles();
+  const [{ period }, setState] = useToolState(periodState);
+  const query = useGains(player.name, period);
+  const update = usePlayerUpdate(player.name);
+  const staleDataLabel = useStaleDataLabel(query);
+  const result = query.data;
+  const periodProps = {
+    options: PERIOD_OPTIONS,
+    selectedValue: period,
+    onSelect: (nextPeriod: TrackerPeriod) => setState({ period: nextPeriod }),
+  };
+  const totalLabel = result ? `${formatChange(getTotalGain(result).xpGained)} XP` : 'Change player';
+
+  return (
+    <>
+      {isCompact && (
+        <Row gap={0} style={!result && styles.barWithoutUpdate}>
+          <PlayerButton title={player.name} subtitle={totalLabel} onPress={onChangePlayer} />
+          <Picker label="Period" {...periodProps} />
+          {result && <UpdateButton update={update} />}
+        </Row>
+      )}
+      {update.errorMessage !== null && (
+        <View style={styles.error}>
+          <Banner tone="negative" message={update.errorMessage} />
+        </View>
+      )}
+      <ScrollBody>
+        {!isCompact && <SegmentedControl {...periodProps} />}
+        {isCompact && staleDataLabel !== null && <Banner message={staleDataLabel} />}
+        {!isTrackedMode(player.mode) && (
+          <Banner
+            tone="warning"
+            message={`These are main-game gains, not ${GAME_MODE_NAMES[player.mode]} gains.`}
+          />
+        )}
+        {result ? (
+          <GainsReport result={result} />
+        ) : (
+          <GainsFallback name={player.name} query={query} update={update} />
+        )}
+        {isCompact && result?.coverage && <SourceLabel query={query} />}
+      </ScrollBody>
+      {!isCompact && result && (
+        <Row style={styles.footer}>
+          <Fill>
+            <SourceLabel query={query} />
+          </Fill>
+          <UpdateButton update={update} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, gutter }) => ({
+  barWithoutUpdate: { paddingRight: gutter },
+  error: { paddingHorizontal: gutter, paddingVertical: SPACING.xs },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.surfaceRaised,
+  },
+}));
