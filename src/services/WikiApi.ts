@@ -1,2 +1,4 @@
-// SCAFFOLD
-export type WikiApi = object;
+export interface WikiApi {
+  /** The titles of the pages that `query` starts, best first. */
+  getSuggestions(query: string): Promise<string[]>;
+}

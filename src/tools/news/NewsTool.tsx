@@ -1,4 +1,55 @@
-// SCAFFOLD
-export function NewsTool(): null {
-  return null;
+import scrollUnfurledIcon from '@iconify-icons/game-icons/scroll-unfurled';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { PERSISTED_QUERY_META } from '../../features/query/persistQueryCache';
+import { QueryFallback } from '../../features/query/QueryFallback';
+import { useToolHost } from '../../host/ToolHost';
+import { useServices } from '../../services/runtime';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { ArticleList } from './ArticleList';
+
+const NEWS_STALE_TIME_MS = 15 * 60_000;
+
+export function NewsTool(): ReactNode {
+  const { newsApi } = useServices();
+  const { isVisible, density } = useToolHost();
+  const query = useQuery({
+    queryKey: ['news'],
+    queryFn: () => newsApi.getArticles(),
+    enabled: isVisible,
+    staleTime: NEWS_STALE_TIME_MS,
+    meta: PERSISTED_QUERY_META,
+  });
+
+  if (query.data?.length) {
+    return (
+      <Screen>
+        <ArticleList articles={query.data} query={query} />
+      </Screen>
+    );
+  }
+  const skeleton = (
+    <Skeleton>
+      {density === 'regular' && <SkeletonBlock height={280} />}
+      <SkeletonRows rowCount={4} />
+    </Skeleton>
+  );
+  return (
+    <Screen>
+      <ScrollBody>
+        {query.data ? (
+          <EmptyState
+            icon={scrollUnfurledIcon}
+            title="No news right now"
+            message="The official feed has no articles."
+            action={{ label: 'Check again', onPress: () => void query.refetch() }}
+          />
+        ) : (
+          <QueryFallback query={query} errorTitle="News unavailable" skeleton={skeleton} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,4 +1,52 @@
-// SCAFFOLD
-export function WikiTool(): null {
-  return null;
+import globeIcon from '@iconify-icons/lucide/globe';
+import unlinkIcon from '@iconify-icons/lucide/unlink';
+import type { ReactNode } from 'react';
+import { useToolHost } from '../../host/ToolHost';
+import type { ToolProps } from '../../host/toolRoutes';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { getUrlDecision } from './urlPolicy';
+import { useOpenExternalUrl } from './useOpenExternalUrl';
+import { WikiBrowser } from './WikiBrowser';
+
+/** A route can come from a deep link, so it opens another site only on request. */
+function ExternalPageNotice({ url }: { url: URL }): ReactNode {
+  const openExternalUrl = useOpenExternalUrl();
+  return (
+    <EmptyState
+      icon={globeIcon}
+      title="This page is on another site"
+      message={url.hostname}
+      action={{ label: 'Open in browser', onPress: () => openExternalUrl(url.href) }}
+    />
+  );
+}
+
+function BlockedLinkNotice(): ReactNode {
+  const { navigateToToolRoot } = useToolHost();
+  return (
+    <EmptyState
+      icon={unlinkIcon}
+      title="This link can’t be opened"
+      message="It isn’t a secure web address."
+      action={{ label: 'Go to the wiki', onPress: navigateToToolRoot }}
+    />
+  );
+}
+
+export function WikiTool({ params: { url } }: ToolProps<'wiki'>): ReactNode {
+  if (url === undefined) return <WikiBrowser routeUrl={undefined} />;
+  const decision = getUrlDecision(url);
+  if (decision === 'embed') return <WikiBrowser key={url} routeUrl={new URL(url).href} />;
+  return (
+    <Screen>
+      <ScrollBody>
+        {decision === 'external' ? (
+          <ExternalPageNotice url={new URL(url)} />
+        ) : (
+          <BlockedLinkNotice />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

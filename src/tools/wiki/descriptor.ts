@@ -1,12 +1,13 @@
 import archiveResearchIcon from '@iconify-icons/game-icons/archive-research';
-import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE, type ToolDescriptor } from '../ToolDescriptor';
+import { MIN_WINDOW_SIZE, type ToolDescriptor } from '../ToolDescriptor';
 
 export const wikiDescriptor: ToolDescriptor<'wiki'> = {
   id: 'wiki',
   title: 'Wiki',
   group: 'everyday',
   icon: archiveResearchIcon,
-  defaultSize: DEFAULT_WINDOW_SIZE,
+  // A web page cannot adapt to the default size as a tool's own screens do.
+  defaultSize: { width: 380, height: 320 },
   minSize: MIN_WINDOW_SIZE,
   loadComponent: () => (require('./WikiTool') as typeof import('./WikiTool')).WikiTool,
 };

@@ -1,0 +1,73 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, type ReactNode } from 'react';
+import { useDataAgeLabel } from '../../features/query/useDataAgeLabel';
+import { usePullToRefresh } from '../../features/query/usePullToRefresh';
+import { useToolHost } from '../../host/ToolHost';
+import type { NewsArticle } from '../../services/NewsApi';
+import { Button } from '../../ui/Button';
+import { Fill, Row } from '../../ui/layout';
+import { ListBody } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { createStylesHook, SPACING } from '../../ui/theme';
+import { ArticleCard } from './ArticleCard';
+import { useReadArticles } from './readArticles';
+
+interface ArticleListProps {
+  articles: NewsArticle[];
+  query: UseQueryResult;
+}
+
+export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
+  const { openUrl, density, contentSize } = useToolHost();
+  const styles = useStyles();
+  const { readUrls, markAsRead } = useReadArticles();
+  const ageLabel = useDataAgeLabel(query);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const unreadUrls = articles.map(({ url }) => url).filter((url) => !readUrls.has(url));
+  const hasFeaturedArticle = density === 'regular' && contentSize.height > contentSize.width;
+
+  const openArticle = useCallback(
+    (url: string) => {
+      markAsRead(url);
+      openUrl(url);
+    },
+    [markAsRead, openUrl],
+  );
+
+  const header = (
+    <Row style={styles.header}>
+      <Fill>
+        <Text variant="small" color="textMuted">
+          {unreadUrls.length > 0 ? `${unreadUrls.length} unread · ${ageLabel}` : ageLabel}
+        </Text>
+      </Fill>
+      {unreadUrls.length > 0 && (
+        <Button
+          variant="text"
+          label="Mark all read"
+          onPress={() => unreadUrls.forEach(markAsRead)}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <ListBody
+      data={articles}
+      keyExtractor={({ url }) => url}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => (
+        <ArticleCard
+          article={item}
+          isUnread={!readUrls.has(item.url)}
+          isFeatured={hasFeaturedArticle && index === 0}
+          onOpen={openArticle}
+        />
+      )}
+      {...refreshProps}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ gutter, touchSize }) => ({
+  header: { minHeight: touchSize, paddingLeft: gutter + 2, marginBottom: -SPACING.xs },
+}));
