@@ -3,12 +3,12 @@ import type { WebViewProps } from '../../src/services/WebView';
 import { useFakePageHistory } from './useFakePageHistory';
 
 /**
- * Renders a host element with the test id `web-view`, on which a test fires `followLink`, `message`
- * and `failure`. It imports nothing from React Native, because Node tests load the fakes too.
+ * Renders a host element with the test id `web-view`, on which a test fires the page's events. It
+ * imports nothing from React Native, because Node tests load the fakes too.
  */
 export function FakeWebView(props: WebViewProps): ReactNode {
   const { url, followLink } = useFakePageHistory(props);
-  const { injectedScript, onMessage, onFailure } = props;
+  const { injectedScript, onMessage, onFailure, onCrash, onPageChange } = props;
   return createElement('WebView', {
     testID: 'web-view',
     url,
@@ -16,5 +16,7 @@ export function FakeWebView(props: WebViewProps): ReactNode {
     onFollowLink: followLink,
     onMessage,
     onFailure,
+    onCrash,
+    onPageChange,
   });
 }

@@ -16,8 +16,10 @@ export interface WebViewProps {
   onPageChange: (page: { url: string; canGoBack: boolean }) => void;
   /** From 0 to 1. */
   onProgress: (fraction: number) => void;
-  /** A network error, status 429 or 5xx, or the end of the page's process. */
-  onFailure: () => void;
+  /** A network error, or status 429 or 5xx. `onPageChange` reports `url` too, before or after. */
+  onFailure: (url: string) => void;
+  /** The page's process has ended, and this WebView can no longer be used. */
+  onCrash: () => void;
   /** The untrusted argument of the page's `ReactNativeWebView.postMessage`. */
   onMessage: (message: string) => void;
   ref?: Ref<WebViewHandle>;

@@ -13,34 +13,37 @@ export function DeviceWebView({
   onPageChange,
   onProgress,
   onFailure,
+  onCrash,
   onMessage,
   ref,
 }: WebViewProps): ReactNode {
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<WebView<object>>(null);
   const [source] = useState({ uri: initialUrl });
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }), []);
 
   return (
-    <WebView
+    // The default of the library's type parameter makes every prop `never`.
+    <WebView<object>
       ref={webViewRef}
       source={source}
       style={{ backgroundColor }}
       originWhitelist={ALL_ORIGINS}
-      // Only iOS asks about frames. Android does not reliably run the earlier script.
+      // Only iOS asks about frames; Android leaves `isTopFrame` unset.
       onShouldStartLoadWithRequest={({ url, isTopFrame }) =>
         isTopFrame !== false && shouldLoadUrl(url)
       }
+      // Android does not reliably run the script before the content loads.
       injectedJavaScriptBeforeContentLoaded={injectedScript}
       injectedJavaScript={injectedScript}
       onNavigationStateChange={({ url, canGoBack }) => onPageChange({ url, canGoBack })}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
-      onError={onFailure}
-      onHttpError={({ nativeEvent: { statusCode } }) => {
+      onError={({ nativeEvent }) => onFailure(nativeEvent.url)}
+      onHttpError={({ nativeEvent: { statusCode, url } }) => {
         // The wiki's own page for a missing article has status 404, and offers a search.
-        if (statusCode === 429 || statusCode >= 500) onFailure();
+        if (statusCode === 429 || statusCode >= 500) onFailure(url);
       }}
-      onRenderProcessGone={onFailure}
-      onContentProcessDidTerminate={onFailure}
+      onRenderProcessGone={onCrash}
+      onContentProcessDidTerminate={onCrash}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       // A second window and full-screen video need an Activity, which a floating window lacks.
       setSupportMultipleWindows={false}

@@ -1,4 +1,4 @@
-import externalLinkIcon from '@iconify-icons/lucide/globe';
+import globeIcon from '@iconify-icons/lucide/globe';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { putRecentRecord } from '../../features/storage/recentRecords';
@@ -9,6 +9,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import type { WebViewHandle, WebViewProps } from '../../services/WebView';
 import { Fill } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { Covered } from './Covered';
 import { getWikiPageTitle } from './getWikiPageTitle';
 import { SavedPageList } from './SavedPageList';
 import { MAX_RECENT_PAGE_COUNT, recentWikiPagesCollection } from './savedPages';
@@ -55,17 +56,17 @@ export function WikiBrowser({ routeUrl }: { routeUrl: string | undefined }): Rea
   }
   const openPage = (nextUrl: string): void => loadPage(nextUrl, [...earlierUrls, url]);
 
-  function getBackHandler(): (() => void) | undefined {
-    if (isSearching) return () => updateSession({ query: null });
-    if (canGoBack) return () => webViewRef.current?.goBack();
+  function goBack(): void {
     const earlierUrl = earlierUrls.at(-1);
-    if (earlierUrl !== undefined) return () => loadPage(earlierUrl, earlierUrls.slice(0, -1));
-    if (routeUrl === undefined) return undefined;
-    return () => {
+    if (isSearching) updateSession({ query: null });
+    else if (canGoBack) webViewRef.current?.goBack();
+    else if (earlierUrl !== undefined) loadPage(earlierUrl, earlierUrls.slice(0, -1));
+    else {
       endSession();
       navigateBack();
-    };
+    }
   }
+  const hasHistory = isSearching || canGoBack || earlierUrls.length > 0;
 
   const handlePageChange: WebViewProps['onPageChange'] = (page) => {
     setCanGoBack(page.canGoBack);
@@ -76,9 +77,9 @@ export function WikiBrowser({ routeUrl }: { routeUrl: string | undefined }): Rea
 
   useToolHeader({
     title: isWikiPage ? undefined : 'News',
-    onBack: getBackHandler(),
+    onBack: hasHistory || routeUrl !== undefined ? goBack : undefined,
     action: {
-      icon: externalLinkIcon,
+      icon: globeIcon,
       label: 'Open in browser',
       onPress: () => openExternalUrl(url),
     },
@@ -95,18 +96,16 @@ export function WikiBrowser({ routeUrl }: { routeUrl: string | undefined }): Rea
         />
       )}
       <Fill>
-        <Fill aria-hidden={isSearching} style={isSearching && styles.coveredPage}>
+        <Covered isCovered={isSearching}>
           <WebPage
             key={earlierUrls.length}
             url={url}
             webViewRef={webViewRef}
             onPageChange={handlePageChange}
           />
-        </Fill>
+        </Covered>
         {isSearching && <SearchPanel query={query.trim()} onOpen={openPage} />}
       </Fill>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ coveredPage: { opacity: 0, pointerEvents: 'none' } });
