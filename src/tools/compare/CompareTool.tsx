@@ -16,7 +16,7 @@ export function CompareTool({ params }: ToolProps<'compare'>): ReactNode {
   const runtime = useRuntime();
   const [matchup, setMatchup] = useMatchup(params);
   const [drafts, setDrafts] = useToolState(draftsState);
-  const routeKey = JSON.stringify([params.name, params.otherName]);
+  const routeKey = JSON.stringify([params.name ?? '', params.otherName ?? '']);
   const draft = drafts[routeKey];
   const { left, right, mode } = matchup;
   const editName = (side: Side, name = ''): void => setDrafts({ [routeKey]: { side, name } });

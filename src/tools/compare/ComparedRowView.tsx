@@ -7,11 +7,13 @@ import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import type { ComparedRow, Side } from './compareRows';
 
-/** The first player's lead or deficit, such as "+25 · +5.1m XP". */
+/** The first player's lead or deficit, such as "+25 levels · +5.1m XP". */
 function formatDifference({ valueDifference, xpDifference, winner, left }: ComparedRow): string {
   if (winner === null) return valueDifference === 0 && left?.value ? 'Tied' : '';
+  if (xpDifference === null) return formatChange(valueDifference);
+  const levelUnit = Math.abs(valueDifference ?? 0) === 1 ? 'level' : 'levels';
   const parts = [
-    valueDifference ? formatChange(valueDifference) : null,
+    valueDifference ? `${formatChange(valueDifference)} ${levelUnit}` : null,
     xpDifference ? `${formatChange(xpDifference, formatQuantity)} XP` : null,
   ];
   return parts.filter((part) => part !== null).join(' · ');
@@ -57,7 +59,7 @@ export const ComparedRowView = memo(function ComparedRowView({
           {row.name}
         </Text>
         {difference !== '' && (
-          <Text variant={isCompact ? 'caption' : 'small'} color="textMuted">
+          <Text variant="caption" color="textMuted">
             {difference}
           </Text>
         )}
@@ -76,5 +78,5 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     borderTopWidth: 1,
     borderColor: isCompact ? colors.border : colors.surfaceRaised,
   },
-  value: { width: '19%' },
+  value: { width: '17%' },
 }));

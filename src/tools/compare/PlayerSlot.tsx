@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from '../../ui/Text';
-import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { Side } from './compareRows';
 
@@ -22,7 +22,6 @@ export function PlayerSlot({
   isActive = false,
   onPress,
 }: PlayerSlotProps): ReactNode {
-  const { isCompact } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -32,16 +31,15 @@ export function PlayerSlot({
       style={[styles.slot, isActive && styles.activeSlot]}
     >
       <Text
-        variant={isCompact ? 'strong' : 'title'}
+        variant="strong"
         color={name === undefined ? 'textMuted' : 'text'}
         align={side}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.name}
       >
         {name ?? SIDE_LABELS[side]}
       </Text>
-      <Text variant="small" color="textMuted" align={side} numberOfLines={1}>
+      <Text variant="small" color="textMuted" align={side} numberOfLines={1} adjustsFontSizeToFit>
         {detail}
       </Text>
     </Touchable>
@@ -65,5 +63,4 @@ const useStyles = createStylesHook(({ colors, cardColor, isCompact, touchSize })
         }),
   },
   activeSlot: { borderColor: colors.accent },
-  name: isCompact ? {} : { fontSize: 19 },
 }));

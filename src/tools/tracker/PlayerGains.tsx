@@ -11,6 +11,7 @@ import { getTotalGain, isTrackedMode } from '../../features/tracker/gains';
 import { useGains } from '../../features/tracker/trackerQueries';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { formatChange } from '../../game/quantity';
+import { useToolHost } from '../../host/ToolHost';
 import type { TrackerPeriod, TrackerResult } from '../../services/TrackerApi';
 import { Banner } from '../../ui/Banner';
 import { Fill, Row } from '../../ui/layout';
@@ -24,6 +25,9 @@ import { GainsReport } from './GainsReport';
 import { PERIOD_OPTIONS } from './periods';
 import { UpdateButton } from './UpdateButton';
 import { usePlayerUpdate } from './usePlayerUpdate';
+
+/** A shorter screen has the Update button beside the periods, and no footer. */
+const MIN_FOOTER_SCREEN_HEIGHT = 480;
 
 const periodState = defineToolState<{ period: TrackerPeriod }>({ period: 'week' });
 
@@ -49,6 +53,8 @@ interface PlayerGainsProps {
 
 export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): ReactNode {
   const { isCompact } = useTheme();
+  const { contentSize } = useToolHost();
+  const hasFooter = !isCompact && contentSize.height >= MIN_FOOTER_SCREEN_HEIGHT;
   const styles = useStyles();
   const [{ period }, setState] = useToolState(periodState);
   const query = useGains(player.name, period);
@@ -77,8 +83,15 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
         </View>
       )}
       <ScrollBody>
-        {!isCompact && <SegmentedControl {...periodProps} />}
-        {isCompact && staleDataLabel !== null && <Banner message={staleDataLabel} />}
+        {!isCompact && (
+          <Row>
+            <Fill>
+              <SegmentedControl {...periodProps} />
+            </Fill>
+            {!hasFooter && result && <UpdateButton update={update} />}
+          </Row>
+        )}
+        {!hasFooter && staleDataLabel !== null && <Banner message={staleDataLabel} />}
         {!isTrackedMode(player.mode) && (
           <Banner
             tone="warning"
@@ -90,9 +103,9 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
         ) : (
           <GainsFallback name={player.name} query={query} update={update} />
         )}
-        {isCompact && result?.coverage && <SourceLabel query={query} />}
+        {!hasFooter && result && <SourceLabel query={query} />}
       </ScrollBody>
-      {!isCompact && result && (
+      {hasFooter && result && (
         <Row style={styles.footer}>
           <Fill>
             <SourceLabel query={query} />
