@@ -49,6 +49,8 @@ export function createArchiveReader(fileStorage: FileStorage, fileName: string):
       const uri = tileUris.get(key) ?? readTileUri(tile);
       tileUris.delete(key);
       tileUris.set(key, uri);
+      // The caller handles a failed read; the next call repeats it.
+      uri.catch(() => tileUris.delete(key));
       for (const oldestKey of tileUris.keys()) {
         if (tileUris.size <= MAX_CACHED_TILE_COUNT) break;
         tileUris.delete(oldestKey);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
@@ -11,6 +11,7 @@ import { DIAL_LETTERS, toggleDialLetter } from './dialCodes';
 import { ringFilterState } from './ringFilter';
 
 const MAX_DIAL_SIZE = 116;
+const LETTER_SHIFT_RATIO = 0.045;
 
 interface DialProps {
   name: string;
@@ -18,6 +19,17 @@ interface DialProps {
   letters: (typeof DIAL_LETTERS)[number];
   selectedLetter: string | null;
   onPressLetter: (letter: string) => void;
+}
+
+/** Keeps a letter upright, and moves it from the middle of its cell towards the hub. */
+function getLetterTransform(clockwiseIndex: number, dialSize: number): TextStyle['transform'] {
+  const angle = (clockwiseIndex * Math.PI) / 2;
+  const shift = dialSize * LETTER_SHIFT_RATIO;
+  return [
+    { rotate: '-45deg' },
+    { translateX: -Math.sin(angle) * shift },
+    { translateY: Math.cos(angle) * shift },
+  ];
 }
 
 /** A 2 × 2 grid turned by 45°, so that its cells are the top, right, bottom and left quarters. */
@@ -45,7 +57,12 @@ function Dial({ name, size, letters, selectedLetter, onPressLetter }: DialProps)
                   variant="figure"
                   color={letter === selectedLetter ? 'onAccent' : 'text'}
                   maxFontSizeMultiplier={1.2}
-                  style={styles.letter}
+                  style={{
+                    transform: getLetterTransform(
+                      letters.findIndex((other) => other === letter),
+                      size,
+                    ),
+                  }}
                 >
                   {letter}
                 </Text>
@@ -115,7 +132,6 @@ const useStyles = createStylesHook(({ colors, isCompact }) => ({
     backgroundColor: colors.surface,
   },
   selectedQuarter: { backgroundColor: colors.accent },
-  letter: { transform: [{ rotate: '-45deg' }] },
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   rim: {
     alignItems: 'center',

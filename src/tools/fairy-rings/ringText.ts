@@ -23,9 +23,7 @@ export function describeRequirements({ requirements = [] }: FairyRing): string {
     : `Needs ${requirements.map(describeRequirement).join(' and ')}`;
 }
 
-/** The tags that add something to the name, as a capitalised list. */
+/** The tags that add something to the name. */
 export function describeTags({ name, tags = [] }: FairyRing): string {
-  const lowerCaseName = name.toLowerCase();
-  const text = tags.filter((tag) => !lowerCaseName.includes(tag)).join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return tags.filter((tag) => !name.toLowerCase().includes(tag.toLowerCase())).join(', ');
 }

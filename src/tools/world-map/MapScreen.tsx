@@ -15,6 +15,7 @@ import { MapBottomBar } from './MapBottomBar';
 import { mapPreferencesDocument } from './mapPreferences';
 import { MapTopBar } from './MapTopBar';
 import { createBadge } from './placeStyles';
+import { searchTextState } from './searchTextState';
 import { useMapSession } from './useMapSession';
 
 interface MapScreenProps {
@@ -32,7 +33,11 @@ export function MapScreen({ release, target }: MapScreenProps): ReactNode {
   const { isCompact, touchSize } = useTheme();
   const session = useMapSession(target);
   const { controller, selectedPlace, selectPlace } = session;
-  const [isSearching, setIsSearching] = useState(false);
+  const searchText = useSingleton(searchTextState);
+  // An unfinished search continues on the tool's first screen, but must not cover a route's pin.
+  const [isSearching, setIsSearching] = useState(
+    target === null && searchText.getState().query !== '',
+  );
 
   const places = useSingleton(createMapPlaces);
   const [{ layers }] = useDocument(mapPreferencesDocument);

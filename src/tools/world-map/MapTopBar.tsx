@@ -3,9 +3,9 @@ import searchIcon from '@iconify-icons/lucide/search';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { MapPlace } from '../../features/map/mapPlaces';
-import { MapIconButton } from '../../features/map/viewer/mapControls';
+import { MapIconButton, MapTheme } from '../../features/map/viewer/mapControls';
 import { readDocument, updateDocument } from '../../features/storage/document';
-import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
@@ -16,12 +16,12 @@ import { createStylesHook, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui
 import { LayerChips } from './LayerChips';
 import { mapPreferencesDocument } from './mapPreferences';
 import { PlaceResults } from './PlaceResults';
+import { searchTextState } from './searchTextState';
 
+const MAX_CONTROL_WIDTH = 520;
 const MAX_RECENT_PLACE_COUNT = 8;
 /** A lower screen shows the layer chips only on request. */
 const MIN_HEIGHT_FOR_CHIPS = 420;
-
-const searchTextState = defineToolState({ query: '' });
 
 interface MapTopBarProps {
   isSearching: boolean;
@@ -68,7 +68,7 @@ export function MapTopBar({
 
   return (
     <View style={[styles.layer, isSearching && styles.searchBackdrop]}>
-      <View style={styles.column}>
+      <View style={[styles.column, isSearching ? styles.searchColumn : styles.controlColumn]}>
         <View style={styles.bar}>
           <Row gap={isCompact ? SPACING.xs : SPACING.sm} style={styles.touchThrough}>
             {isCompact && !isSearching ? (
@@ -82,7 +82,7 @@ export function MapTopBar({
                 <SearchField
                   ref={fieldRef}
                   label="Search the map"
-                  value={query}
+                  value={isSearching ? query : ''}
                   onFocus={() => onSearchingChange(true)}
                   onChangeText={(text) => {
                     setSearchText({ query: text });
@@ -95,13 +95,15 @@ export function MapTopBar({
               <Button variant="text" label="Cancel" onPress={closeSearch} />
             )}
             {!isSearching && !hasRoomForChips && (
-              <MapIconButton
-                icon={layersIcon}
-                label="Layers"
-                aria-expanded={areLayersOpen}
-                color={areLayersOpen ? 'accent' : 'text'}
-                onPress={() => setAreLayersOpen(!areLayersOpen)}
-              />
+              <MapTheme>
+                <MapIconButton
+                  icon={layersIcon}
+                  label="Layers"
+                  aria-expanded={areLayersOpen}
+                  color={areLayersOpen ? 'accent' : 'text'}
+                  onPress={() => setAreLayersOpen(!areLayersOpen)}
+                />
+              </MapTheme>
             )}
           </Row>
           {!isSearching && (hasRoomForChips || areLayersOpen) && <LayerChips />}
@@ -116,20 +118,20 @@ export function MapTopBar({
   );
 }
 
-const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
+const useStyles = createStylesHook(({ colors, gutter, touchSize, isCompact }) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   searchBackdrop: { backgroundColor: colors.background, pointerEvents: 'auto' },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
+  column: { flex: 1, width: '100%', pointerEvents: 'box-none' },
   bar: {
     paddingHorizontal: gutter,
     paddingVertical: isCompact ? SPACING.xs : SPACING.md,
     pointerEvents: 'box-none',
+  },
+  searchColumn: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  // In a window, the column ends before the zoom buttons.
+  controlColumn: {
+    maxWidth: MAX_CONTROL_WIDTH,
+    paddingRight: isCompact ? touchSize + SPACING.sm : 0,
   },
   touchThrough: { pointerEvents: 'box-none' },
 }));

@@ -8,7 +8,7 @@ import { defineToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import { useSingleton } from '../../services/runtime';
 
-const OVERVIEW_SCALE = 1;
+const INITIAL_SCALE = 2;
 
 interface SavedSession {
   /** A function, because the camera changes with every frame. */
@@ -18,7 +18,7 @@ interface SavedSession {
 
 /** The last view of the tool's first screen. A route with a pin always opens on that pin. */
 const savedSessionState = defineToolState<SavedSession>({
-  getCamera: () => createCameraAt(LUMBRIDGE, OVERVIEW_SCALE),
+  getCamera: () => createCameraAt(LUMBRIDGE, INITIAL_SCALE),
   selectedPlace: null,
 });
 

@@ -19,7 +19,8 @@ export function getTransferFraction({ bytes, totalBytes }: MapTransfer): number 
 export function describeProgress(transfer: MapTransfer): string {
   const { bytes, totalBytes } = transfer;
   if (totalBytes === 0) return 'Starting…';
-  if (bytes >= totalBytes) return '100% · Checking the download';
+  if (bytes >= totalBytes && transfer.status === 'downloading')
+    return '100% · Checking the download';
   const percent = Math.floor(getTransferFraction(transfer) * 100);
   return `${percent}% · ${formatMegabytes(bytes)} of ${formatMegabytes(totalBytes)}`;
 }

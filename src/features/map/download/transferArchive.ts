@@ -80,6 +80,7 @@ export async function transferArchive(
   const digest = await rejectOnAbort(fileStorage.computeSha256(partName), options.signal);
   if (digest !== manifest.sha256) {
     await fileStorage.removeFile(partName);
+    options.onProgress(0, manifest.totalBytes);
     throw new DigestMismatchError(`${partName} has the SHA-256 digest ${digest}`);
   }
   const archiveName = formatMapFileName(manifest, 'pmtiles');

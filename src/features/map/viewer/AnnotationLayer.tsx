@@ -7,7 +7,7 @@ import type { MapLabel } from '../mapLabels';
 import type { MapBadge, MapMarker } from '../mapMarker';
 import { BadgeSymbol, LabelSymbol, MarkerSymbol } from './annotationSymbols';
 import type { CameraController } from './cameraController';
-import { placeAnnotations } from './placeAnnotations';
+import { placeAnnotations, type PlacedLabel } from './placeAnnotations';
 
 interface AnchorProps {
   scale: Animated.Value;
@@ -26,10 +26,14 @@ function Anchor({ scale, square: { x, y }, children }: AnchorProps): ReactNode {
   return <Animated.View style={style}>{children}</Animated.View>;
 }
 
-const Label = memo(function Label(props: { scale: Animated.Value; label: MapLabel }): ReactNode {
+const Label = memo(function Label({
+  scale,
+  label,
+  offsetY,
+}: PlacedLabel & { scale: Animated.Value }): ReactNode {
   return (
-    <Anchor scale={props.scale} square={props.label}>
-      <LabelSymbol label={props.label} />
+    <Anchor scale={scale} square={label}>
+      <LabelSymbol label={label} offsetY={offsetY} />
     </Anchor>
   );
 });
@@ -60,8 +64,13 @@ export const AnnotationLayer = memo(function AnnotationLayer({
   const placed = placeAnnotations({ badges, labels }, markers, region);
   return (
     <>
-      {placed.labels.map((label) => (
-        <Label key={`${label.name}/${label.x}/${label.y}`} scale={scale} label={label} />
+      {placed.labels.map(({ label, offsetY }) => (
+        <Label
+          key={`${label.name}/${label.x}/${label.y}`}
+          scale={scale}
+          label={label}
+          offsetY={offsetY}
+        />
       ))}
       {placed.badges.map((badge) => (
         <Badge key={badge.id} scale={scale} badge={badge} />

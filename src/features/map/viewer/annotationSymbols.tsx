@@ -5,9 +5,14 @@ import { applyAlpha, COLORS } from '../../../ui/colors';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/theme';
-import type { MapLabel } from '../mapLabels';
 import { getFloorName, type MapBadge, type MapMarker } from '../mapMarker';
-import { BADGE_SIZE, LABEL_STYLES, MAX_LABEL_WIDTH, TEXT_BADGE_WIDTH } from './placeAnnotations';
+import {
+  BADGE_SIZE,
+  LABEL_STYLES,
+  MAX_LABEL_WIDTH,
+  TEXT_BADGE_WIDTH,
+  type PlacedLabel,
+} from './placeAnnotations';
 
 // Each symbol positions itself around the origin of its parent. The map is dark in both themes.
 const { accent, background, info, text } = COLORS.dark;
@@ -26,10 +31,10 @@ function centerBox(width: number, height: number): ViewStyle {
   };
 }
 
-export function LabelSymbol({ label: { name, size } }: { label: MapLabel }): ReactNode {
+export function LabelSymbol({ label: { name, size }, offsetY }: PlacedLabel): ReactNode {
   const { fontSize } = LABEL_STYLES[size];
   return (
-    <View style={styles.labelBox}>
+    <View style={[styles.labelBox, { marginTop: offsetY }]}>
       <Text
         variant={size === 2 ? 'title' : 'strong'}
         color={size === 2 ? 'accent' : 'text'}
@@ -108,7 +113,10 @@ export function MarkerSymbol({
 const styles = StyleSheet.create({
   labelBox: centerBox(MAX_LABEL_WIDTH, 56),
   label: {
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 1,
+    borderRadius: 5,
+    backgroundColor: applyAlpha(background, 0.55),
     textShadowColor: '#000000',
     textShadowOffset: { width: 1, height: 1 },
     textShadowRadius: 2,

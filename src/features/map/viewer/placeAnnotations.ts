@@ -8,9 +8,11 @@ export const TEXT_BADGE_WIDTH = 34;
 /** A longer label wraps. */
 export const MAX_LABEL_WIDTH = 130;
 /** The mean width of a character, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.52;
+const CHARACTER_WIDTH_RATIO = 0.56;
 const CAPTION_FONT_SIZE = 12;
 const SPACING_DP = 4;
+/** A label whose own position is taken may move down or up by one line. */
+const LABEL_OFFSETS_DP = [0, 26, -26];
 
 /** By label size. A label shows from `minScale` up to, but not at, `maxScale`. */
 export const LABEL_STYLES = {
@@ -23,6 +25,12 @@ export const LABEL_STYLES = {
 interface Box extends Position {
   width: number;
   height: number;
+}
+
+export interface PlacedLabel {
+  label: MapLabel;
+  /** In dp, downward. */
+  offsetY: number;
 }
 
 interface Annotations {
@@ -55,7 +63,7 @@ export function placeAnnotations(
   { badges, labels }: Annotations,
   markers: readonly MapMarker[],
   { bounds, scaleStep: scale }: VisibleRegion,
-): Annotations {
+): { badges: MapBadge[]; labels: PlacedLabel[] } {
   const pins = markers.filter(({ kind = 'pin' }) => kind === 'pin');
   const boxes = pins.map((marker) => getMarkerBox(marker, scale));
 
@@ -80,8 +88,12 @@ export function placeAnnotations(
     labels: labels
       .filter((label) => isShownAtScale(label) && isWithinBounds(label, bounds))
       .sort((first, second) => second.size - first.size)
-      .filter((label) =>
-        reserveBox(label, estimateTextSize(label.name, LABEL_STYLES[label.size].fontSize)),
-      ),
+      .flatMap((label) => {
+        const size = estimateTextSize(label.name, LABEL_STYLES[label.size].fontSize);
+        const offsetY = LABEL_OFFSETS_DP.find((offset) =>
+          reserveBox({ x: label.x, y: label.y - offset / scale }, size),
+        );
+        return offsetY === undefined ? [] : { label, offsetY };
+      }),
   };
 }

@@ -1,0 +1,3 @@
+import { defineToolState } from '../../features/storage/toolState';
+
+export const searchTextState = defineToolState({ query: '' });
