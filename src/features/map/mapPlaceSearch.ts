@@ -1,8 +1,22 @@
 import type { Runtime } from '../../services/runtime';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from '../search/normalizeSearchText';
 import { createTextSearch } from '../search/textSearch';
-import { isWithinBounds, WORLD_BOUNDS } from './geometry/mapBounds';
+import { findNearest, isWithinBounds, WORLD_BOUNDS } from './geometry/mapBounds';
 import { createMapPlaces, type MapPlace } from './mapPlaces';
+
+/** Places with the same text that lie closer than this are one result, such as a row of fishing spots. */
+const MIN_DISTINCT_DISTANCE = 64;
+
+function omitRepeatedPlaces(places: readonly MapPlace[]): MapPlace[] {
+  const keptPlacesByText = new Map<string, MapPlace[]>();
+  return places.filter((place) => {
+    const text = `${place.name}\n${place.detail}`;
+    const keptPlaces = keptPlacesByText.get(text) ?? [];
+    if (findNearest(keptPlaces, place.point, MIN_DISTINCT_DISTANCE)) return false;
+    keptPlacesByText.set(text, [...keptPlaces, place]);
+    return true;
+  });
+}
 
 /** Reads world coordinates as the wiki and RuneLite show them: `3222, 3218` or `(3222,3218,1)`. */
 function parseCoordinates(query: string): MapPlace | null {
@@ -16,10 +30,13 @@ function parseCoordinates(query: string): MapPlace | null {
 
 /** A singleton factory. Pass a result to `describePlace` and `getMapRoute` to show and open it. */
 export function createMapPlaceSearch(runtime: Runtime): (query: string) => MapPlace[] {
-  const searchText = createTextSearch(runtime.getSingleton(createMapPlaces), (place) => ({
-    name: place.name,
-    keywords: place.detail,
-  }));
+  const searchText = createTextSearch(
+    omitRepeatedPlaces(runtime.getSingleton(createMapPlaces)),
+    (place) => ({
+      name: place.name,
+      keywords: place.detail,
+    }),
+  );
 
   return (text) => {
     const query = normalizeSearchText(text.slice(0, MAX_QUERY_LENGTH));

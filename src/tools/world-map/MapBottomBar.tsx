@@ -77,31 +77,33 @@ export function MapBottomBar({
   );
 }
 
-const useStyles = createStylesHook(({ gutter }) => ({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  stack: {
-    justifyContent: 'flex-end',
-    padding: gutter,
-    paddingBottom: SPACING.xl,
-    gap: SPACING.sm,
-  },
-  wideStack: {
-    flexDirection: 'row-reverse',
-    justifyContent: 'space-between',
-    alignItems: 'flex-end',
-  },
-  zoomButtons: { alignSelf: 'flex-end' },
-  cards: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  wideCards: { width: WIDE_CARD_WIDTH },
-  surfaceButton: { alignSelf: 'flex-start' },
-  // The window's resize handle takes the bottom-right corner.
-  compactZoomButtons: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
-  compactButtons: {
-    position: 'absolute',
-    left: gutter,
-    bottom: SPACING.lg,
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
-}));
+const useStyles = createStylesHook(({ gutter }) =>
+  StyleSheet.create({
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+    stack: {
+      justifyContent: 'flex-end',
+      padding: gutter,
+      paddingBottom: SPACING.xl,
+      gap: SPACING.sm,
+    },
+    wideStack: {
+      flexDirection: 'row-reverse',
+      justifyContent: 'space-between',
+      alignItems: 'flex-end',
+    },
+    zoomButtons: { alignSelf: 'flex-end' },
+    cards: { gap: SPACING.sm, pointerEvents: 'box-none' },
+    wideCards: { width: WIDE_CARD_WIDTH },
+    surfaceButton: { alignSelf: 'flex-start' },
+    // The window's resize handle takes the bottom-right corner.
+    compactZoomButtons: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+    compactButtons: {
+      position: 'absolute',
+      left: gutter,
+      bottom: SPACING.lg,
+      flexDirection: 'row',
+      gap: SPACING.xs,
+      pointerEvents: 'box-none',
+    },
+  }),
+);

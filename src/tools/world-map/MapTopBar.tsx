@@ -118,20 +118,22 @@ export function MapTopBar({
   );
 }
 
-const useStyles = createStylesHook(({ colors, gutter, touchSize, isCompact }) => ({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  searchBackdrop: { backgroundColor: colors.background, pointerEvents: 'auto' },
-  column: { flex: 1, width: '100%', pointerEvents: 'box-none' },
-  bar: {
-    paddingHorizontal: gutter,
-    paddingVertical: isCompact ? SPACING.xs : SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  searchColumn: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  // In a window, the column ends before the zoom buttons.
-  controlColumn: {
-    maxWidth: MAX_CONTROL_WIDTH,
-    paddingRight: isCompact ? touchSize + SPACING.sm : 0,
-  },
-  touchThrough: { pointerEvents: 'box-none' },
-}));
+const useStyles = createStylesHook(({ colors, gutter, touchSize, isCompact }) =>
+  StyleSheet.create({
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+    searchBackdrop: { backgroundColor: colors.background, pointerEvents: 'auto' },
+    column: { flex: 1, width: '100%', pointerEvents: 'box-none' },
+    bar: {
+      paddingHorizontal: gutter,
+      paddingVertical: isCompact ? SPACING.xs : SPACING.md,
+      pointerEvents: 'box-none',
+    },
+    searchColumn: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+    // In a window, the column ends before the zoom buttons.
+    controlColumn: {
+      maxWidth: MAX_CONTROL_WIDTH,
+      paddingRight: isCompact ? touchSize + SPACING.sm : 0,
+    },
+    touchThrough: { pointerEvents: 'box-none' },
+  }),
+);

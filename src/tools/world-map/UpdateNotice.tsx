@@ -6,8 +6,8 @@ import {
   formatMegabytes,
 } from '../../features/map/download/describeTransfer';
 import { useMapDownload } from '../../features/map/download/useMapDownload';
-import { MAP_CONTROL_COLOR } from '../../features/map/viewer/mapControls';
 import { Banner } from '../../ui/Banner';
+import { COLORS } from '../../ui/colors';
 import { RADIUS } from '../../ui/theme';
 
 function UpdateBanner(): ReactNode {
@@ -46,5 +46,5 @@ export function UpdateNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { borderRadius: RADIUS.card, backgroundColor: MAP_CONTROL_COLOR },
+  backdrop: { borderRadius: RADIUS.card, backgroundColor: COLORS.dark.surface },
 });

@@ -37,7 +37,9 @@ function createTouchEvent(x: number, timeStamp: number) {
   return {
     nativeEvent: { ...touch, touches: [touch] },
     touchHistory: {
-      touchBank: [],
+      touchBank: [
+        { touchActive: true, currentPageX: x, currentPageY: 100, currentTimeStamp: timeStamp },
+      ],
       numberActiveTouches: 1,
       indexOfSingleActiveTouch: 0,
       mostRecentTimeStamp: timeStamp,

@@ -16,7 +16,8 @@ async function openArchive(archive: Uint8Array = createTestArchive()) {
   return { reader: createArchiveReader(fileStorage, 'map'), readRange };
 }
 
-afterEach(() => jest.restoreAllMocks());
+const { DecompressionStream } = globalThis;
+afterEach(() => Object.assign(globalThis, { DecompressionStream }));
 
 test('returns the bytes of a tile as a data URI', async () => {
   const { reader } = await openArchive();
@@ -25,11 +26,7 @@ test('returns the bytes of a tile as a data URI', async () => {
 });
 
 test('reads tiles and metadata without DecompressionStream, which Hermes lacks', async () => {
-  jest.replaceProperty(
-    Object.assign(globalThis, { DecompressionStream }),
-    'DecompressionStream',
-    undefined as never,
-  );
+  Object.assign(globalThis, { DecompressionStream: undefined });
   const { reader } = await openArchive();
 
   expect(await reader.loadTileUri(LUMBRIDGE_TILE)).toBe(LUMBRIDGE_URI);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isWithinBounds, WORLD_BOUNDS } from '../../../src/features/map/geometry/mapBounds';
 import { parseMapTarget } from '../../../src/tools/world-map/parseMapTarget';
 

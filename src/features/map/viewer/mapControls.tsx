@@ -9,8 +9,6 @@ import { IconButton } from '../../../ui/IconButton';
 import { RADIUS, ThemeContext, THEMES, useTheme } from '../../../ui/theme';
 import type { CameraController } from './cameraController';
 
-export const MAP_CONTROL_COLOR = applyAlpha(COLORS.dark.background, 0.9);
-
 /** Whatever lies over the map is dark, also in the light theme. */
 export function MapTheme({ children }: { children: ReactNode }): ReactNode {
   const { isCompact } = useTheme();
@@ -54,5 +52,11 @@ export function ZoomButtons({ controller, style }: ZoomButtonsProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  control: { borderRadius: RADIUS.pill, backgroundColor: MAP_CONTROL_COLOR },
+  control: {
+    borderRadius: RADIUS.pill,
+    backgroundColor: applyAlpha(COLORS.dark.surface, 0.94),
+    // The outline separates a control from the black around dungeons.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: COLORS.dark.iconBackground,
+  },
 });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createManifest } from '../../../../scripts/map/publishArchive';
 import { createMapApi } from '../../../../src/adapters/backend/createMapApi';
 import { createHttpClient } from '../../../../src/adapters/http/createHttpClient';
