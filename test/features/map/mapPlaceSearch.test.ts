@@ -40,14 +40,14 @@ test.each(['', '   ', '🗺️', 'مرحبا', '(', '9999, 99999', 'q'.repeat(10
   },
 );
 
-test('any coordinates on the map are found as that point', () => {
+test('any coordinates on the map are found as that point', async () => {
   const points = fc.record({
     x: fc.integer({ min: 960, max: 4223 }),
     y: fc.integer({ min: 1216, max: 12607 }),
     plane: fc.nat(3),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(points, fc.constantFrom(' ', ',', ', '), (point, separator) => {
       expect(
         searchPlaces(`(${[point.x, point.y, point.plane].join(separator)})`)[0]?.point,

@@ -22,10 +22,10 @@ test.each([
   expect(parseMapTarget(params)).toBe('invalid');
 });
 
-test('any parameters give no target, or a point on the map with a bounded name', () => {
+test('any parameters give no target, or a point on the map with a bounded name', async () => {
   const texts = fc.oneof(fc.string(), fc.integer({ min: -100, max: 13_000 }).map(String));
 
-  fc.assert(
+  await fc.assert(
     fc.property(texts, texts, fc.string({ maxLength: 500, size: 'max' }), (x, y, label) => {
       const target = parseMapTarget({ x, y, label });
       return (

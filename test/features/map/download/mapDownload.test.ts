@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import * as fc from 'fast-check';
 import { createManifest } from '../../../../scripts/map/publishArchive';
 import { createMapApi } from '../../../../src/adapters/backend/createMapApi';
 import { createHttpClient } from '../../../../src/adapters/http/createHttpClient';
@@ -66,10 +65,10 @@ async function startBackend(
 }
 
 describe('an interrupted download ends with the right digest', () => {
-  const offsets = fc.sample(fc.noBias(fc.integer({ min: 0, max: ARCHIVE.length - 1 })), {
-    seed: 11,
-    numRuns: 20,
-  });
+  const offsets = Array.from(
+    { length: 20 },
+    (_, seed) => createHash('sha256').update(String(seed)).digest().readUInt32BE() % ARCHIVE.length,
+  );
 
   test.each(offsets)('when the connection is lost at byte %d', async (cutOffset) => {
     let isConnectionCut = true;

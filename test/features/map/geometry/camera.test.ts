@@ -23,7 +23,7 @@ test('dragging down and to the right moves the centre north-west', () => {
   expect(camera.center).toEqual({ x: 3212.5, y: 3238.5 });
 });
 
-test('every frame of a zoom keeps the square under the anchor in place', () => {
+test('every frame of a zoom keeps the square under the anchor in place', async () => {
   const anchors = fc.record({
     x: fc.integer({ min: 0, max: 400 }),
     y: fc.integer({ min: 0, max: 300 }),
@@ -32,7 +32,7 @@ test('every frame of a zoom keeps the square under the anchor in place', () => {
   const fractions = fc.double({ min: 0, max: 1, noNaN: true });
   const start = createCameraAt(LUMBRIDGE, 2);
 
-  fc.assert(
+  await fc.assert(
     fc.property(anchors, factors, fractions, (anchor, factor, fraction) => {
       const frame = interpolateCamera(start, zoomCamera(start, VIEWPORT, factor, anchor), fraction);
       const expected = getWorldPosition(start, VIEWPORT, anchor);
