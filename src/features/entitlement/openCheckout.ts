@@ -3,6 +3,7 @@ import type { Runtime } from '../../services/runtime';
 import { updateDocument } from '../storage/document';
 import { hasErrorCode } from './backendErrors';
 import { paymentProgressDocument } from './paymentProgress';
+import { discardPendingAnswers } from './refreshEntitlements';
 import { requestWithSession } from './session';
 
 /** Resolves when the browser closes, or at once when the user has already paid. */
@@ -12,6 +13,8 @@ export async function openCheckout(runtime: Runtime, session: Session): Promise<
     const checkoutUrl = await requestWithSession(runtime, session, (token) =>
       entitlementApi.createCheckout(token, device.getRegionCode()),
     );
+    // An answer from before the checkout existed would reset the stage.
+    discardPendingAnswers(runtime);
     updateDocument(runtime, paymentProgressDocument, { stage: 'checkoutOpen' });
     await browser.openUrl(checkoutUrl);
   } catch (error) {

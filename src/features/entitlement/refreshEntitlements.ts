@@ -32,6 +32,12 @@ function createRequestSequence(): { lastSentNumber: number; lastStoredNumber: nu
   return { lastSentNumber: 0, lastStoredNumber: 0 };
 }
 
+/** Makes `refreshEntitlements` ignore the answers to all requests that are in progress. */
+export function discardPendingAnswers(runtime: Runtime): void {
+  const sequence = runtime.getSingleton(createRequestSequence);
+  sequence.lastStoredNumber = sequence.lastSentNumber;
+}
+
 /**
  * Stores the backend's answer, unless a later request has already answered or `session` has ended.
  * Resolves to whether the user of `session` owns Pro. A failure rejects and changes nothing.

@@ -54,7 +54,7 @@ export function CodeStep({ email, submitLabel, onSignedIn }: CodeStepProps): Rea
       icon={mailCheckIcon}
       stepNumber={2}
       title="Check your inbox"
-      message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+      message={`We sent a code to ${email}.\nIt works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
     >
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}

@@ -46,7 +46,7 @@ export function EmailStep({ initialEmail, message, onCodeSent }: EmailStepProps)
       />
       <Button label="Send code" isBusy={codeRequest.isPending} onPress={submitEmail} />
       <Text variant="small" color="textMuted" align="center">
-        This isn’t your game account. Runeside never asks for your Jagex password.
+        Runeside never asks for your game login.
       </Text>
     </SignInStep>
   );

@@ -29,7 +29,7 @@ export function ProOffer({ flow }: { flow: UpgradeFlow }): ReactNode {
         <PlanComparison />
         <View style={{ paddingTop: SPACING.xs }}>
           <Text variant="small" color="textMuted" align="center">
-            {`Pro is kept with ${email ?? 'your e-mail address'}, so it follows you to a new phone.`}
+            {email === null ? 'Already bought Pro on another phone?' : `Signed in as ${email}`}
           </Text>
           <Button
             variant="text"

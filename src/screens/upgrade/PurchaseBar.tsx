@@ -7,6 +7,7 @@ import {
   describeBackendError,
   REGION_UNSUPPORTED_MESSAGE,
 } from '../../features/entitlement/backendErrors';
+import { useIsOverlaySupported } from '../../overlay/useOpenWindows';
 import type { Price } from '../../services/EntitlementApi';
 import { useServices } from '../../services/runtime';
 import { Banner } from '../../ui/Banner';
@@ -26,12 +27,15 @@ export function PurchaseBar({ flow }: { flow: UpgradeFlow }): ReactNode {
   const styles = useStyles();
   const { entitlementApi, device } = useServices();
   const regionCode = device.getRegionCode();
+  const isOverlaySupported = useIsOverlaySupported();
   const query = useQuery({
     queryKey: ['pro-price', regionCode],
     queryFn: () => entitlementApi.getProPrice(regionCode),
   });
   const price = query.data;
 
+  if (!isOverlaySupported)
+    return <Banner message="Pro adds floating windows, which need Android." />;
   if (price === null) return <Banner icon={globeIcon} message={REGION_UNSUPPORTED_MESSAGE} />;
   if (price === undefined && query.isPaused) {
     return <Banner icon={wifiOffIcon} message="You’re offline. Connect to see the price." />;

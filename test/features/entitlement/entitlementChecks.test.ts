@@ -156,6 +156,18 @@ test('a late answer from before the payment does not remove Pro', async () => {
   expect(readIsPro(runtime)).toBe(true);
 });
 
+test('a late answer from before the checkout does not cancel the next launch’s check', async () => {
+  const services = await createAccountServices({ session: EMAIL_SESSION });
+  const releaseAnswer = await delayNextAnswer(services);
+  await openCheckout(await launchApp(services), EMAIL_SESSION);
+  releaseAnswer();
+  await flushPromises();
+
+  services.entitlementApi.state.status = 'active';
+
+  expect(readIsPro(await launchApp(services))).toBe(true);
+});
+
 test('a late answer after sign-out does not give Pro', async () => {
   const services = await createAccountServices({ session: EMAIL_SESSION, status: 'active' });
   const releaseAnswer = await delayNextAnswer(services);

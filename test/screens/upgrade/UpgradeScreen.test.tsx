@@ -54,6 +54,16 @@ describe('the offer', () => {
     expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
   });
 
+  test('has no Upgrade button on a platform without floating windows', async () => {
+    const services = await createAccountServices();
+    services.overlay.store.setState({ permissionStatus: 'unsupported' });
+
+    await renderApp('/upgrade', { services });
+
+    expect(await screen.findByText(/which need Android/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
+  });
+
   test('explains a missing price while offline', async () => {
     const services = await createAccountServices();
     services.isOnline.set(false);
