@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 8000;
 
-export interface Mail {
+interface Mail {
   recipient: string;
   replyAddress?: string;
   subject: string;

@@ -4,7 +4,7 @@ import type { Price } from '../../../src/services/EntitlementApi';
 /** OPEN: the checkout can be paid. PENDING: the buyer has paid by a method that settles later. */
 export type PaymentStatus = 'OPEN' | 'PENDING' | 'REJECTED' | 'PAID' | 'REFUNDED';
 
-export interface Checkout {
+interface Checkout {
   paymentId: string;
   checkoutUrl: string;
 }

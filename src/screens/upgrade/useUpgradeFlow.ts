@@ -7,9 +7,9 @@ import { useRuntime } from '../../services/runtime';
 
 export type SignInPurpose = 'purchase' | 'restore';
 /** `verifyPayment` asks again for the result of a checkout. */
-export type UpgradeAction = SignInPurpose | 'verifyPayment';
+type UpgradeAction = SignInPurpose | 'verifyPayment';
 
-export type UpgradeNotice =
+type UpgradeNotice =
   | { kind: 'paymentNotCompleted' }
   | { kind: 'purchaseNotFound' }
   | { kind: 'error'; message: string; failedAction: UpgradeAction };

@@ -7,7 +7,7 @@ import {
   STRIPE_CLIENT_OPTIONS,
 } from '../../../server/src/payments/createStripeGateway';
 
-export const STRIPE_SETTINGS = {
+const STRIPE_SETTINGS = {
   priceId: 'price_pro',
   webhookSecret: 'whsec_test',
   publicUrl: 'https://backend.example',
