@@ -91,7 +91,7 @@ function SolverScreen({ solver }: { solver: Solver }): ReactNode {
 
   return (
     <View style={isWide ? styles.mapBeside : styles.mapAbove}>
-      <Fill>
+      <Fill style={styles.panel}>
         <Screen header={<SolverControls solver={solver} />}>
           {position ? (
             <TemperatureGrid onSelect={solver.addReading} />
@@ -113,6 +113,7 @@ function SolverScreen({ solver }: { solver: Solver }): ReactNode {
 const useStyles = createStylesHook(({ gap, gutter }) => ({
   mapBeside: { flex: 1, flexDirection: 'row' },
   mapAbove: { flex: 1, flexDirection: 'column-reverse', gap },
-  sideMap: { width: '54%', borderRadius: 0 },
+  panel: { minWidth: 184 },
+  sideMap: { width: '54%', flexShrink: 1, borderRadius: 0 },
   topMap: { height: '42%', marginHorizontal: gutter },
 }));
