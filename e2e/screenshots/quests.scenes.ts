@@ -1,3 +1,5 @@
+import ernestGuide from '../../content/quest-guides/ernest-the-chicken.json';
+import type { GuideStep } from '../../src/features/quests/questGuide';
 import type { PreviewApp } from '../support/PreviewApp';
 import { defineScenes } from './defineScenes';
 
@@ -40,5 +42,17 @@ defineScenes('quests', [
     act: (surface) => surface.getByRole('checkbox', { name: 'Mark complete' }).click(),
   },
   { name: 'step', destination: getSteps('cooks-assistant'), arrange },
+  {
+    name: 'long-step',
+    destination: getSteps('ernest-the-chicken'),
+    async arrange(app) {
+      const steps = ernestGuide.records.flatMap((section): GuideStep[] => section.steps);
+      const [longestStep] = steps.sort(
+        (first, second) => (second.details?.length ?? 0) - (first.details?.length ?? 0),
+      );
+      const position = { stepId: longestStep?.id, stepIndex: 0, visitedAtMs: 1 };
+      await app.seedRecord('player.quest-guide-positions/_/ernest-the-chicken', position);
+    },
+  },
   { name: 'routes', destination: getSteps('shield-of-arrav') },
 ]);

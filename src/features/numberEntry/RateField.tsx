@@ -16,11 +16,11 @@ interface RateFieldProps {
 /** A number field beside the figure that is calculated from it. */
 export function RateField({ input, placeholder, resultLabel, result }: RateFieldProps): ReactNode {
   return (
-    <Row gap={SPACING.lg}>
+    <Row gap={SPACING.lg} style={styles.row}>
       <NumberField input={input} placeholder={placeholder} style={styles.field} />
       <Stat label={resultLabel} value={result} color="accent" />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, field: { flex: 1 } });

@@ -17,15 +17,21 @@ interface RequirementDescription {
 }
 
 function describeSkillProgress(requirement: SkillRequirement, account: Account): string {
-  const { skillId, level, isBoostable } = requirement;
+  const { skillId, level } = requirement;
   const skill = account.skills[skillId];
   const status = evaluateRequirement(requirement, account);
   if (skill === undefined) return status === 'met' ? '' : 'Tap to type your level';
   const levelText = `You have ${skill.level}`;
   if (status === 'met') return levelText;
   if (status === 'boostable') return `${levelText} · boost by ${level - skill.level}`;
-  const missingXpText = `${formatQuantity(getXpForLevel(level) - skill.xp)} XP to go`;
-  return `${levelText} · ${missingXpText}${isBoostable === false ? ' · no boosts' : ''}`;
+  return `${levelText} · ${formatQuantity(getXpForLevel(level) - skill.xp)} XP to go`;
+}
+
+function getSkillTitle(requirement: SkillRequirement, account: Account): string {
+  const title = `${requirement.level} ${getSkillName(requirement.skillId)}`;
+  const isBoostRuledOut =
+    requirement.isBoostable === false && evaluateRequirement(requirement, account) !== 'met';
+  return isBoostRuledOut ? `${title} (no boosts)` : title;
 }
 
 export function describeRequirement(
@@ -36,7 +42,7 @@ export function describeRequirement(
   switch (requirement.type) {
     case 'skill':
       return {
-        title: `${requirement.level} ${getSkillName(requirement.skillId)}`,
+        title: getSkillTitle(requirement, account),
         detail: [describeSkillProgress(requirement, account), requirement.note]
           .filter(Boolean)
           .join('\n'),

@@ -27,7 +27,7 @@ export function LevelFieldGrid({ fields }: { fields: readonly LevelField[] }): R
           key={skillId}
           input={input}
           placeholder="?"
-          compactLabel={input.label.slice(0, 3)}
+          compactLabel={skillId === 'hitpoints' ? 'HP' : input.label.slice(0, 3)}
           leading={<SkillIcon skillId={skillId} size={isCompact ? 24 : 28} />}
         />
       ))}

@@ -24,7 +24,10 @@ interface TaskRowProps {
 /** The task's items and notes, and each requirement that is not met. */
 function TaskNeeds({ task, account }: Pick<TaskRowProps, 'task' | 'account'>): ReactNode {
   const questsById = useSingleton(createQuestsById);
-  const itemTexts = [...task.items.map(formatItem), ...(task.notes ?? [])];
+  const itemTexts = [
+    ...task.items.map((item) => formatItem(item) + (item.note ? ` (${item.note})` : '')),
+    ...(task.notes ?? []),
+  ];
   return (
     <>
       {itemTexts.length > 0 && (

@@ -8,6 +8,7 @@ import { useToolHost } from '../../host/ToolHost';
 import { applyAlpha } from '../../ui/colors';
 import { Icon } from '../../ui/Icon';
 import { Fill, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -25,8 +26,8 @@ function TierCell({
   const styles = useStyles();
   const { tier, isComplete, completedTaskCount } = evaluation;
   const { label, headline, color } = summarizeTier(evaluation, account);
+  const [figure, unit] = label.split(' ');
   const backgroundColor = isComplete ? colors[color] : applyAlpha(colors[color], 0.1);
-  const width = `${(100 * completedTaskCount) / tier.tasks.length}%` as const;
   return (
     <Touchable
       aria-label={`${getDiaryTierName(tier)}: ${headline}`}
@@ -36,11 +37,32 @@ function TierCell({
       {isComplete ? (
         <Icon icon={checkIcon} color="onAccent" />
       ) : (
-        <Text variant="caption" color={color} align="center">
-          {label}
-        </Text>
+        <>
+          <Text variant="strong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {figure}
+          </Text>
+          {unit !== undefined && (
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.unit}
+            >
+              {unit}
+            </Text>
+          )}
+        </>
       )}
-      <View style={[styles.taskProgress, { width }]} />
+      {completedTaskCount > 0 && !isComplete && (
+        <View style={styles.taskProgress}>
+          <ProgressBar
+            fraction={completedTaskCount / tier.tasks.length}
+            color="positive"
+            height={2}
+          />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -85,11 +107,15 @@ export function TierGrid({
             ))}
         </Row>
       ))}
+      <Text variant="small" color="textMuted" style={styles.legend}>
+        Each tier shows the skills left to train or, once your levels are enough, the quests you
+        haven’t ticked.
+      </Text>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors, touchSize }) => ({
+const useStyles = createStylesHook(({ touchSize }) => ({
   grid: { gap: SPACING.xs },
   regionName: { flex: 1.5 },
   cell: {
@@ -99,11 +125,7 @@ const useStyles = createStylesHook(({ colors, touchSize }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  taskProgress: {
-    position: 'absolute',
-    left: 0,
-    bottom: 0,
-    height: 3,
-    backgroundColor: colors.positive,
-  },
+  unit: { marginTop: -SPACING.xs },
+  taskProgress: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: 2 },
+  legend: { paddingTop: SPACING.sm },
 }));

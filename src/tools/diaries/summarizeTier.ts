@@ -20,22 +20,19 @@ export function summarizeTier(evaluation: TierEvaluation, account: Account): Tie
   if (status === 'boostable')
     return { label: 'Boost', headline: 'Possible with boosts', color: 'info' };
 
-  const otherStatuses = requirements
-    .filter((requirement) => !isAboutQuests(requirement))
-    .map((requirement) => evaluateRequirement(requirement, account));
-  if (otherStatuses.includes('unmet')) {
+  const unmetRequirements = requirements.filter(
+    (requirement) => evaluateRequirement(requirement, account) === 'unmet',
+  );
+  if (!unmetRequirements.every(isAboutQuests)) {
     if (missingLevels.length === 0)
       return { label: 'Unmet', headline: 'Requirements unmet', color: 'negative' };
     const label = formatCount(missingLevels.length, 'skill');
     return { label, headline: `${label} to train`, color: 'negative' };
   }
-  if (otherStatuses.includes('unknown')) {
+  if (status === 'unknown' || hasUnknownLevel(evaluation, account)) {
     return { label: '?', headline: 'Some requirements unknown', color: 'textMuted' };
   }
-  const unmetQuestCount = requirements.filter(
-    (requirement) => evaluateRequirement(requirement, account) === 'unmet',
-  ).length;
-  const label = formatCount(unmetQuestCount, 'quest');
+  const label = formatCount(unmetRequirements.length, 'quest');
   return { label, headline: `${label} to do or tick`, color: 'accent' };
 }
 

@@ -8,6 +8,7 @@ import { formatItem } from '../../features/requirements/ListedItem';
 import { MapPinButton } from '../../features/requirements/MapPinButton';
 import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
+import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -27,13 +28,15 @@ const CHROME_HEIGHT = 40 + PROGRESS_BAR_HEIGHT;
 const MIN_TEXT_HEIGHT = 88;
 const MAX_TEXT_HEIGHT = 132;
 const MAX_EXPANDED_TEXT_HEIGHT = 290;
-/** A longer name would push the step number out of the title bar. */
-const MAX_TITLE_NAME_LENGTH = 24;
+/** The title bar's buttons and the step number. */
+const TITLE_RESERVED_WIDTH = 245;
+const TITLE_CHARACTER_WIDTH = 6.7;
 
-function getTitleName({ name }: Quest): string {
+/** Shortens a name that would push the step number out of the title bar. */
+function getTitleName({ name }: Quest, windowWidth: number): string {
+  const maxLength = Math.floor((windowWidth - TITLE_RESERVED_WIDTH) / TITLE_CHARACTER_WIDTH);
   const ownName = name.split(' - ').at(-1) ?? name;
-  if (ownName.length <= MAX_TITLE_NAME_LENGTH) return ownName;
-  return `${ownName.slice(0, MAX_TITLE_NAME_LENGTH - 1).trim()}…`;
+  return ownName.length <= maxLength ? ownName : `${ownName.slice(0, maxLength - 1).trim()}…`;
 }
 
 interface StepStripProps {
@@ -45,11 +48,12 @@ interface StepStripProps {
 /** One step in a window that fits its height to the text. Next stays at the top right. */
 export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactNode {
   const { steps, stepIndex, goToStep } = progress;
+  const { contentSize } = useToolHost();
   const [{ isStripExpanded }, setState] = useToolState(questsToolState);
   const [textHeight, setTextHeight] = useState(0);
   const maxTextHeight = isStripExpanded ? MAX_EXPANDED_TEXT_HEIGHT : MAX_TEXT_HEIGHT;
   useToolHeader({
-    title: `${getTitleName(quest)} · ${stepIndex + 1} of ${steps.length}`,
+    title: `${getTitleName(quest, contentSize.width)} · ${stepIndex + 1} of ${steps.length}`,
     windowSize: {
       width: STRIP_WIDTH,
       height: CHROME_HEIGHT + clamp(Math.ceil(textHeight), MIN_TEXT_HEIGHT, maxTextHeight),

@@ -1,5 +1,6 @@
 import searchIcon from '@iconify-icons/lucide/search-x';
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NumberForm } from '../../features/numberEntry/NumberForm';
 import { RateField } from '../../features/numberEntry/RateField';
@@ -14,9 +15,10 @@ import { ListBody, Screen } from '../../ui/Screen';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { ActionFilters } from './ActionFilters';
 import { ActionRow } from './ActionRow';
+import type { ActionRowData } from './actionRows';
+import { ActionsHeader } from './ActionsHeader';
 import { formatActionCount } from './formatActionCount';
-import { GoalSummary } from './GoalSummary';
-import { SkillTabs } from './SkillTabs';
+import { GoalLine, GoalSummary } from './GoalSummary';
 import { skillsToolState } from './skillsToolState';
 import { useActionRows } from './useActionRows';
 
@@ -31,29 +33,34 @@ interface ActionsTabProps {
 export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
-  const [{ areOptionsOpen, queries }, setState] = useToolState(skillsToolState);
+  const [{ areOptionsOpen, isCustomXpShown, queries }, setState] = useToolState(skillsToolState);
   const rows = useActionRows(skillId, goal, pinnedActionId);
   const customXpInput = useDraftInput(`custom/${skillId}`, 'Custom XP each', CUSTOM_XP_RANGE);
   const customCount = formatActionCount(goal.remainingXp, customXpInput.value);
-  const customAnswer = customXpInput.value === null ? '' : `\nActions needed: ${customCount}`;
+  const customAnswer = isCustomXpShown ? `\nActions needed: ${customCount}` : '';
 
-  const customXpField = (
-    <RateField
-      input={customXpInput}
-      placeholder="e.g. 33.3"
-      resultLabel="Actions needed"
-      result={customCount}
-    />
-  );
-  const header = (
+  // Search results need the room, above all while the keyboard is open.
+  const isGoalCollapsed = isCompact ? areOptionsOpen : Boolean(queries[skillId]?.trim());
+
+  const listRef = useRef<FlashListRef<ActionRowData>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [queries, areOptionsOpen]);
+
+  const listHeader = (
     <View style={styles.header}>
-      {isCompact && areOptionsOpen ? (
-        <ActionFilters skillId={skillId} />
+      {isGoalCollapsed ? (
+        !isCompact && <GoalLine goal={goal} />
       ) : (
         <GoalSummary skillId={skillId} goal={goal} />
       )}
-      {(!isCompact || areOptionsOpen) && customXpField}
-      {!isCompact && <ActionFilters skillId={skillId} />}
+      {(!isCompact || areOptionsOpen) && <ActionFilters skillId={skillId} />}
+      {isCustomXpShown && (
+        <RateField
+          input={customXpInput}
+          placeholder="e.g. 33.3"
+          resultLabel="Actions needed"
+          result={customCount}
+        />
+      )}
     </View>
   );
   const emptyState = (
@@ -74,17 +81,18 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
 
   return (
     <NumberForm
-      inputs={[...goal.inputs, customXpInput]}
+      inputs={isCustomXpShown ? [...goal.inputs, customXpInput] : goal.inputs}
       answer={describeXpGoal(goal) + customAnswer}
     >
-      <Screen header={<SkillTabs skillId={skillId} />}>
+      <Screen header={<ActionsHeader skillId={skillId} />}>
         <ListBody
+          ref={listRef}
           data={rows}
           keyExtractor={({ action }) => action.id}
           renderItem={({ item }) => (
             <ActionRow {...item} isPinned={item.action.id === pinnedActionId} />
           )}
-          ListHeaderComponent={header}
+          ListHeaderComponent={listHeader}
           ListEmptyComponent={emptyState}
         />
       </Screen>
@@ -92,6 +100,6 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
   );
 }
 
-const useStyles = createStylesHook(({ gutter, gap, isCompact }) => ({
-  header: { paddingHorizontal: gutter, paddingTop: SPACING.xs, gap: isCompact ? 2 : gap },
+const useStyles = createStylesHook(({ gutter, isCompact }) => ({
+  header: { paddingHorizontal: gutter, paddingTop: SPACING.xs, gap: isCompact ? 2 : SPACING.sm },
 }));

@@ -8,6 +8,14 @@ import type { SkillId } from '../../game/skills';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
+export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
+  return (
+    <Text variant="smallStrong" color="textMuted" align="right">
+      {describeXpGoal(goal)}
+    </Text>
+  );
+}
+
 /** The goal's figure and fields. A window has room for one line in place of the card. */
 export function GoalSummary({
   skillId,
@@ -21,11 +29,7 @@ export function GoalSummary({
     <>
       {!isCompact && <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />}
       <XpGoalFields goal={goal} />
-      {isCompact && (
-        <Text variant="smallStrong" color="textMuted" align="right">
-          {describeXpGoal(goal)}
-        </Text>
-      )}
+      {isCompact && <GoalLine goal={goal} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function KillsTab({ skillId, goal, xpPerHitpoint }: KillsTabProps): React
       inputs={[...goal.inputs, hitpointsInput]}
       answer={describeXpGoal(goal) + killAnswer}
     >
-      <Screen header={<SkillTabs skillId={skillId} />}>
+      <Screen header={<SkillTabs />}>
         <ScrollBody>
           <GoalSummary skillId={skillId} goal={goal} />
           <RateField

@@ -27,7 +27,7 @@ function SkillCalculator({
     setState(({ queries }) => ({ tab: 'actions', queries: { ...queries, [skillId]: '' } }));
   }, [skillId, params.targetLevel, params.actionId, setState]);
 
-  if (tab === 'table') return <TableTab skillId={skillId} currentXp={goal.current.xp} />;
+  if (tab === 'table') return <TableTab currentXp={goal.current.xp} />;
   if (xpPerHitpoint !== undefined) {
     return <KillsTab skillId={skillId} goal={goal} xpPerHitpoint={xpPerHitpoint} />;
   }

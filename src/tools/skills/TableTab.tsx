@@ -4,9 +4,9 @@ import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
 import { getLevelForXp, getXpForLevel, MAX_LEVEL, MAX_VIRTUAL_LEVEL } from '../../game/experience';
 import { formatNumber } from '../../game/quantity';
-import type { SkillId } from '../../game/skills';
 import { applyAlpha } from '../../ui/colors';
-import { Row } from '../../ui/layout';
+import { Chip } from '../../ui/Chip';
+import { Fill, Row } from '../../ui/layout';
 import { ListBody, Screen } from '../../ui/Screen';
 import { Text, type TextProps } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
@@ -60,18 +60,24 @@ const LevelRow = memo(function LevelRow(props: {
   );
 });
 
-export function TableTab({
-  skillId,
-  currentXp,
-}: {
-  skillId: SkillId;
-  currentXp: number | null;
-}): ReactNode {
-  const [{ areVirtualLevelsShown }] = useToolState(skillsToolState);
+export function TableTab({ currentXp }: { currentXp: number | null }): ReactNode {
+  const [{ areVirtualLevelsShown }, setState] = useToolState(skillsToolState);
   const levels = areVirtualLevelsShown ? VIRTUAL_LEVELS : REAL_LEVELS;
   const currentLevel = currentXp === null ? 0 : Math.min(getLevelForXp(currentXp), levels.length);
+  const header = (
+    <Row>
+      <Fill>
+        <SkillTabs />
+      </Fill>
+      <Chip
+        label="Virtual levels"
+        isSelected={areVirtualLevelsShown}
+        onPress={() => setState({ areVirtualLevelsShown: !areVirtualLevelsShown })}
+      />
+    </Row>
+  );
   return (
-    <Screen header={<SkillTabs skillId={skillId} />}>
+    <Screen header={header}>
       <TableCells cells={COLUMN_TITLES} variant="caption" color="textMuted" />
       <ListBody
         // A new key applies `initialScrollIndex` again, as when the hiscores arrive late.

@@ -7,6 +7,7 @@ interface SkillsToolState {
   activeBonusIds: Partial<Record<SkillId, string[]>>;
   isFreeOnly: boolean;
   isAvailableOnly: boolean;
+  isCustomXpShown: boolean;
   /** Only a window can hide the search field, the filters and the bonuses. */
   areOptionsOpen: boolean;
   areVirtualLevelsShown: boolean;
@@ -18,6 +19,7 @@ export const skillsToolState = defineToolState<SkillsToolState>({
   activeBonusIds: {},
   isFreeOnly: false,
   isAvailableOnly: false,
+  isCustomXpShown: false,
   areOptionsOpen: false,
   areVirtualLevelsShown: false,
 });

@@ -1,0 +1,62 @@
+import cooksAssistantGuide from '../content/quest-guides/cooks-assistant.json';
+import { expect, test } from './support/fixtures';
+
+const STEP_TEXTS = cooksAssistantGuide.records.flatMap(({ steps }) =>
+  steps.map(({ text }) => text),
+);
+const STRIP_ROUTE = {
+  toolId: 'quests',
+  params: { questId: 'cooks-assistant', view: 'steps' },
+} as const;
+
+test('follows a guide to completion in a window, offline, across a restart', async ({ app }) => {
+  const restartStepIndex = 3;
+  await app.open();
+  await app.setOnline(false);
+  await app.setDisplaySize(860, 412);
+  let questWindow = await app.openWindow({ toolId: 'quests' });
+  await questWindow.getByRole('button', { name: /^Cook's Assistant/ }).click();
+  await questWindow.getByRole('button', { name: 'Start guide' }).click();
+
+  for (const [index, text] of STEP_TEXTS.entries()) {
+    if (index === restartStepIndex) {
+      await app.open();
+      questWindow = await app.openWindow({ toolId: 'quests' });
+      await questWindow.getByRole('button', { name: "Continue Cook's Assistant" }).click();
+    }
+    await expect(questWindow.getByText(text)).toBeVisible();
+    await questWindow
+      .getByRole('button', { name: index === STEP_TEXTS.length - 1 ? 'Finish' : 'Next' })
+      .click();
+  }
+  await questWindow.getByRole('button', { name: 'All quests' }).click();
+
+  await expect(
+    questWindow.getByRole('checkbox', { name: "Cook's Assistant complete" }),
+  ).toBeChecked();
+});
+
+test('tap budget: advancing a step from the open strip takes 1 tap', async ({ app }) => {
+  await app.open();
+  await app.setDisplaySize(860, 412);
+  const questWindow = await app.openWindow(STRIP_ROUTE);
+
+  await questWindow.getByRole('button', { name: 'Next' }).click();
+
+  await expect(questWindow.getByText(`Cook's Assistant · 2 of ${STEP_TEXTS.length}`)).toBeVisible();
+  await expect(questWindow.getByText(STEP_TEXTS[1]!)).toBeInViewport({ ratio: 1 });
+});
+
+test('the Next button keeps its position from step to step', async ({ app }) => {
+  await app.open();
+  await app.setDisplaySize(860, 412);
+  const questWindow = await app.openWindow(STRIP_ROUTE);
+  const nextButton = questWindow.getByRole('button', { name: 'Next' });
+  await nextButton.click();
+  const firstBounds = await nextButton.boundingBox();
+
+  for (let index = 2; index < STEP_TEXTS.length - 1; index += 1) {
+    await nextButton.click();
+    expect(await nextButton.boundingBox()).toEqual(firstBounds);
+  }
+});

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
+import { COMBAT_SKILL_IDS } from '../../../src/game/combatLevel';
+import { getSkillName } from '../../../src/game/skills';
+import { createPlayerOptions } from '../../support/gameAccounts';
+import { pressControl, typeOnKeypad } from '../../support/pressControls';
+import { renderApp } from '../../support/renderApp';
+import { renderWindow } from '../../support/renderWindow';
+
+const route = { toolId: 'combat' } as const;
+
+describe('in a window', () => {
+  test('a player with 200m XP in all seven skills is level 126', async () => {
+    await renderWindow(
+      route,
+      createPlayerOptions(Object.fromEntries(COMBAT_SKILL_IDS.map((id) => [id, 200_000_000]))),
+    );
+
+    expect(await screen.findByText('126')).toBeOnTheScreen();
+  });
+
+  test('withheld Hitpoints count as 10, and make the level a lower bound', async () => {
+    await renderWindow(route, createPlayerOptions({ hitpoints: null }));
+
+    expect(await screen.findByText('At least 103')).toBeOnTheScreen();
+  });
+
+  test('a withheld level can be typed', async () => {
+    await renderWindow(route, createPlayerOptions({ hitpoints: null }));
+
+    await typeOnKeypad('Hitpoints', '99');
+
+    expect(await screen.findByText('Exactly 126.1 · Melee based')).toBeOnTheScreen();
+  });
+
+  test('the keypad shows the result while the player types', async () => {
+    await renderWindow(route);
+
+    for (const name of [/^Attack: /, '6', '0']) await pressControl('button', name);
+
+    expect(screen.getByText('Combat: 22')).toBeOnTheScreen();
+  });
+
+  test('the next key moves the keypad to the next skill', async () => {
+    await renderWindow(route);
+
+    await typeOnKeypad('Attack', ['5', 'Next field', '7']);
+
+    expect(screen.getByRole('button', { name: 'Strength: 7' })).toBeOnTheScreen();
+  });
+
+  test('reset restores the levels from the hiscores', async () => {
+    await renderWindow(route, createPlayerOptions());
+    await typeOnKeypad('Attack', '5');
+
+    await pressControl('button', 'Reset');
+
+    expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
+  });
+
+  test('another player does not inherit typed levels', async () => {
+    const { runtime } = await renderWindow(route, createPlayerOptions());
+    await typeOnKeypad('Attack', '5');
+
+    await act(() => setDefaultPlayer(runtime, { name: 'Iron Birch', mode: 'ironman' }));
+
+    expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
+  });
+});
+
+describe('on the full screen', () => {
+  test('acceptance 6: 99 in all seven inputs shows 126', async () => {
+    await renderApp('/tools/combat');
+
+    for (const skillId of COMBAT_SKILL_IDS)
+      await fireEvent.changeText(screen.getByLabelText(getSkillName(skillId)), '99');
+
+    expect(screen.getByText('126')).toBeOnTheScreen();
+  });
+
+  test('a level out of range gets an inline message', async () => {
+    await renderApp('/tools/combat');
+
+    await fireEvent.changeText(screen.getByLabelText('Hitpoints'), '9');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter 10 to 99');
+  });
+});
