@@ -1,4 +1,6 @@
 import cooksAssistantGuide from '../content/quest-guides/cooks-assistant.json';
+import wantedGuide from '../content/quest-guides/wanted.json';
+import type { GuideStep } from '../src/features/quests/questGuide';
 import { expect, test } from './support/fixtures';
 
 const STEP_TEXTS = cooksAssistantGuide.records.flatMap(({ steps }) =>
@@ -59,4 +61,27 @@ test('the Next button keeps its position from step to step', async ({ app }) => 
     await nextButton.click();
     expect(await nextButton.boundingBox()).toEqual(firstBounds);
   }
+});
+
+test('the last line of a long step can be reached in a portrait strip', async ({ app }) => {
+  const longStep = wantedGuide.records
+    .flatMap(({ steps }): GuideStep[] => steps)
+    .find(({ details = [] }) => details.length > 5)!;
+  await app.seedRecord('player.quest-guide-positions/_/wanted', {
+    stepId: longStep.id,
+    stepIndex: 0,
+    visitedAtMs: 1,
+  });
+  await app.open();
+  await app.setDisplaySize(360, 740);
+  const questWindow = await app.openWindow({
+    toolId: 'quests',
+    params: { questId: 'wanted', view: 'steps' },
+  });
+
+  await questWindow.getByRole('button', { name: 'Show more' }).click();
+  await questWindow.getByText(longStep.text).hover();
+  await app.page.mouse.wheel(0, 2000);
+
+  await expect(questWindow.getByText(longStep.details!.at(-1)!)).toBeInViewport({ ratio: 0.9 });
 });

@@ -1,5 +1,3 @@
-import ernestGuide from '../../content/quest-guides/ernest-the-chicken.json';
-import type { GuideStep } from '../../src/features/quests/questGuide';
 import type { PreviewApp } from '../support/PreviewApp';
 import { defineScenes } from './defineScenes';
 
@@ -17,6 +15,14 @@ async function arrange(app: PreviewApp) {
   await app.seedRecord('player.quest-guide-positions/oak tree/cooks-assistant', position);
 }
 
+function arrangeLongStep(app: PreviewApp) {
+  return app.seedRecord('player.quest-guide-positions/_/wanted', {
+    stepId: '4-2',
+    stepIndex: 0,
+    visitedAtMs: 1,
+  });
+}
+
 defineScenes('quests', [
   { name: 'first-use', destination: list },
   { name: 'list', destination: list, arrange },
@@ -26,7 +32,7 @@ defineScenes('quests', [
     act: (surface) => surface.getByLabel('Search quests').fill('zzzz'),
   },
   { name: 'detail', destination: getDetail('cooks-assistant'), arrange },
-  { name: 'no-guide', destination: getDetail('recipe-for-disaster'), arrange },
+  { name: 'no-guide', destination: getDetail('into-the-tombs'), arrange },
   {
     name: 'prerequisites',
     destination: getDetail('monkey-madness-ii'),
@@ -42,17 +48,25 @@ defineScenes('quests', [
     act: (surface) => surface.getByRole('checkbox', { name: 'Mark complete' }).click(),
   },
   { name: 'step', destination: getSteps('cooks-assistant'), arrange },
+  { name: 'long-step', destination: getSteps('wanted'), arrange: arrangeLongStep },
   {
-    name: 'long-step',
-    destination: getSteps('ernest-the-chicken'),
-    async arrange(app) {
-      const steps = ernestGuide.records.flatMap((section): GuideStep[] => section.steps);
-      const [longestStep] = steps.sort(
-        (first, second) => (second.details?.length ?? 0) - (first.details?.length ?? 0),
-      );
-      const position = { stepId: longestStep?.id, stepIndex: 0, visitedAtMs: 1 };
-      await app.seedRecord('player.quest-guide-positions/_/ernest-the-chicken', position);
+    name: 'expanded-step',
+    destination: getSteps('wanted'),
+    arrange: arrangeLongStep,
+    async act(surface, _app, isWindow) {
+      if (isWindow) await surface.getByRole('button', { name: 'Show more' }).click();
     },
+  },
+  {
+    name: 'finished',
+    destination: getSteps('cooks-assistant'),
+    arrange: (app) =>
+      app.seedRecord('player.quest-guide-positions/_/cooks-assistant', {
+        stepId: '5-1',
+        stepIndex: 10,
+        visitedAtMs: 1,
+      }),
+    act: (surface) => surface.getByRole('button', { name: 'Finish' }).click(),
   },
   { name: 'routes', destination: getSteps('shield-of-arrav') },
 ]);

@@ -8,7 +8,7 @@ import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { BACKSPACE_KEY, editNumberText } from './editNumberText';
-import type { NumberInput } from './numberInput';
+import { isSmallRange, type NumberInput } from './numberInput';
 
 const NEXT_KEY = 'next';
 const DONE_KEY = 'Done';
@@ -19,7 +19,7 @@ function createKeyRows({ range }: NumberInput, hasNextInput: boolean): KeypadKey
     value,
     label,
     kind: 'operator',
-    isDisabled: range.max < factor / 10 || range.max < 1000,
+    isDisabled: range.max < factor / 10 || isSmallRange(range),
   });
   return [
     [
@@ -30,7 +30,7 @@ function createKeyRows({ range }: NumberInput, hasNextInput: boolean): KeypadKey
     ],
     [
       ...createDigitKeys('456'),
-      { value: '.', label: 'Point', isDisabled: range.isInteger && range.max < 1000 },
+      { value: '.', label: 'Point', isDisabled: range.isInteger && isSmallRange(range) },
       { value: BACKSPACE_KEY, label: 'Backspace', icon: deleteIcon, kind: 'operator' },
       {
         value: NEXT_KEY,

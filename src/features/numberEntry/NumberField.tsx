@@ -8,7 +8,7 @@ import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { MAX_NUMBER_TEXT_LENGTH } from './editNumberText';
 import { OpenKeypadContext } from './NumberForm';
-import type { NumberInput } from './numberInput';
+import { isSmallRange, type NumberInput } from './numberInput';
 
 interface NumberFieldProps {
   input: NumberInput;
@@ -61,7 +61,7 @@ function KeyboardField({ input, placeholder, leading, style }: NumberFieldProps)
       placeholder={placeholder}
       leading={leading}
       // Android's numeric keyboards lack k, m and b; this one has a digit row and no suggestions.
-      keyboardType={input.range.max < 1000 ? 'number-pad' : 'visible-password'}
+      keyboardType={isSmallRange(input.range) ? 'number-pad' : 'visible-password'}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -21,6 +21,11 @@ export interface NumberInput extends ParsedNumber {
   onChangeText: (text: string) => void;
 }
 
+/** Whether no value of `range` needs k, m or b. */
+export function isSmallRange({ max }: NumberRange): boolean {
+  return max < 1000;
+}
+
 export function parseNumberInput(text: string, { min, max, isInteger }: NumberRange): ParsedNumber {
   if (text.trim() === '') return { value: null, error: null };
   const value = parseQuantity(text);

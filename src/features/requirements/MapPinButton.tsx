@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import type { WorldPoint } from '../../game/worldPoint';
 import { useToolHost } from '../../host/ToolHost';
 import { IconButton } from '../../ui/IconButton';
+import { getMapRoute } from '../map/mapRoute';
 
 /** Opens the World map with a pin captioned `label`. It renders nothing without a point. */
 export function MapPinButton({ point, label }: { point?: WorldPoint; label: string }): ReactNode {
   const { navigateToTool } = useToolHost();
   if (point === undefined) return null;
-  const params = { x: String(point.x), y: String(point.y), plane: String(point.plane), label };
   return (
     <IconButton
       icon={mapPinIcon}
       label="Show on map"
-      onPress={() => navigateToTool({ toolId: 'world-map', params })}
+      onPress={() => navigateToTool(getMapRoute(point, label))}
     />
   );
 }

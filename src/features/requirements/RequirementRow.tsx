@@ -18,7 +18,7 @@ import { SkillIcon } from '../icons/SkillIcon';
 import { createQuestsById } from '../quests/quests';
 import { useSetQuestState } from '../quests/useSetQuestState';
 import { describeRequirement } from './describeRequirement';
-import { GlyphPlate } from './GlyphPlate';
+import { GlyphPlate } from '../icons/GlyphPlate';
 import { StatusLabel } from './StatusLabel';
 import { unlocksCollection } from './unlocks';
 import { usePlayerTicks } from './usePlayerTicks';

@@ -3,7 +3,7 @@ import type { SkillId } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
 import { useTheme } from '../../ui/theme';
 import { SkillIcon } from '../icons/SkillIcon';
-import { Grid } from '../numberEntry/Grid';
+import { Grid } from '../../ui/Grid';
 import { NumberField } from '../numberEntry/NumberField';
 import type { NumberInput } from '../numberEntry/numberInput';
 

@@ -50,7 +50,7 @@ export function ClosestTiers({
             leading={levels[0] && <SkillIcon skillId={levels[0].skillId} />}
             title={getDiaryTierName(tier)}
             subtitle={levels
-              .map(({ skillId, level }) => `${level} ${getSkillName(skillId)}`)
+              .map(({ skillId, level }) => `${level}\u00A0${getSkillName(skillId)}`)
               .join(', ')}
             trailing={
               <Text variant="strong" color="accent">

@@ -40,7 +40,11 @@ export function GuideStepRow({
         </View>
       )}
       <Row gap={0} style={[styles.row, isCurrent && styles.currentRow]}>
-        <Touchable aria-selected={isCurrent} onPress={onPress} style={styles.step}>
+        <Touchable
+          aria-selected={isCurrent}
+          onPress={onPress}
+          style={[styles.step, !step.worldPoint && styles.stepWithoutPin]}
+        >
           <View style={[styles.number, isCurrent && styles.currentNumber]}>
             {index < currentIndex ? (
               <Icon icon={checkIcon} size={16} color="positive" />
@@ -74,6 +78,7 @@ const useStyles = createStylesHook(({ colors, gutter, gap, touchSize, isCompact 
     alignItems: 'flex-start',
     gap: isCompact ? SPACING.sm : SPACING.md,
   },
+  stepWithoutPin: { paddingRight: gutter },
   number: {
     minWidth: 26,
     minHeight: 26,

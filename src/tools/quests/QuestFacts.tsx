@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getQuestRequirements } from '../../features/quests/questProgress';
 import type { Quest } from '../../features/quests/quests';
 import { AddGoalsButton } from '../../features/requirements/AddGoalsButton';
-import { GlyphPlate } from '../../features/requirements/GlyphPlate';
+import { GlyphPlate } from '../../features/icons/GlyphPlate';
 import { formatItem } from '../../features/requirements/ListedItem';
 import { RequirementList } from '../../features/requirements/RequirementList';
 import type { Account } from '../../game/evaluateRequirement';

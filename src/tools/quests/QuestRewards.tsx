@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ItemIcon } from '../../features/icons/ItemIcon';
 import { SkillIcon } from '../../features/icons/SkillIcon';
 import type { Quest } from '../../features/quests/quests';
-import { GlyphPlate } from '../../features/requirements/GlyphPlate';
+import { GlyphPlate } from '../../features/icons/GlyphPlate';
 import { formatItem } from '../../features/requirements/ListedItem';
 import { formatCount, formatNumber } from '../../game/quantity';
 import { getSkillName } from '../../game/skills';

@@ -2,7 +2,7 @@ import flagIcon from '@iconify-icons/lucide/flag';
 import type { ReactNode } from 'react';
 import { MapPreview } from '../../features/map/MapPreview';
 import type { Quest } from '../../features/quests/quests';
-import { GlyphPlate } from '../../features/requirements/GlyphPlate';
+import { GlyphPlate } from '../../features/icons/GlyphPlate';
 import { MapPinButton } from '../../features/requirements/MapPinButton';
 import { Card, SectionHeading } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

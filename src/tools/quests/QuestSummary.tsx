@@ -1,8 +1,9 @@
 import playIcon from '@iconify-icons/lucide/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useContent } from '../../features/content/content';
 import { getQuestRequirements } from '../../features/quests/questProgress';
-import type { Quest } from '../../features/quests/quests';
+import { questsContent, type Quest } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { STATUS_APPEARANCES } from '../../features/requirements/StatusLabel';
 import { evaluateAllRequirements, type Account } from '../../game/evaluateRequirement';
@@ -43,6 +44,9 @@ export function QuestSummary({
   const state = account.questStates.get(quest.id);
   const isFinished = state === 'finished';
   const status = evaluateAllRequirements(getQuestRequirements(quest, account.mode), account);
+  const hasSubquests = useContent(questsContent).records.some(
+    ({ parentId }) => parentId === quest.id,
+  );
   const unstartedLabel = isFinished ? 'Read guide' : 'Start guide';
 
   return (
@@ -83,7 +87,13 @@ export function QuestSummary({
         </Touchable>
       </Row>
       {progress === null && (
-        <Banner message="This quest has no steps yet. The wiki has a full guide." />
+        <Banner
+          message={
+            hasSubquests
+              ? 'The steps are in the subquests listed below.'
+              : 'This quest has no steps yet. The wiki has a guide.'
+          }
+        />
       )}
     </>
   );

@@ -18,7 +18,7 @@ export function VariantChooser({ progress }: { progress: GuideProgress }): React
         />
       ))}
       <Text variant="small" color="textMuted">
-        You can change it in the Guide tab.
+        You can change it later, at the top of the full guide.
       </Text>
     </>
   );

@@ -44,3 +44,13 @@ export function getLaterItems({ step, section }: RouteStep): GuideItem[] {
       !step.items?.some((item) => item.name === name && item.quantity === quantity),
   );
 }
+
+/** Where a change of route continues: at the same step if it is shared, or where the routes split. */
+export function getIndexOnNewRoute(
+  steps: readonly RouteStep[],
+  stepId: string | undefined,
+): number {
+  if (stepId === undefined) return 0;
+  const index = steps.findIndex(({ step }) => step.id === stepId);
+  return index >= 0 ? index : steps.findIndex(({ section }) => section.variant !== undefined);
+}

@@ -4,7 +4,13 @@ import { guidePositionsCollection } from '../../features/quests/guidePositions';
 import { loadQuestGuide } from '../../features/quests/questGuide';
 import { questStatesCollection } from '../../features/quests/questStates';
 import { useRuntime } from '../../services/runtime';
-import { getRouteSteps, getStepIndex, getVariants, type RouteStep } from './guideRoute';
+import {
+  getIndexOnNewRoute,
+  getRouteSteps,
+  getStepIndex,
+  getVariants,
+  type RouteStep,
+} from './guideRoute';
 
 export interface GuideProgress {
   variants: string[];
@@ -15,7 +21,6 @@ export interface GuideProgress {
   stepIndex: number;
   /** Saves the position, and marks a quest that has no state as started. */
   goToStep: (stepIndex: number) => void;
-  /** Moves to the first step of that route. */
   selectVariant: (variant: string) => void;
 }
 
@@ -48,7 +53,10 @@ export function useGuideProgress(questId: string): GuideProgress | null {
       if (!states.values.has(questId)) states.put(questId, 'started');
     },
     selectVariant(newVariant) {
-      if (newVariant !== variant) savePosition(newVariant, 0);
+      savePosition(
+        newVariant,
+        getIndexOnNewRoute(getRouteSteps(guide, newVariant), position?.stepId),
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import resetIcon from '@iconify-icons/lucide/rotate-ccw';
 import type { ReactNode } from 'react';
 import { SkillIcon } from '../../features/icons/SkillIcon';
 import type { EditableXpGoal } from '../../features/skills/useXpGoal';
@@ -5,14 +6,21 @@ import { describeXpGoal } from '../../features/skills/xpGoal';
 import { XpGoalCard } from '../../features/skills/XpGoalCard';
 import { XpGoalFields } from '../../features/skills/XpGoalFields';
 import type { SkillId } from '../../game/skills';
+import { IconButton } from '../../ui/IconButton';
+import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
 export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
   return (
-    <Text variant="smallStrong" color="textMuted" align="right">
-      {describeXpGoal(goal)}
-    </Text>
+    <Row gap={0}>
+      <Fill>
+        <Text variant="smallStrong" color="textMuted" align="right">
+          {describeXpGoal(goal)}
+        </Text>
+      </Fill>
+      {goal.resetGoal && <IconButton icon={resetIcon} label="Reset" onPress={goal.resetGoal} />}
+    </Row>
   );
 }
 

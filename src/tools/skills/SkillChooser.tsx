@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SkillIcon } from '../../features/icons/SkillIcon';
-import { Grid } from '../../features/numberEntry/Grid';
+import { Grid } from '../../ui/Grid';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
 import { getSkillName, SKILL_GRID_ORDER } from '../../game/skills';

@@ -1,4 +1,9 @@
-import { getRouteSteps, getStepIndex, getVariants } from '../../../src/tools/quests/guideRoute';
+import {
+  getIndexOnNewRoute,
+  getRouteSteps,
+  getStepIndex,
+  getVariants,
+} from '../../../src/tools/quests/guideRoute';
 
 function createSection(stepIds: string[], variant?: string) {
   return {
@@ -41,4 +46,12 @@ test.each([
   ],
 ])('getStepIndex %s', (_title, position, expectedIndex) => {
   expect(getStepIndex(getRouteSteps(guide, 'South'), position)).toBe(expectedIndex);
+});
+
+test.each([
+  ['starts at the first step without a position', undefined, 0],
+  ['stays on a shared step', 'f', 3],
+  ['returns to the split from a step of another route', 'e', 1],
+])('getIndexOnNewRoute %s', (_title, stepId, expectedIndex) => {
+  expect(getIndexOnNewRoute(getRouteSteps(guide, 'South'), stepId)).toBe(expectedIndex);
 });

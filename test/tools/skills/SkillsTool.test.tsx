@@ -39,7 +39,7 @@ test('a custom XP per action gets its own count', async () => {
 });
 
 test.each([
-  ['markup', '<b>(['],
+  ['markup', '<script>(['],
   ['emoji', '🐉'],
   ['a 100,000-character paste', 'zq'.repeat(50_000)],
 ])('a search for %s shows the empty state', async (_description, query) => {

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACING, useTheme } from '../../ui/theme';
+import { SPACING, useTheme } from './theme';
 
 /** Lays out `children` in rows of `columnCount` cells of equal width. */
 export function Grid({
