@@ -1,5 +1,14 @@
 /** A directory of `src/` may import its own layer and the layers after it. */
-const LAYERS = ['app', 'screens|overlay', 'tools', 'features', 'ui', 'host|services', 'game'];
+const LAYERS = [
+  'app',
+  'screens|overlay',
+  'search',
+  'tools',
+  'features',
+  'ui',
+  'host|services',
+  'game',
+];
 
 const ACTIVITY_BOUND_PACKAGES = [
   'expo-router',
@@ -37,7 +46,7 @@ module.exports = {
       name: 'adapters-below-ui',
       severity: 'error',
       from: { path: '^src/adapters/' },
-      to: { path: '^src/(app|screens|overlay|tools|features|ui)/' },
+      to: { path: '^src/(app|screens|overlay|search|tools|features|ui)/' },
     },
     {
       name: 'no-development-code-in-production',

@@ -71,7 +71,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{tools,features,ui,host,overlay}/**/*.{ts,tsx}'],
+    files: ['src/{tools,features,ui,host,overlay,search}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-imports': [
         'error',

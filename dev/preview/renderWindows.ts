@@ -21,11 +21,11 @@ function createSurface(windowId: string, overlay: FakeOverlay): Surface {
   getElement('windows').append(element);
   enableDragging(element, windowId, overlay);
   const runApplication = AppRegistry.runApplication as unknown as RunApplication;
-  const { unmount } = runApplication(OVERLAY_COMPONENT_NAME, {
+  const application = runApplication(OVERLAY_COMPONENT_NAME, {
     rootTag: element,
     initialProps: { windowId },
   });
-  return { element, unmount };
+  return { element, unmount: () => application.unmount() };
 }
 
 /** Draws the real window root on the page for each window of the fake module. */

@@ -11,6 +11,8 @@ export interface Scene {
   /** The state that the scene shows, such as `filled` or `offline`. */
   name: string;
   destination: AppDestination;
+  /** For a state that only a window has. */
+  isWindowOnly?: boolean;
   /** Runs before the app starts: seeds storage and intercepts requests. */
   arrange?: (app: PreviewApp) => Promise<void>;
   /** Runs once in each host, and ends by waiting for the state. `surface` is the screen or the window. */
@@ -86,11 +88,13 @@ export function defineScenes(groupName: string, scenes: Scene[], sceneTest = tes
       const captures: Capture[] = [];
       const { destination } = scene;
 
-      sceneTest('full screen', async ({ app }) => {
-        await scene.arrange?.(app);
-        captures.push(...(await captureScreens(app, scene)));
-        await expect(app.screen.getByText('Something went wrong here')).toHaveCount(0);
-      });
+      if (!scene.isWindowOnly) {
+        sceneTest('full screen', async ({ app }) => {
+          await scene.arrange?.(app);
+          captures.push(...(await captureScreens(app, scene)));
+          await expect(app.screen.getByText('Something went wrong here')).toHaveCount(0);
+        });
+      }
 
       if (typeof destination !== 'string') {
         sceneTest('window', async ({ app }) => {

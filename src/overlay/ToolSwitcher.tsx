@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useToolHost } from '../host/ToolHost';
-import type { ToolId } from '../host/toolRoutes';
+import type { ToolRoute } from '../host/toolRoutes';
+import { SearchPanel } from '../search/SearchPanel';
 import { useRuntime } from '../services/runtime';
 import { ToolIcon } from '../tools/ToolIcon';
 import { TOOLS } from '../tools/toolRegistry';
-import { Screen, ScrollBody } from '../ui/Screen';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { createStylesHook, RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -14,11 +14,8 @@ import { getOverlayStore, updateWindow, type FloatingWindow } from './overlaySto
 import { useOpenWindows } from './useOpenWindows';
 
 const MIN_TILE_WIDTH = 58;
-const TARGET_OPTIONS = [
-  { value: false, label: 'This window' },
-  { value: true, label: 'New window' },
-];
 
+/** Changes this window's tool, or opens another window, by the grid or by the search. */
 export function ToolSwitcher({ floatingWindow }: { floatingWindow: FloatingWindow }): ReactNode {
   const runtime = useRuntime();
   const { navigateToTool, contentSize } = useToolHost();
@@ -27,54 +24,55 @@ export function ToolSwitcher({ floatingWindow }: { floatingWindow: FloatingWindo
   const [isNewWindow, setIsNewWindow] = useState(false);
   const columnCount = Math.floor((contentSize.width - 2 * SPACING.sm) / MIN_TILE_WIDTH);
 
-  async function openNewWindow(toolId: ToolId): Promise<void> {
-    await openWindows({ toolId });
+  async function openNewWindow(route: ToolRoute): Promise<void> {
+    await openWindows(route);
     const isOpen = getOverlayStore(runtime)
       .getState()
-      .windows.some((candidate) => candidate.toolId === toolId);
+      .windows.some(({ toolId }) => toolId === route.toolId);
     if (isOpen) updateWindow(runtime, floatingWindow.id, { isSwitcherOpen: false });
   }
 
-  const targetControl = floatingWindow.toolId !== null && (
-    <SegmentedControl
-      options={TARGET_OPTIONS}
-      selectedValue={isNewWindow}
-      onSelect={setIsNewWindow}
+  function openRoute(route: ToolRoute): void {
+    if (isNewWindow) void openNewWindow(route);
+    else navigateToTool(route);
+  }
+
+  const newWindowChip = floatingWindow.toolId !== null && (
+    <Chip
+      label="New window"
+      isSelected={isNewWindow}
+      onPress={() => setIsNewWindow(!isNewWindow)}
     />
   );
   return (
-    <Screen header={targetControl}>
-      <ScrollBody>
-        <View style={styles.grid}>
-          {TOOLS.map((tool) => (
-            <Touchable
-              key={tool.id}
-              aria-label={tool.title}
-              onPress={() =>
-                isNewWindow ? void openNewWindow(tool.id) : navigateToTool({ toolId: tool.id })
-              }
-              style={[
-                styles.tile,
-                { width: `${100 / columnCount}%` },
-                tool.id === floatingWindow.toolId && styles.currentTile,
-              ]}
-            >
-              <ToolIcon tool={tool} size={22} />
-              <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-                {tool.shortTitle ?? tool.title}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
-      </ScrollBody>
-    </Screen>
+    <SearchPanel onOpenRoute={openRoute} accessory={newWindowChip}>
+      <View style={styles.grid}>
+        {TOOLS.map((tool) => (
+          <Touchable
+            key={tool.id}
+            aria-label={tool.title}
+            onPress={() => openRoute({ toolId: tool.id })}
+            style={[
+              styles.tile,
+              { width: `${Math.floor(1000 / columnCount) / 10}%` },
+              tool.id === floatingWindow.toolId && styles.currentTile,
+            ]}
+          >
+            <ToolIcon tool={tool} size={22} />
+            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+              {tool.shortTitle ?? tool.title}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </SearchPanel>
   );
 }
 
 const useStyles = createStylesHook(({ cardColor }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: {
-    minHeight: 46,
+    minHeight: 44,
     borderRadius: RADIUS.small,
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,6 +10,7 @@ const EDGE_MARGIN = 8;
 /** A step of one title bar keeps every title of a cascade visible. */
 const CASCADE_STEP = { x: 16, y: TITLE_BAR_HEIGHT };
 const CASCADE_LENGTH = 4;
+const PORTRAIT_TOP_SHARE = 0.25;
 
 export interface BubblePosition {
   edge: 'left' | 'right';
@@ -23,15 +24,18 @@ export interface Placement {
 }
 
 /** Windows cascade on the left, beside the bubbles: the game's controls are on the right. */
-export function getDefaultPlacement(size: Size, slotIndex: number): Placement {
+export function getDefaultPlacement(size: Size, slotIndex: number, area: DisplayArea): Placement {
+  // In portrait the app is usually in front, and its header must stay reachable.
+  const top =
+    area.orientation === 'portrait' ? Math.round(area.height * PORTRAIT_TOP_SHARE) : EDGE_MARGIN;
   const cascadeIndex = slotIndex % CASCADE_LENGTH;
   return {
     bounds: {
       ...size,
       x: BUBBLE_SIZE + EDGE_MARGIN + cascadeIndex * CASCADE_STEP.x,
-      y: EDGE_MARGIN + cascadeIndex * CASCADE_STEP.y,
+      y: top + cascadeIndex * CASCADE_STEP.y,
     },
-    bubble: { edge: 'left', y: EDGE_MARGIN + slotIndex * (BUBBLE_SIZE + EDGE_MARGIN) },
+    bubble: { edge: 'left', y: top + slotIndex * (BUBBLE_SIZE + EDGE_MARGIN) },
   };
 }
 

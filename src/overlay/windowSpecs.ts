@@ -18,7 +18,7 @@ export function getPlacement(
   area: DisplayArea,
 ): Placement {
   const defaultSize = toolId === null ? DEFAULT_WINDOW_SIZE : getTool(toolId).defaultSize;
-  return placements[area.orientation] ?? getDefaultPlacement(defaultSize, slotIndex);
+  return placements[area.orientation] ?? getDefaultPlacement(defaultSize, slotIndex, area);
 }
 
 /** The switcher needs the window's ordinary size. */

@@ -31,7 +31,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   return (
     <Row
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: applyAlpha(colors[color], 0.12) }]}
+      style={[styles.banner, { borderColor: applyAlpha(colors[color], 0.45) }]}
     >
       <Icon icon={icon ?? (isProblem ? triangleAlertIcon : infoIcon)} size={18} color={color} />
       <Fill style={[styles.message, !action && styles.messageWithoutAction]}>
@@ -49,8 +49,10 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   );
 }
 
-const useStyles = createStylesHook(({ isCompact }) => ({
+const useStyles = createStylesHook(({ cardColor, isCompact }) => ({
   banner: {
+    backgroundColor: cardColor,
+    borderWidth: 1,
     paddingLeft: isCompact ? SPACING.sm : SPACING.md,
     borderRadius: isCompact ? RADIUS.small : RADIUS.card,
   },

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
 
@@ -35,12 +35,26 @@ export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps)
   );
 }
 
+interface ListBodyProps<Item> extends FlashListProps<Item> {
+  /** A change scrolls the list to its top. Pass the search text or the filter. */
+  scrollResetKey?: string;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
 /** A virtualised list without a gutter: `ListRow`s pad themselves. */
-export function ListBody<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
+
+  const previousKeyRef = useRef(scrollResetKey);
+  useEffect(() => {
+    if (previousKeyRef.current !== scrollResetKey) listRef.current?.scrollToTop();
+    previousKeyRef.current = scrollResetKey;
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       // The default keeps the first visible row in place, which hides new results above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -85,7 +85,7 @@ test('Overlay control lists an open window with its position', async () => {
 
   await act(() => openWindows(runtime, { toolId: 'calculator' }));
 
-  expect(await screen.findByText('At 56, 8 · 320 × 248')).toBeOnTheScreen();
+  expect(await screen.findByText('At 56, 215 · 320 × 248')).toBeOnTheScreen();
 });
 
 test('Overlay control explains a missing permission', async () => {

@@ -6,7 +6,7 @@ import { formatNumber } from '../../game/quantity';
 import { useRuntime } from '../../services/runtime';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Card, Divider } from '../../ui/layout';
+import { Card, Divider, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -37,14 +37,15 @@ export function ImportPreview({ backup, onImport, onCancel }: ImportPreviewProps
   const exportTime = DateTime.fromMillis(backup.exportedAtMs);
 
   const footer = (
-    <>
-      {writes.length > 0 && <Button label="Import" onPress={onImport} />}
+    <Row>
       <Button
         variant="secondary"
         label={writes.length > 0 ? 'Cancel' : 'Done'}
         onPress={onCancel}
+        style={{ flex: 1 }}
       />
-    </>
+      {writes.length > 0 && <Button label="Import" onPress={onImport} style={{ flex: 1 }} />}
+    </Row>
   );
   return (
     <Screen footer={footer}>

@@ -3,6 +3,7 @@ import heartIcon from '@iconify-icons/lucide/heart';
 import smartphoneIcon from '@iconify-icons/lucide/smartphone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { MapSettings } from '../../features/map/MapSettings';
 import { useServices } from '../../services/runtime';
 import { Card, Divider, SectionHeading } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
@@ -27,6 +28,9 @@ export function SettingsScreen(): ReactNode {
 
           <SectionHeading title="Pro and account" />
           <AccountSettings />
+
+          <SectionHeading title="World map" />
+          <MapSettings />
 
           <SectionHeading title="Your data" />
           <Card isPadded={false}>

@@ -22,7 +22,7 @@ import { Text } from '../../ui/Text';
 import { TextField, type TextInputHandle } from '../../ui/TextField';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { deleteNote, saveNoteField, type NoteField } from './noteActions';
-import { useClipboardReader } from './useClipboardReader';
+import { useClipboardReader } from '../../features/clipboard/useClipboardReader';
 
 /** The title's counter appears from this length. */
 const TITLE_COUNTER_MIN_LENGTH = 60;

@@ -1,0 +1,67 @@
+import { useEffect, useMemo } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { formatAge } from '../features/clock/formatAge';
+import { useNow } from '../features/clock/useNow';
+import { getLastTradeTimeMs } from '../features/market/priceFigures';
+import { useQuotedItems, type QuotedItem } from '../features/market/useQuotedItems';
+import { formatNumber } from '../game/quantity';
+import { useRuntime, type Runtime } from '../services/runtime';
+import { rankResults } from './rankResults';
+import type { SearchResult, SearchSource } from './SearchResult';
+import { MAX_RESULTS_PER_SOURCE, SEARCH_SOURCE_FACTORIES } from './searchSources';
+import { getArithmeticResults, getLookupResults } from './textResults';
+
+/** One letter matches most of every list. */
+const MIN_QUERY_LENGTH = 2;
+
+function createIndexedSources(): StoreApi<SearchSource[]> {
+  return createStore<SearchSource[]>(() => []);
+}
+
+/** Loads and indexes one source after another, yielding in between. Each is searchable once done. */
+export async function indexSearchSources(runtime: Runtime): Promise<void> {
+  const indexedSources = runtime.getSingleton(createIndexedSources);
+  for (const createSource of SEARCH_SOURCE_FACTORIES) {
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    const source = createSource(runtime);
+    await source.warmUp?.();
+    indexedSources.setState((sources) => [...sources, source], true);
+  }
+}
+
+function toItemResult({ item, price }: QuotedItem, nowMs: number): SearchResult {
+  const tradedAtMs = price ? getLastTradeTimeMs(price) : null;
+  return {
+    title: item.name,
+    subtitle: price ? `Sell ${formatNumber(price.low)}` : 'Item',
+    answer: price && {
+      text: formatNumber(price.high),
+      note: tradedAtMs === null ? undefined : formatAge(nowMs - tradedAtMs),
+    },
+    icon: { itemId: item.id },
+    route: { toolId: 'prices', params: { itemId: String(item.id) } },
+  };
+}
+
+/** The results for `text`, which is trimmed and not empty. The first call starts the indexing. */
+export function useSearchResults(text: string): SearchResult[] {
+  const runtime = useRuntime();
+  const nowMs = useNow();
+  const sources = useStore(runtime.getSingleton(createIndexedSources));
+  const quotedItems = useQuotedItems(text, MAX_RESULTS_PER_SOURCE);
+  useEffect(() => void runtime.getSingleton(indexSearchSources), [runtime]);
+
+  const sourceResults = useMemo(
+    () => (text.length < MIN_QUERY_LENGTH ? [] : sources.map((source) => source.findResults(text))),
+    [sources, text],
+  );
+  return useMemo(() => {
+    const [toolResults = [], ...otherResults] = sourceResults;
+    const itemResults = quotedItems.map((quotedItem) => toItemResult(quotedItem, nowMs));
+    return [
+      ...getArithmeticResults(text),
+      ...rankResults([toolResults, itemResults, ...otherResults], text),
+      ...getLookupResults(text),
+    ];
+  }, [sourceResults, quotedItems, nowMs, text]);
+}
