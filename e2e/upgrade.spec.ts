@@ -1,6 +1,5 @@
 import { backendTest as test, completeSignIn, runCheckout } from './support/backendFixtures';
 import { expect } from './support/fixtures';
-import { openFeedbackForm } from './support/openFeedbackForm';
 
 test('acceptance 12: Restore after a reinstall lifts the window limit', async ({
   app,
@@ -54,8 +53,8 @@ test('a refund removes Pro at the next daily check', async ({ app, backend }) =>
 });
 
 test('the feedback form reaches the developer’s mailbox', async ({ app, backend }) => {
-  await app.open();
-  await openFeedbackForm(app);
+  await app.open('settings');
+  await app.screen.getByText('Feedback form').click();
 
   await app.screen.getByLabel('Message').fill('Add a bank value tool');
   await app.screen.getByRole('button', { name: 'Send' }).click();

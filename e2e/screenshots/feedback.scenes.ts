@@ -1,14 +1,17 @@
 import { expect } from '../support/fixtures';
-import { openFeedbackForm } from '../support/openFeedbackForm';
 import { defineScenes } from './defineScenes';
 
 defineScenes('feedback', [
-  { name: 'first-use', destination: 'home', act: (_surface, app) => openFeedbackForm(app) },
+  {
+    name: 'first-use',
+    destination: 'settings',
+    act: (surface) => surface.getByText('Feedback form').click(),
+  },
   {
     name: 'failed',
-    destination: 'home',
+    destination: 'settings',
     async act(surface, app) {
-      await openFeedbackForm(app);
+      await surface.getByText('Feedback form').click();
       await app.setOnline(false);
       await surface.getByLabel('Message').fill('A bank value tool would be great.');
       await surface.getByRole('button', { name: 'Send' }).click();
