@@ -4,7 +4,7 @@ import { WIKI_ORIGIN } from '../../game/wikiUrls';
 import { useSingleton } from '../../services/runtime';
 
 /** What one Wiki screen needs to resume after its WebView is destroyed. */
-export interface WikiSession {
+interface WikiSession {
   url: string;
   /** The page before each search. The WebView keeps the history of links itself. */
   earlierUrls: string[];

@@ -1,0 +1,103 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
+import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
+import { settingsDocument } from '../../../src/features/settings/settings';
+import { getCollection } from '../../../src/features/storage/collection';
+import { readDocument } from '../../../src/features/storage/document';
+import { parseGainsResponse } from '../../../src/adapters/tracker/parseGainsResponse';
+import { createGainsBody } from '../../support/createGainsBody';
+import { createFakeHiscoresApi, createHiscores } from '../../support/createHiscores';
+import { createTestServices } from '../../support/createTestRuntime';
+import { renderApp } from '../../support/renderApp';
+
+const OAK_TREE = { name: 'Oak Tree', mode: 'normal' };
+const IRON_BIRCH = { name: 'Iron Birch', mode: 'ironman' };
+const FORM_URL = '/tools/hiscores?view=default-player';
+
+function renderWithPlayer(player, url = '/') {
+  const gains = parseGainsResponse(createGainsBody({ overall: { xp: [1e6, 2.42e6] } }));
+  const services = createTestServices({
+    hiscoresApi: createFakeHiscoresApi({
+      'normal:oak tree': createHiscores({ level: 80 }),
+      'normal:iron birch': createHiscores({ level: 60 }),
+      'ironman:iron birch': createHiscores({ level: 60 }),
+      'hardcore:iron birch': createHiscores({ level: 40 }),
+    }),
+    trackerApi: { getGains: async () => gains },
+  });
+  return renderApp(url, {
+    services,
+    arrange(runtime) {
+      setDefaultPlayer(runtime, player);
+      getCollection(runtime, favouritePlayersCollection).put('ironman:iron birch', IRON_BIRCH);
+    },
+  });
+}
+
+describe('Home', () => {
+  test('invites the player to set a profile', async () => {
+    await renderWithPlayer(null);
+
+    expect(await screen.findByText('Set your player')).toBeOnTheScreen();
+  });
+
+  test('shows the levels of the default player', async () => {
+    await renderWithPlayer(OAK_TREE);
+
+    expect(await screen.findByText('Total 1,920 · Combat 102')).toBeOnTheScreen();
+  });
+
+  test('shows the XP of this week', async () => {
+    await renderWithPlayer(OAK_TREE);
+
+    expect(await screen.findByText('+1.42m XP')).toBeOnTheScreen();
+  });
+
+  test('uses the ironman values of a dead hardcore player', async () => {
+    await renderWithPlayer({ ...IRON_BIRCH, mode: 'hardcore' });
+
+    expect(await screen.findByText(/Total 1,440/)).toBeOnTheScreen();
+  });
+
+  test('switches to a favourite', async () => {
+    await renderWithPlayer(OAK_TREE);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Switch player' }));
+    await fireEvent.press(await screen.findByText('Iron Birch'));
+
+    expect(await screen.findByText(/Total 1,440/)).toBeOnTheScreen();
+  });
+});
+
+describe('the default player form', () => {
+  test('saves the name with the detected account type', async () => {
+    const { runtime } = await renderWithPlayer(null, FORM_URL);
+
+    await fireEvent.changeText(await screen.findByLabelText('Player name'), ' Iron\u00A0Birch ');
+    await fireEvent.press(screen.getByRole('button', { name: 'Detect the account type' }));
+    await screen.findByText('Detected: Ironman');
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(readDocument(runtime, settingsDocument)).toMatchObject({
+      defaultPlayer: 'Iron Birch',
+      defaultMode: 'ironman',
+    });
+  });
+
+  test('rejects an empty name beside the field', async () => {
+    await renderWithPlayer(null, FORM_URL);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a player name');
+  });
+
+  test('clears the player after a confirmation', async () => {
+    const { runtime } = await renderWithPlayer(OAK_TREE, FORM_URL);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+    await fireEvent.press(await screen.findByRole('button', { name: 'Stop using' }));
+
+    await waitFor(() => expect(readDocument(runtime, settingsDocument).defaultPlayer).toBeNull());
+  });
+});

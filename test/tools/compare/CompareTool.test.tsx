@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
+import { ServiceError } from '../../../src/services/ServiceError';
+import { createFakeHiscoresApi, createHiscores } from '../../support/createHiscores';
+import { createTestServices } from '../../support/createTestRuntime';
+import { renderWindow } from '../../support/renderWindow';
+
+const TABLES = {
+  'normal:oak': createHiscores({ skills: { defence: { rank: 1, level: 60, xp: 273_742 } } }),
+  'normal:elm': createHiscores(),
+  'normal:slow': new ServiceError('timeout', 'Timed out'),
+};
+
+// The list schedules layout frames, which real timers would run outside `act`.
+jest.useFakeTimers();
+
+function renderCompare(params?, arrange?) {
+  const services = createTestServices({ hiscoresApi: createFakeHiscoresApi(TABLES) });
+  return renderWindow({ toolId: 'compare', params }, { services, arrange });
+}
+
+async function enterName(label, name) {
+  await fireEvent.changeText(await screen.findByLabelText(label), name);
+  await fireEvent(screen.getByLabelText(label), 'submitEditing');
+}
+
+test('two typed names give both values and the difference', async () => {
+  await renderCompare();
+
+  await enterName('First player', 'Oak');
+  await enterName('Second player', 'Elm');
+
+  expect(
+    await screen.findByLabelText('Defence: 60 against 50 +10 levels · +172k XP'),
+  ).toBeOnTheScreen();
+});
+
+test('a route with one name compares that player with the default player', async () => {
+  await renderCompare({ name: 'Elm' }, (runtime) =>
+    setDefaultPlayer(runtime, { name: 'Oak', mode: 'normal' }),
+  );
+
+  expect(await screen.findByLabelText('Wins: 0 to 1')).toBeOnTheScreen();
+});
+
+test('the differences-only filter hides ties', async () => {
+  await renderCompare({ name: 'Oak', otherName: 'Elm' });
+  await screen.findByLabelText(/^Attack: 50 against 50/);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  await fireEvent.press(await screen.findByText('Differences only'));
+
+  expect(screen.getAllByLabelText(/ against /)).toHaveLength(1);
+});
+
+test.each([
+  ['Nobody', 'Nobody: Player not found in this mode'],
+  ['Slow', 'Slow: Hiscores unavailable'],
+])('when %s fails, the other player is still shown', async (name, expectedMessage) => {
+  await renderCompare({ name, otherName: 'Elm' });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Attack: – against 50/)).toBeOnTheScreen();
+});
+
+test('pressing a name replaces that player only', async () => {
+  await renderCompare({ name: 'Nobody', otherName: 'Elm' });
+
+  await fireEvent.press(await screen.findByRole('button', { name: /^First player: Nobody/ }));
+  await enterName('First player', 'Oak');
+
+  expect(await screen.findByLabelText('Wins: 1 to 0')).toBeOnTheScreen();
+});
