@@ -41,7 +41,7 @@ export function SkillChooser({ isSkillUnknown }: { isSkillUnknown: boolean }): R
                 ) : (
                   <Fill>
                     <Text
-                      variant={level ? 'caption' : 'smallStrong'}
+                      variant="caption"
                       color={level ? 'textMuted' : 'text'}
                       numberOfLines={1}
                       adjustsFontSizeToFit
