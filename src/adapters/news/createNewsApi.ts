@@ -1,7 +1,6 @@
 import type { NewsApi } from '../../services/NewsApi';
 import { ServiceError } from '../../services/ServiceError';
 import type { HttpClient } from '../http/HttpClient';
-import { parseNewsFeed } from './parseNewsFeed';
 
 /** The feed declares it, and `Response.text()` would assume UTF-8. Hermes decodes it natively. */
 const FEED_ENCODING = 'iso-8859-1';
@@ -11,6 +10,8 @@ export function createNewsApi(httpClient: HttpClient, origin: string): NewsApi {
   return {
     async getArticles() {
       const { bytes } = await httpClient.requestBytes(url, { query: { oldschool: 'true' } });
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- Keeps the XML parser out of start-up.
+      const { parseNewsFeed } = require('./parseNewsFeed') as typeof import('./parseNewsFeed');
       try {
         return parseNewsFeed(new TextDecoder(FEED_ENCODING).decode(bytes));
       } catch (cause) {
