@@ -14,7 +14,7 @@ export interface MapManifest extends MapRelease {
   url: string;
 }
 
-export interface ArchiveChunk {
+interface ArchiveChunk {
   /** The requested offset, or 0 when the server ignored the range and sent the whole file. */
   offset: number;
   bytes: Uint8Array;

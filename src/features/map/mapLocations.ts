@@ -17,7 +17,7 @@ export type MapLocationCategory =
   | 'mooring'
   | 'salvagingSpot';
 
-export type TeleportType =
+type TeleportType =
   | 'standardSpell'
   | 'ancientSpell'
   | 'lunarSpell'

@@ -9,7 +9,7 @@ import {
   type Position,
 } from './mapBounds';
 
-export const TARGET_SCALE = 4;
+const TARGET_SCALE = 4;
 export const MAX_SCALE = 8;
 const SMALLEST_SCALE = 1 / 16;
 const FIT_PADDING_DP = 28;

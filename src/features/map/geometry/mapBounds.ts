@@ -20,7 +20,7 @@ export const WORLD_BOUNDS: MapBounds = { minX: 960, maxX: 4224, minY: 1216, maxY
 const PRIFDDINAS_BOUNDS: MapBounds = { minX: 3136, maxX: 3392, minY: 5952, maxY: 6208 };
 
 /** Most dungeons lie this far north of their entrance. */
-export const UNDERGROUND_OFFSET_Y = 6400;
+const UNDERGROUND_OFFSET_Y = 6400;
 /** The playable city lies this far from its outline on the surface. */
 const PRIFDDINAS_OFFSET: Position = { x: 1024, y: 2752 };
 

@@ -4,7 +4,7 @@ export const TILE_SIZE = 256;
 export const MIN_TILE_ZOOM = -3;
 export const MAX_TILE_ZOOM = 2;
 /** PMTiles has no negative zoom levels. */
-export const ARCHIVE_ZOOM_OFFSET = 6;
+const ARCHIVE_ZOOM_OFFSET = 6;
 
 /** A tile of the wiki's scheme: a square is `2 ** zoom` px, and `tileY` increases northward. */
 export interface TileAddress {

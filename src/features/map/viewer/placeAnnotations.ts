@@ -2,6 +2,7 @@ import { isWithinBounds, type Position } from '../geometry/mapBounds';
 import type { VisibleRegion } from '../geometry/visibleRegion';
 import type { MapLabel } from '../mapLabels';
 import type { MapBadge, MapMarker } from '../mapMarker';
+import { createBoxIndex, type Box } from './boxIndex';
 
 export const BADGE_SIZE = 22;
 export const TEXT_BADGE_WIDTH = 34;
@@ -10,7 +11,6 @@ export const MAX_LABEL_WIDTH = 130;
 /** The mean width of a character, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.56;
 const CAPTION_FONT_SIZE = 12;
-const SPACING_DP = 4;
 /** A label whose own position is taken may move down or up by one line. */
 const LABEL_OFFSETS_DP = [0, 26, -26];
 
@@ -21,12 +21,6 @@ export const LABEL_STYLES = {
   0: { fontSize: 12, minScale: 2, maxScale: Infinity },
 };
 
-/** A centre and a size, in dp. */
-interface Box extends Position {
-  width: number;
-  height: number;
-}
-
 export interface PlacedLabel {
   label: MapLabel;
   /** In dp, downward. */
@@ -36,13 +30,6 @@ export interface PlacedLabel {
 interface Annotations {
   badges: readonly MapBadge[];
   labels: readonly MapLabel[];
-}
-
-function isOverlapping(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + SPACING_DP &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + SPACING_DP
-  );
 }
 
 function estimateTextSize(text: string, fontSize: number): { width: number; height: number } {
@@ -65,12 +52,13 @@ export function placeAnnotations(
   { bounds, scaleStep: scale }: VisibleRegion,
 ): { badges: MapBadge[]; labels: PlacedLabel[] } {
   const pins = markers.filter(({ kind = 'pin' }) => kind === 'pin');
-  const boxes = pins.map((marker) => getMarkerBox(marker, scale));
+  const boxes = createBoxIndex();
+  for (const pin of pins) boxes.addBox(getMarkerBox(pin, scale));
 
   function reserveBox({ x, y }: Position, size: { width: number; height: number }): boolean {
     const box = { x: x * scale, y: y * scale, width: size.width, height: size.height };
-    if (boxes.some((otherBox) => isOverlapping(box, otherBox))) return false;
-    boxes.push(box);
+    if (boxes.hasOverlap(box)) return false;
+    boxes.addBox(box);
     return true;
   }
 
