@@ -76,6 +76,7 @@ defineScenes(
         await seedMap(app);
       },
     },
+    { name: 'whole-surface', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 4) },
     { name: 'overview', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 2) },
     {
       name: 'layers',

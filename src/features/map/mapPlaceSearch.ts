@@ -1,6 +1,6 @@
 import type { Runtime } from '../../services/runtime';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from '../search/normalizeSearchText';
-import { createTextSearch } from '../search/textSearch';
+import { createTextSearch, type TextSearch } from '../search/textSearch';
 import { findNearest, isWithinBounds, WORLD_BOUNDS } from './geometry/mapBounds';
 import { createMapPlaces, type MapPlace } from './mapPlaces';
 
@@ -29,7 +29,7 @@ function parseCoordinates(query: string): MapPlace | null {
 }
 
 /** A singleton factory. Pass a result to `describePlace` and `getMapRoute` to show and open it. */
-export function createMapPlaceSearch(runtime: Runtime): (query: string) => MapPlace[] {
+export function createMapPlaceSearch(runtime: Runtime): TextSearch<MapPlace> {
   const searchText = createTextSearch(
     omitRepeatedPlaces(runtime.getSingleton(createMapPlaces)),
     (place) => ({
@@ -38,7 +38,7 @@ export function createMapPlaceSearch(runtime: Runtime): (query: string) => MapPl
     }),
   );
 
-  return (text) => {
+  function searchPlaces(text: string): MapPlace[] {
     const query = normalizeSearchText(text.slice(0, MAX_QUERY_LENGTH));
     const coordinatePlace = parseCoordinates(query);
     if (coordinatePlace) return [coordinatePlace];
@@ -47,5 +47,7 @@ export function createMapPlaceSearch(runtime: Runtime): (query: string) => MapPl
     const bestName = places[0]?.name;
     const town = places.find(({ category, name }) => category === 'label' && name === bestName);
     return town ? [town, ...places.filter((place) => place !== town)] : places;
-  };
+  }
+
+  return Object.assign(searchPlaces, { warmUp: searchText.warmUp });
 }

@@ -1,5 +1,5 @@
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createMapPlaces, describePlace, type MapPlace } from '../../features/map/mapPlaces';
 import { createMapPlaceSearch } from '../../features/map/mapPlaceSearch';
@@ -64,6 +64,7 @@ export function PlaceResults({ query, onSelect }: Omit<PlaceRowProps, 'place'>):
   const runtime = useRuntime();
   const { gutter, isCompact } = useTheme();
   const [{ recentPlaceIds }] = useDocument(mapPreferencesDocument);
+  useEffect(() => void runtime.getSingleton(createMapPlaceSearch).warmUp(), [runtime]);
   const hasQuery = query.trim() !== '';
   const places = useMemo(
     () =>

@@ -1,7 +1,7 @@
 import { clamp } from '../../../game/clamp';
 import type { Size } from '../../../host/ToolHost';
 import type { Camera } from './camera';
-import type { MapBounds } from './mapBounds';
+import { SURFACE_BOUNDS, type MapBounds } from './mapBounds';
 import { getSquaresPerTile, MAX_TILE_ZOOM, MIN_TILE_ZOOM } from './tiles';
 
 /** Tiles and labels this far outside the viewport are loaded ahead of a pan. */
@@ -14,11 +14,14 @@ export interface VisibleRegion {
   zoom: number;
   /** The camera's scale, rounded down to a power of √2. */
   scaleStep: number;
-  /** Aligned to the tiles of `zoom`. */
+  /** Aligned to the tiles of `zoom`, but without the realms north of the surface while on it. */
   bounds: MapBounds;
 }
 
-export function getVisibleRegion({ center, scale }: Camera, viewport: Size): VisibleRegion {
+export function getVisibleRegion(
+  { center, scale, isOnSurface }: Camera,
+  viewport: Size,
+): VisibleRegion {
   const exponent = Math.log2(scale);
   // `|| 0` turns -0 into 0.
   const zoom =
@@ -26,6 +29,7 @@ export function getVisibleRegion({ center, scale }: Camera, viewport: Size): Vis
   const squaresPerTile = getSquaresPerTile(zoom);
   const halfWidth = (viewport.width / 2 + PRELOAD_MARGIN_DP) / scale;
   const halfHeight = (viewport.height / 2 + PRELOAD_MARGIN_DP) / scale;
+  const northLimit = isOnSurface ? SURFACE_BOUNDS.maxY : Infinity;
   const roundDown = (value: number): number => Math.floor(value / squaresPerTile) * squaresPerTile;
   return {
     zoom,
@@ -34,7 +38,7 @@ export function getVisibleRegion({ center, scale }: Camera, viewport: Size): Vis
       minX: roundDown(center.x - halfWidth),
       maxX: roundDown(center.x + halfWidth) + squaresPerTile,
       minY: roundDown(center.y - halfHeight),
-      maxY: roundDown(center.y + halfHeight) + squaresPerTile,
+      maxY: Math.min(roundDown(center.y + halfHeight) + squaresPerTile, northLimit),
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   formatTileKey,
   getTileOrigin,
   listTiles,
+  projectPosition,
   TILE_SIZE,
   type TileAddress,
 } from '../geometry/tiles';
@@ -49,6 +50,13 @@ const Tile = memo(function Tile({
   );
 });
 
+/** Hides the part of the top row of tiles that lies north of `bounds`. */
+function NorthCover({ zoom, bounds }: Omit<VisibleRegion, 'scaleStep'>): ReactNode {
+  const { x: left, y: bottom } = projectPosition({ x: bounds.minX, y: bounds.maxY }, 2 ** zoom);
+  const width = (bounds.maxX - bounds.minX) * 2 ** zoom + TILE_OVERLAP;
+  return <View style={[styles.tile, styles.emptyTile, { left, top: bottom - TILE_SIZE, width }]} />;
+}
+
 interface TileLayerProps {
   controller: CameraController;
   reader: ArchiveReader;
@@ -68,6 +76,7 @@ const TileLevel = memo(function TileLevel({
       {listTiles(bounds, zoom).map((tile) => (
         <Tile key={formatTileKey(tile)} reader={reader} {...tile} />
       ))}
+      <NorthCover zoom={zoom} bounds={bounds} />
     </Animated.View>
   );
 });

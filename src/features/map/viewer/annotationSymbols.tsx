@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from '../../../ui/theme';
 import { getFloorName, type MapBadge, type MapMarker } from '../mapMarker';
 import {
   BADGE_SIZE,
+  DOT_SIZE,
   LABEL_STYLES,
   MAX_LABEL_WIDTH,
   TEXT_BADGE_WIDTH,
@@ -126,9 +127,9 @@ const styles = StyleSheet.create({
   badgeText: { fontSize: 11, letterSpacing: 0.3, userSelect: 'none' },
   pin: { position: 'absolute', left: -PIN_SIZE.width / 2, top: -PIN_SIZE.height, ...PIN_SIZE },
   dot: {
-    ...centerBox(12, 12),
+    ...centerBox(DOT_SIZE, DOT_SIZE),
     borderRadius: RADIUS.pill,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: background,
     backgroundColor: accent,
   },

@@ -4,20 +4,22 @@ import type { MapLabel } from '../mapLabels';
 import type { MapBadge, MapMarker } from '../mapMarker';
 import { createBoxIndex, type Box } from './boxIndex';
 
+export const DOT_SIZE = 10;
 export const BADGE_SIZE = 22;
 export const TEXT_BADGE_WIDTH = 34;
 /** A longer label wraps. */
-export const MAX_LABEL_WIDTH = 130;
+export const MAX_LABEL_WIDTH = 170;
 /** The mean width of a character, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.56;
 const CAPTION_FONT_SIZE = 12;
-/** A label whose own position is taken may move down or up by one line. */
-const LABEL_OFFSETS_DP = [0, 26, -26];
+/** A label whose own position is taken may move down or up, but must stay near its place. */
+const MAX_LABEL_SHIFT_DP = 26;
+const MAX_LABEL_SHIFT_SQUARES = 26;
 
 /** By label size. A label shows from `minScale` up to, but not at, `maxScale`. */
 export const LABEL_STYLES = {
   2: { fontSize: 15, minScale: 0, maxScale: 1 },
-  1: { fontSize: 14, minScale: 0.5, maxScale: Infinity },
+  1: { fontSize: 13, minScale: 0.5, maxScale: Infinity },
   0: { fontSize: 12, minScale: 2, maxScale: Infinity },
 };
 
@@ -38,22 +40,23 @@ function estimateTextSize(text: string, fontSize: number): { width: number; heig
   return { width: Math.min(width, MAX_LABEL_WIDTH), height: lineCount * fontSize * 1.2 };
 }
 
-/** Covers the pin above the marker's square and the caption below it. */
-function getMarkerBox({ point, label = '' }: MapMarker, scale: number): Box {
+/** Covers a dot, or a pin above the marker's square and a caption below it. */
+function getMarkerBox({ point, label = '', kind = 'pin' }: MapMarker, scale: number): Box {
+  const center = { x: point.x * scale, y: point.y * scale };
+  if (kind !== 'pin' && label === '') return { ...center, width: DOT_SIZE, height: DOT_SIZE };
   const captionWidth = estimateTextSize(label, CAPTION_FONT_SIZE).width;
-  const size = { width: Math.max(captionWidth + 16, 28), height: 76 };
-  return { x: point.x * scale, y: point.y * scale, ...size };
+  return { ...center, width: Math.max(captionWidth + 16, 28), height: 76 };
 }
 
-/** Chooses what fits in `region` without overlaps: pins first, then badges, then larger labels. */
+/** Chooses what fits in `region` without overlaps: markers first, then badges, then larger labels. */
 export function placeAnnotations(
   { badges, labels }: Annotations,
   markers: readonly MapMarker[],
   { bounds, scaleStep: scale }: VisibleRegion,
 ): { badges: MapBadge[]; labels: PlacedLabel[] } {
-  const pins = markers.filter(({ kind = 'pin' }) => kind === 'pin');
+  const labelShift = Math.min(MAX_LABEL_SHIFT_DP, MAX_LABEL_SHIFT_SQUARES * scale);
   const boxes = createBoxIndex();
-  for (const pin of pins) boxes.addBox(getMarkerBox(pin, scale));
+  for (const marker of markers) boxes.addBox(getMarkerBox(marker, scale));
 
   function reserveBox({ x, y }: Position, size: { width: number; height: number }): boolean {
     const box = { x: x * scale, y: y * scale, width: size.width, height: size.height };
@@ -78,7 +81,7 @@ export function placeAnnotations(
       .sort((first, second) => second.size - first.size)
       .flatMap((label) => {
         const size = estimateTextSize(label.name, LABEL_STYLES[label.size].fontSize);
-        const offsetY = LABEL_OFFSETS_DP.find((offset) =>
+        const offsetY = [0, labelShift, -labelShift].find((offset) =>
           reserveBox({ x: label.x, y: label.y - offset / scale }, size),
         );
         return offsetY === undefined ? [] : { label, offsetY };

@@ -50,6 +50,10 @@ test('a label moves below a badge on the same square', () => {
   expect(placed.labels[0]?.offsetY).toBeGreaterThan(0);
 });
 
+test('a realm north of the surface has no label while the camera is on the surface', () => {
+  expect(listNames([{ name: 'Zanaris', x: 2412, y: 4434, size: 2 }], 0.25)).toEqual([]);
+});
+
 test('a badge under a pin is left out', () => {
   expect(
     placeAnnotations({ badges: [BADGE], labels: [] }, [{ point: LUMBRIDGE }], getRegion(2)).badges,
