@@ -38,7 +38,9 @@ function clampScale(scale: number, viewport: Size): number {
 }
 
 function clampAxis(center: number, min: number, max: number, visibleSpan: number): number {
-  const inset = Math.min(visibleSpan * (0.5 - OVERSCROLL_RATIO), (max - min) / 2);
+  const hiddenSpan = Math.max(max - min - visibleSpan, 0);
+  const overscroll = Math.min(visibleSpan * OVERSCROLL_RATIO, hiddenSpan);
+  const inset = Math.min(visibleSpan, max - min) / 2 - overscroll;
   return clamp(center, min + inset, max - inset);
 }
 

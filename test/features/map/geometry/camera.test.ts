@@ -57,6 +57,12 @@ test('a camera on the surface cannot be panned off it', () => {
   expect(isOnSurface(camera.center)).toBe(true);
 });
 
+test('zoomed out fully, the surface is centred', () => {
+  const camera = clampCamera(createCameraAt(LUMBRIDGE, 0.001), VIEWPORT);
+
+  expect(camera.center).toEqual({ x: expect.closeTo(2496), y: expect.closeTo(3136) });
+});
+
 test('a dungeon target is not clamped to the surface', () => {
   const camera = clampCamera(createCameraAt({ x: 3447, y: 9824 }), VIEWPORT);
 
