@@ -4,6 +4,7 @@ import { formatAge } from '../features/clock/formatAge';
 import { useNow } from '../features/clock/useNow';
 import { getLastTradeTimeMs } from '../features/market/priceFigures';
 import { useQuotedItems, type QuotedItem } from '../features/market/useQuotedItems';
+import { MAX_QUERY_LENGTH, normalizeSearchText } from '../features/search/normalizeSearchText';
 import { formatNumber } from '../game/quantity';
 import { useRuntime, type Runtime } from '../services/runtime';
 import { rankResults } from './rankResults';
@@ -12,7 +13,9 @@ import { MAX_RESULTS_PER_SOURCE, SEARCH_SOURCE_FACTORIES } from './searchSources
 import { getArithmeticResults, getLookupResults } from './textResults';
 
 /** One letter matches most of every list. */
-const MIN_QUERY_LENGTH = 2;
+function isSingleLetter(text: string): boolean {
+  return normalizeSearchText(text.slice(0, MAX_QUERY_LENGTH)).length === 1;
+}
 
 function createIndexedSources(): StoreApi<SearchSource[]> {
   return createStore<SearchSource[]>(() => []);
@@ -52,7 +55,7 @@ export function useSearchResults(text: string): SearchResult[] {
   useEffect(() => void runtime.getSingleton(indexSearchSources), [runtime]);
 
   const sourceResults = useMemo(
-    () => (text.length < MIN_QUERY_LENGTH ? [] : sources.map((source) => source.findResults(text))),
+    () => (isSingleLetter(text) ? [] : sources.map((source) => source.findResults(text))),
     [sources, text],
   );
   return useMemo(() => {
@@ -60,8 +63,7 @@ export function useSearchResults(text: string): SearchResult[] {
     const itemResults = quotedItems.map((quotedItem) => toItemResult(quotedItem, nowMs));
     return [
       ...getArithmeticResults(text),
-      ...rankResults([toolResults, itemResults, ...otherResults], text),
-      ...getLookupResults(text),
+      ...rankResults([toolResults, itemResults, ...otherResults], text, getLookupResults(text)),
     ];
   }, [sourceResults, quotedItems, nowMs, text]);
 }

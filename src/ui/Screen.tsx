@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
+
+export { ListBody } from './ListBody';
 
 interface ScreenProps {
   /** Fixed above the body: search fields, tabs and filters. */
@@ -35,35 +36,6 @@ export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps)
   );
 }
 
-interface ListBodyProps<Item> extends FlashListProps<Item> {
-  /** A change scrolls the list to its top. Pass the search text or the filter. */
-  scrollResetKey?: string;
-  ref?: Ref<FlashListRef<Item>>;
-}
-
-/** A virtualised list without a gutter: `ListRow`s pad themselves. */
-export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<Item>): ReactNode {
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
-
-  const previousKeyRef = useRef(scrollResetKey);
-  useEffect(() => {
-    if (previousKeyRef.current !== scrollResetKey) listRef.current?.scrollToTop();
-    previousKeyRef.current = scrollResetKey;
-  }, [scrollResetKey]);
-
-  return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      // The default keeps the first visible row in place, which hides new results above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useStyles().listContent}
-      {...props}
-    />
-  );
-}
-
 const useStyles = createStylesHook(({ gutter, gap, isCompact }) => ({
   screen: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: {
@@ -81,5 +53,4 @@ const useStyles = createStylesHook(({ gutter, gap, isCompact }) => ({
     paddingBottom: isCompact ? SPACING.xs : gutter,
     gap,
   },
-  listContent: { paddingBottom: gap },
 }));

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { View, type ViewProps } from 'react-native';
+import { createStylesHook } from './theme';
+
+type ListRef = RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>;
+
+const ListRefContext = createContext<ListRef | null>(null);
+
+/** FlashList 2.3.3 throws when a cell reports its layout after the list has become shorter. */
+function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactNode {
+  const listRef = useContext(ListRefContext);
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (listRef?.current?.getLayout(index) !== undefined) onLayout?.(event);
+      }}
+    />
+  );
+}
+
+interface ListBodyProps<Item> extends FlashListProps<Item> {
+  /** A change scrolls the list to its top. Pass the search text or the filter. */
+  scrollResetKey?: string;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualised list without a gutter: `ListRow`s pad themselves. */
+export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
+
+  const previousKeyRef = useRef(scrollResetKey);
+  useEffect(() => {
+    if (previousKeyRef.current !== scrollResetKey) listRef.current?.scrollToTop();
+    previousKeyRef.current = scrollResetKey;
+  }, [scrollResetKey]);
+
+  return (
+    <ListRefContext value={listRef}>
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={ListCell}
+        keyboardShouldPersistTaps="handled"
+        // The default keeps the first visible row in place, which hides new results above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useStyles().content}
+        {...props}
+      />
+    </ListRefContext>
+  );
+}
+
+const useStyles = createStylesHook(({ gap }) => ({ content: { paddingBottom: gap } }));
