@@ -11,7 +11,7 @@ import { createFakeTimerNotifications } from './createFakeTimerNotifications';
 import { FakeWebView } from './FakeWebView';
 
 /** What the app handed to the system, and what the system answers. Tests read and change it. */
-export interface FakeSystem {
+interface FakeSystem {
   browserUrls: string[];
   externalUrls: string[];
   mailDrafts: MailDraft[];

@@ -6,6 +6,7 @@ import { BUILD_DIRECTORY } from '../../scripts/projectPaths';
 import type { AppDestination, ToolRoute } from '../../src/host/toolRoutes';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
+import { emulateFontScale } from './emulateFontScale';
 
 export interface Scene {
   /** The state that the scene shows, such as `filled` or `offline`. */
@@ -25,9 +26,10 @@ interface Capture {
   top: number;
 }
 
-const SHEET_SIZE = { width: 1990, height: 860 };
+const SHEET_SIZE = { width: 2365, height: 860 };
 const SETTLE_DELAY_MS = 450;
-const WINDOW_COLUMN_LEFT = 1190;
+const WINDOW_COLUMN_LEFT = 1565;
+const LARGE_TEXT_COLUMN_LEFT = 1190;
 
 const SCREEN_VARIANTS = [
   { width: 412, height: 860, colorScheme: 'dark', left: 0 },
@@ -46,7 +48,15 @@ async function captureScreens(app: PreviewApp, scene: Scene): Promise<Capture[]>
     await app.page.waitForTimeout(SETTLE_DELAY_MS);
     captures.push({ input: await app.page.locator('#phone').screenshot(), left, top: 0 });
   }
-  return captures;
+
+  await app.setDisplaySize(360, 860);
+  await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  await app.page.evaluate(emulateFontScale, 2);
+  await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  return [
+    ...captures,
+    { input: await app.page.locator('#phone').screenshot(), left: LARGE_TEXT_COLUMN_LEFT, top: 0 },
+  ];
 }
 
 async function captureWindows(app: PreviewApp, scene: Scene, route: ToolRoute): Promise<Capture[]> {
@@ -78,7 +88,7 @@ async function captureWindows(app: PreviewApp, scene: Scene, route: ToolRoute): 
 
 /**
  * Writes one contact sheet per scene to `build/screenshots/<groupName>-<scene>.png`: 412 dp dark and
- * light, 320 dp, landscape, and a tool's window at its default and minimum size.
+ * light, 320 dp, 200% text, landscape, and a tool's window at its default and minimum size.
  */
 export function defineScenes(groupName: string, scenes: Scene[], sceneTest = test): void {
   for (const scene of scenes) {

@@ -46,7 +46,7 @@ export interface OverlayState {
   pendingDestination: AppDestination | null;
 }
 
-export function createOverlayStore(): StoreApi<OverlayState> {
+function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>(() => ({
     windows: [],
     stacks: {},

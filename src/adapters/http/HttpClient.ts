@@ -8,7 +8,7 @@ export interface HttpRequest {
   timeoutMs?: number;
 }
 
-export interface BinaryResponse {
+interface BinaryResponse {
   status: number;
   headers: Headers;
   bytes: Uint8Array;

@@ -33,7 +33,7 @@ export interface GuideSection {
 
 export type QuestGuide = ContentFile<GuideSection>;
 
-export function hasQuestGuide(runtime: Runtime, questId: string): boolean {
+function hasQuestGuide(runtime: Runtime, questId: string): boolean {
   return hasContent(runtime, `quest-guides/${questId}`);
 }
 

@@ -51,7 +51,7 @@ function parseRecord<Value>(
 }
 
 /** The collections that have been read so far. */
-export function createOpenCollections(): Set<Pick<Collection<unknown>, 'reload'>> {
+function createOpenCollections(): Set<Pick<Collection<unknown>, 'reload'>> {
   return new Set();
 }
 
