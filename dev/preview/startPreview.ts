@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import type { ToolRoute } from '../../src/host/toolRoutes';
 import { openWindows } from '../../src/overlay/openWindows';
 import { registerRoots } from '../../src/registerRoots';
@@ -15,6 +16,8 @@ declare global {
       services: PreviewServices;
       runtime: Runtime;
       setDisplaySize: (width: number, height: number) => void;
+      /** Changes what `PixelRatio.getFontScale()` reports from the next render on. */
+      setFontScale: (fontScale: number) => void;
       openWindow: (route: ToolRoute) => Promise<string>;
     };
   }
@@ -34,6 +37,7 @@ export function startPreview(): void {
     services,
     runtime,
     setDisplaySize: (width, height) => setDisplaySize(services, width, height),
+    setFontScale: (fontScale) => Object.assign(Dimensions.get('window'), { fontScale }),
     openWindow: (route) => openWindows(runtime, route),
   };
 }

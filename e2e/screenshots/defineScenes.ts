@@ -49,6 +49,7 @@ async function captureScreens(app: PreviewApp, scene: Scene): Promise<Capture[]>
     captures.push({ input: await app.page.locator('#phone').screenshot(), left, top: 0 });
   }
 
+  await app.page.evaluate(() => window.preview.setFontScale(2));
   await app.setDisplaySize(360, 860);
   await app.page.waitForTimeout(SETTLE_DELAY_MS);
   await app.page.evaluate(emulateFontScale, 2);

@@ -1,6 +1,6 @@
 import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
 import { createElement, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useClipboardReader } from '../features/clipboard/useClipboardReader';
 import { useToolHeader } from '../host/useToolHeader';
 import { useToolHost } from '../host/ToolHost';
@@ -9,9 +9,11 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
 import { Screen, ScrollBody } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
-import { SPACING, useTheme } from '../ui/theme';
+import { SPACING } from '../ui/theme';
 import type { TextInputHandle } from '../ui/TextField';
 import { RecentResultChips } from './RecentResultChips';
+
+const EXAMPLES_MIN_WIDTH = 345;
 
 /** Defers every tool's search code until the first keystroke, to keep it out of start-up. */
 function loadSearchResultList(): typeof import('./SearchResultList').SearchResultList {
@@ -29,12 +31,13 @@ interface SearchPanelProps {
 
 /** The one search box of Home and of the tool switcher. */
 export function SearchPanel({ onOpenRoute, accessory, children }: SearchPanelProps): ReactNode {
-  const { showToast } = useToolHost();
-  const { isCompact } = useTheme();
+  const { showToast, contentSize } = useToolHost();
   const readClipboard = useClipboardReader();
   const inputRef = useRef<TextInputHandle>(null);
   const [text, setText] = useState('');
   const query = text.trim();
+  const hasRoomForExamples =
+    !accessory && contentSize.width >= EXAMPLES_MIN_WIDTH * PixelRatio.getFontScale();
   useToolHeader({ onBack: text === '' ? undefined : () => setText('') });
 
   async function pasteText(): Promise<void> {
@@ -53,7 +56,7 @@ export function SearchPanel({ onOpenRoute, accessory, children }: SearchPanelPro
       <SearchField
         ref={inputRef}
         label="Search everything"
-        placeholder={isCompact ? 'Search' : 'Item, clue, quest, place or sum'}
+        placeholder={hasRoomForExamples ? 'Item, clue, quest, place or sum' : 'Search'}
         value={text}
         onChangeText={setText}
         trailing={

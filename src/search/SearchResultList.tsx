@@ -8,7 +8,7 @@ import { ToolIcon } from '../tools/ToolIcon';
 import { getTool } from '../tools/toolRegistry';
 import { HighlightedText } from '../ui/HighlightedText';
 import { ListRow } from '../ui/ListRow';
-import { ListBody } from '../ui/Screen';
+import { ListBody } from '../ui/ListBody';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { addRecentResult } from './recentResults';

@@ -8,7 +8,8 @@ import { cleanPlayerName, getPlayerNameError, normalizePlayerName } from '../../
 import { Icon } from '../../ui/Icon';
 import { IconPlate } from '../../ui/IconPlate';
 import { ListRow } from '../../ui/ListRow';
-import { ListBody, ScrollBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
+import { ScrollBody } from '../../ui/Screen';
 import { getValuesNewestFirst } from '../storage/recentRecords';
 import { useRecords } from '../storage/storageHooks';
 import { useDefaultPlayer } from './defaultPlayer';

@@ -2,8 +2,9 @@ import cogIcon from '@iconify-icons/game-icons/cog';
 import maximizeIcon from '@iconify-icons/lucide/maximize';
 import pictureInPictureIcon from '@iconify-icons/lucide/picture-in-picture-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
 import { getOverlayStore } from '../../overlay/overlayStore';
 import { useIsOverlaySupported, useOpenWindows } from '../../overlay/useOpenWindows';
@@ -18,8 +19,9 @@ import { HomeTile } from './HomeTile';
 
 const TILE_GAP = SPACING.sm;
 const TILE_ICON_SIZE = 32;
-/** The grid has three columns from this font scale on, so that labels stay whole. */
-const LARGE_FONT_SCALE = 1.25;
+/** Fits the longest word of a label at font scale 1. */
+const MIN_TILE_WIDTH = 66;
+const MAX_COLUMN_COUNT = 4;
 const WIDE_LAYOUT_MIN_WIDTH = 600;
 
 const OPEN_OPTIONS = [
@@ -34,7 +36,6 @@ const OPEN_OPTIONS = [
 export function ToolGrid(): ReactNode {
   const { contentSize, navigateToTool, requestChoice, openApp } = useToolHost();
   const { gutter } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const openWindows = useOpenWindows();
   const isOverlaySupported = useIsOverlaySupported();
   const windows = useStore(getOverlayStore(useRuntime()), (state) => state.windows);
@@ -45,7 +46,11 @@ export function ToolGrid(): ReactNode {
     contentSize.width >= WIDE_LAYOUT_MIN_WIDTH
       ? Math.floor((gridWidth - SPACING.lg) / 2)
       : gridWidth;
-  const columnCount = fontScale >= LARGE_FONT_SCALE ? 3 : 4;
+  const columnCount = clamp(
+    Math.floor((groupWidth + TILE_GAP) / (MIN_TILE_WIDTH * PixelRatio.getFontScale() + TILE_GAP)),
+    2,
+    MAX_COLUMN_COUNT,
+  );
   const tileWidth = Math.floor((groupWidth - (columnCount - 1) * TILE_GAP) / columnCount);
 
   async function chooseHost({ id: toolId, title }: ToolDescriptor): Promise<void> {

@@ -5,7 +5,7 @@ import { formatNumber } from '../../game/quantity';
 import { getWikiSearchUrl } from '../../game/wikiUrls';
 import { useToolHost } from '../../host/ToolHost';
 import { ListRow } from '../../ui/ListRow';
-import { ListBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
 import { Text } from '../../ui/Text';
 import { formatSkillDetail } from './SkillDetail';
 

@@ -6,7 +6,7 @@ import { useToolHost } from '../../host/ToolHost';
 import type { NewsArticle } from '../../services/NewsApi';
 import { Button } from '../../ui/Button';
 import { Fill, Row } from '../../ui/layout';
-import { ListBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { ArticleCard } from './ArticleCard';

@@ -4,7 +4,7 @@ import type { PlayerSkills } from '../../features/player/playerSkills';
 import type { TodoRecord } from '../../features/todos/todoList';
 import { useRuntime } from '../../services/runtime';
 import { Fill } from '../../ui/layout';
-import { ListBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { createDragController } from './dragController';
 import { TodoRow } from './TodoRow';

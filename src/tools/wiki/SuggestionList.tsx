@@ -6,7 +6,7 @@ import { describeServiceError } from '../../features/query/describeServiceError'
 import { getWikiSearchUrl } from '../../game/wikiUrls';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { ListBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
 import { PageRow } from './PageRow';
 import { useWikiSuggestions } from './useWikiSuggestions';
 

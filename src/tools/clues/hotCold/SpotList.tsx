@@ -10,7 +10,7 @@ import { IconPlate } from '../../../ui/IconPlate';
 import { Fill, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Picker } from '../../../ui/Picker';
-import { ListBody } from '../../../ui/Screen';
+import { ListBody } from '../../../ui/ListBody';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
 import { CLUE_TYPE_ICONS } from '../clueTypeIcons';

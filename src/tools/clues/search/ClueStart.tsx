@@ -7,7 +7,7 @@ import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolState } from '../../../features/storage/toolState';
 import type { Clue } from '../../../game/clue';
 import { Row, SectionHeading } from '../../../ui/layout';
-import { ListBody } from '../../../ui/Screen';
+import { ListBody } from '../../../ui/ListBody';
 import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
 import { recentCluesDocument } from '../clueDocuments';
 import { solverState } from '../clueToolState';

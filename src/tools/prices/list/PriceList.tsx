@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Market } from '../../../features/market/useMarket';
 import type { NamedItem } from '../../../features/search/items/itemDocument';
 import { Divider, SectionHeading } from '../../../ui/layout';
-import { ListBody } from '../../../ui/Screen';
+import { ListBody } from '../../../ui/ListBody';
 import { createStylesHook, SPACING } from '../../../ui/theme';
 import { getMarketNotice } from '../markets';
 import { PriceAgeLabel } from '../PriceAgeLabel';
