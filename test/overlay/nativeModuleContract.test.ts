@@ -153,6 +153,10 @@ describe('React Native facts that ReactFrameDriver relies on', () => {
   });
 });
 
+test('the module creates no controller, and so no window context, at start-up', () => {
+  expect(kotlinSource).not.toMatch(/\bOnCreate\b/);
+});
+
 describe('the module manifest', () => {
   const manifest = readText(MODULE_DIRECTORY, 'AndroidManifest.xml');
 
