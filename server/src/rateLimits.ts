@@ -61,7 +61,7 @@ export async function consumeRateLimit(
   }
 }
 
-/** Reverts one `consumeRateLimit`, for a limit that counts only failures. */
+/** Reverts one `consumeRateLimit`, for a request whose outcome does not count. */
 export async function releaseRateLimit(
   { database, hashSecret }: RateLimitDependencies,
   name: RateLimitName,

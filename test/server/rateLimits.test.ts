@@ -37,6 +37,14 @@ test('an address gets another code after an hour', async () => {
   expect((await backend.requestCode()).statusCode).toBe(204);
 });
 
+test('a code that the SMTP server refused does not count for its address', async () => {
+  backend.smtpServer.isAccepting = false;
+  await runSequentially(5, () => backend.requestCode());
+  backend.smtpServer.isAccepting = true;
+
+  expect((await backend.requestCode()).statusCode).toBe(204);
+});
+
 test('after 20 failed attempts a new, correct code is refused', async () => {
   await runConcurrently(20, () => backend.submitCode('000000'));
   await backend.requestCode();

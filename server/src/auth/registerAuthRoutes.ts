@@ -22,7 +22,13 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: ServerDep
     const { email } = parseRequest(codeRequestSchema, request.body);
     await consumeRateLimit(dependencies, 'codesPerIp', getIpKey(request));
     await consumeRateLimit(dependencies, 'codesPerAddress', email);
-    await sendSignInCode(dependencies, email);
+    try {
+      await sendSignInCode(dependencies, email);
+    } catch (error) {
+      // Otherwise retries during an SMTP outage would block the address for an hour.
+      await releaseRateLimit(dependencies, 'codesPerAddress', email);
+      throw error;
+    }
     return reply.code(204).send();
   });
 
