@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 
 const MIN_SECRET_LENGTH = 32;
@@ -18,6 +19,12 @@ function defineUrlSetting(...protocols: string[]): typeof requiredText {
   );
 }
 
+function isIpRange(text: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
+}
+
 const configSchema = object({
   DATABASE_URL: defineUrlSetting('postgres:', 'postgresql:'),
   PUBLIC_URL: defineUrlSetting('https:'),
@@ -34,7 +41,11 @@ const configSchema = object({
     .transform(splitList)
     .required('${path} is not set'),
   MAP_DIRECTORY: requiredText,
-  TRUSTED_PROXIES: array(requiredText).transform(splitList).default([]),
+  TRUSTED_PROXIES: array(
+    requiredText.test('is-ip-range', '${path} must be an IP address or a CIDR range', isIpRange),
+  )
+    .transform(splitList)
+    .default([]),
   HOST: requiredText.default('127.0.0.1'),
   PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(8790),
   LOG_LEVEL: requiredText.oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

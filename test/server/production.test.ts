@@ -41,11 +41,19 @@ test('no proxy is trusted by default', () => {
   expect(parseConfig(REQUIRED_SETTINGS).TRUSTED_PROXIES).toEqual([]);
 });
 
+test.each(['127.0.0.1', '10.0.0.0/8', 'fd00::/64'])('%s is a valid trusted proxy', (range) => {
+  const config = parseConfig({ ...REQUIRED_SETTINGS, TRUSTED_PROXIES: range });
+
+  expect(config.TRUSTED_PROXIES).toEqual([range]);
+});
+
 test.each([
   ['PUBLIC_URL', 'http://backend.example'],
   ['HASH_SECRET', 'too-short-secret'],
   ['SMTP_URL', 'user:password@mail.example'],
   ['ALLOWED_REGIONS', 'GB,Germany'],
+  ['TRUSTED_PROXIES', 'proxy.example'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['PORT', 'eighty'],
 ])('an invalid %s is named without its value', (name, value) => {
   const parseInvalidConfig = () => parseConfig({ ...REQUIRED_SETTINGS, [name]: value });
