@@ -105,6 +105,7 @@ test.each([
   'modes/a%3Fb.png',
   'map-clues/Abyssal_whip.png',
   'constructor/1.png',
+  'itemFallback/1.png',
 ])('/images/%s gets status 404 without an upstream request', async (path) => {
   expect((await app.inject(`/images/${path}`)).statusCode).toBe(404);
   expect(upstream.paths).toEqual([]);

@@ -8,13 +8,28 @@ export const IMAGE_KINDS = {
 
 export type ImageKind = keyof typeof IMAGE_KINDS;
 
+export interface WikiItemUpstreams {
+  /** The price mapping, whose rows name each item's image file. */
+  mappingUrl: string;
+  imageDirectoryUrl: string;
+}
+
 /** The URL of the directory that holds each kind's `<id>.png`. An omitted kind is not served. */
-export type ImageUpstreams = Partial<Record<ImageKind, string>>;
+export interface ImageUpstreams extends Partial<Record<ImageKind, string>> {
+  /** The source of an icon that `items` does not have. */
+  itemFallback?: WikiItemUpstreams;
+}
+
+const WIKI_IMAGE_DIRECTORY_URL = 'https://oldschool.runescape.wiki/images';
 
 export const IMAGE_UPSTREAMS: ImageUpstreams = {
   items: 'https://static.runelite.net/cache/item/icon',
   metrics: 'https://wiseoldman.net/img/metrics',
   modes:
     'https://raw.githubusercontent.com/runelite/runelite/master/runelite-client/src/main/resources/net/runelite/client/plugins/hiscore',
-  'map-clues': 'https://oldschool.runescape.wiki/images',
+  'map-clues': WIKI_IMAGE_DIRECTORY_URL,
+  itemFallback: {
+    mappingUrl: 'https://prices.runescape.wiki/api/v2/osrs/mapping',
+    imageDirectoryUrl: WIKI_IMAGE_DIRECTORY_URL,
+  },
 };
