@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'kysely',
+  'tinybench',
   'cookie',
   'content-disposition',
   'fast-check',

@@ -117,6 +117,8 @@ test('a guide with routes offers at least two', () => {
   expect(findLabels(guides, (guide) => countRoutes(guide) === 1)).toEqual([]);
 });
 
-test('a quest without source steps has no guide', () => {
-  expect(findLabels(guides, ({ questId }) => QUESTS_WITHOUT_STEPS.includes(questId))).toEqual([]);
+test('exactly the quests without source steps have no guide', () => {
+  const guideIds = guides.map(({ questId }) => questId);
+
+  expect(questIds.filter((id) => !guideIds.includes(id)).sort()).toEqual(QUESTS_WITHOUT_STEPS);
 });
