@@ -6,6 +6,7 @@ import {
   QUEST_LENGTH_NAMES,
   questsContent,
 } from '../../src/features/quests/quests';
+import { formatItem } from '../../src/features/requirements/ListedItem';
 import { createTestRuntime } from '../support/createTestRuntime';
 import {
   itemsSchema,
@@ -92,3 +93,12 @@ test.each(['main', 'ironman'] as const)(
     expect(misorderedQuests).toEqual([]);
   },
 );
+
+test('no checklist lists an item twice, which would share one tick', () => {
+  const questsWithDuplicates = quests.filter((quest) => {
+    const items = [...quest.requiredItems, ...quest.ironmanItems, ...quest.recommendedItems];
+    return new Set(items.map(formatItem)).size < items.length;
+  });
+
+  expect(questsWithDuplicates.map(({ id }) => id)).toEqual([]);
+});
