@@ -32,7 +32,7 @@ defineScenes('quests', [
     act: (surface) => surface.getByLabel('Search quests').fill('zzzz'),
   },
   { name: 'detail', destination: getDetail('cooks-assistant'), arrange },
-  { name: 'no-guide', destination: getDetail('into-the-tombs'), arrange },
+  { name: 'no-guide', destination: getDetail('learning-the-ropes'), arrange },
   {
     name: 'prerequisites',
     destination: getDetail('monkey-madness-ii'),

@@ -5,12 +5,12 @@ import { skillActionsContent } from '../../features/skills/skillActions';
 import type { XpGoal } from '../../features/skills/xpGoal';
 import { useToolState } from '../../features/storage/toolState';
 import type { SkillId } from '../../game/skills';
-import { getActionRows, type ActionRowData } from './actionRows';
+import { getActionRows, sortActions, type ActionRowData } from './actionRows';
 import { skillsToolState } from './skillsToolState';
 
 /**
- * The rows of the Actions tab: by level, or with the highest level first when only available actions
- * are listed. Without a query, `pinnedActionId` comes first whatever the filters say.
+ * The rows of the Actions tab. Without a query, they have the order of `sortActions`, and
+ * `pinnedActionId` comes first whatever the filters say.
  */
 export function useActionRows(
   skillId: SkillId,
@@ -24,10 +24,7 @@ export function useActionRows(
   const currentLevel = current.levelInput.value;
 
   const actions = useMemo(
-    () =>
-      records
-        .filter((action) => action.skillId === skillId)
-        .sort((first, second) => first.level - second.level),
+    () => records.filter((action) => action.skillId === skillId),
     [records, skillId],
   );
   const searchActions = useMemo(
@@ -44,7 +41,7 @@ export function useActionRows(
     const otherActions = actions.filter(({ id }) => id !== pinnedActionId);
     return [
       ...getActionRows(pinnedActions, { ...options, isFreeOnly: false, isAvailableOnly: false }),
-      ...getActionRows(isAvailableOnly ? otherActions.reverse() : otherActions, options),
+      ...getActionRows(sortActions(otherActions, currentLevel), options),
     ];
   }, [
     actions,

@@ -69,7 +69,7 @@ describe('completing a quest with prerequisites', () => {
 
 describe('the detail', () => {
   test('says when a quest has no steps', async () => {
-    await renderWindow(getRoute('into-the-tombs', 'steps'));
+    await renderWindow(getRoute('learning-the-ropes', 'steps'));
 
     expect(screen.getByText(/has no steps yet/)).toBeOnTheScreen();
   });

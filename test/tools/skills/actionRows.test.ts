@@ -1,5 +1,5 @@
 import { skillActionsContent } from '../../../src/features/skills/skillActions';
-import { getActionRows, toggleBonus } from '../../../src/tools/skills/actionRows';
+import { getActionRows, sortActions, toggleBonus } from '../../../src/tools/skills/actionRows';
 import { createTestRuntime } from '../../support/createTestRuntime';
 
 const { records, bonuses } = createTestRuntime().getSingleton(skillActionsContent);
@@ -30,6 +30,12 @@ test('active bonuses multiply', () => {
   const activeBonuses = ['prayer-lit-gilded-altar', 'prayer-zealot-robes'].map(getBonus);
 
   expect(getRow('Dragon bones', { activeBonuses })?.xpPerAction).toBeCloseTo(264.6);
+});
+
+test('XP with a bonus rounds down to a tenth', () => {
+  const activeBonuses = [getBonus('mining-prospector-kit')];
+
+  expect(getRow('Iron ore', { activeBonuses })?.xpPerAction).toBe(35.8);
 });
 
 test('a bonus leaves an action that it excludes unchanged', () => {
@@ -70,4 +76,19 @@ test('switching a bonus on drops only the bonuses that it does not stack with', 
 
 test('toggling an active bonus switches it off', () => {
   expect(toggleBonus(['prayer-ectofuntus'], getBonus('prayer-ectofuntus'))).toEqual([]);
+});
+
+test('ashes get either the bone burner or Demonic Offering, never both', () => {
+  expect(toggleBonus(['prayer-sacred-bone-burner'], getBonus('prayer-demonic-offering'))).toEqual([
+    'prayer-demonic-offering',
+  ]);
+});
+
+test.each([
+  [30, [30, 15, 1, 45, 60]],
+  [null, [1, 15, 30, 45, 60]],
+])('at level %s, actions sort by level as %j', (currentLevel, expectedLevels) => {
+  const actions = [45, 1, 60, 30, 15].map((level) => ({ ...records[0]!, level }));
+
+  expect(sortActions(actions, currentLevel).map(({ level }) => level)).toEqual(expectedLevels);
 });
