@@ -11,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { IconPlate } from '../../ui/IconPlate';
 import { SectionHeading } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { ListBody } from '../../ui/Screen';
+import { ListBody } from '../../ui/ListBody';
 import { useTheme } from '../../ui/theme';
 import { mapPreferencesDocument } from './mapPreferences';
 import { PLACE_STYLES } from './placeStyles';
