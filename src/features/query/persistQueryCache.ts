@@ -9,26 +9,40 @@ export const PERSISTED_QUERY_META = { isPersisted: true };
 const CACHE_FORMAT_VERSION = '1';
 const MAX_CACHE_LENGTH = 600_000;
 
-/** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH` characters. */
-function serializeClient(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
-  const queries: typeof newestFirst = [];
-  let totalLength = 0;
-  for (const query of newestFirst) {
-    totalLength += JSON.stringify(query).length;
-    if (totalLength > MAX_CACHE_LENGTH) break;
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+/**
+ * Returns a serialiser that keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH`
+ * characters. It reuses the text of each query whose data has not been fetched again.
+ */
+function createSerializer(): (client: PersistedClient) => string {
+  const queryTexts = new Map<string, { dataUpdatedAt: number; text: string }>();
+
+  function serializeQuery(query: PersistedQuery): string {
+    const { dataUpdatedAt } = query.state;
+    const cachedText = queryTexts.get(query.queryHash);
+    if (cachedText?.dataUpdatedAt === dataUpdatedAt) return cachedText.text;
     // A failed refetch keeps the earlier data; its error is not worth restoring.
-    const state = {
-      ...query.state,
-      status: 'success' as const,
-      error: null,
-      fetchFailureReason: null,
-    };
-    queries.push({ ...query, state });
+    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const text = JSON.stringify({ ...query, state });
+    queryTexts.set(query.queryHash, { dataUpdatedAt, text });
+    return text;
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+
+  return ({ timestamp, buster, clientState }) => {
+    const newestFirst = [...clientState.queries].sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+    const texts: string[] = [];
+    let totalLength = 0;
+    for (const query of newestFirst) {
+      const text = serializeQuery(query);
+      totalLength += text.length;
+      if (totalLength > MAX_CACHE_LENGTH) break;
+      texts.push(text);
+    }
+    return `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${texts.join(',')}]}}`;
+  };
 }
 
 /** Restores the saved queries, then saves each change. Resolves when the restore has finished. */
@@ -36,7 +50,7 @@ export function persistQueryCache({ queryClient, services }: Runtime): Promise<v
   const { cacheStorage } = services;
   const persister = createAsyncStoragePersister({
     key: 'query-cache',
-    serialize: serializeClient,
+    serialize: createSerializer(),
     storage: {
       getItem: (key) => cacheStorage.getString(key),
       setItem: (key, value) => cacheStorage.set(key, value),
