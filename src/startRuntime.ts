@@ -4,6 +4,7 @@ import { startEntitlementChecks } from './features/entitlement/startEntitlementC
 import { createQueryClient } from './features/query/createQueryClient';
 import { persistQueryCache } from './features/query/persistQueryCache';
 import { startTimerNotifications } from './features/timers/startTimerNotifications';
+import { getOverlayStore } from './overlay/overlayStore';
 import { startOverlay } from './overlay/startOverlay';
 import { createRuntime, type Runtime } from './services/runtime';
 import type { Services } from './services/Services';
@@ -19,6 +20,9 @@ export function startRuntime(services: Services): Runtime {
   void persistQueryCache(runtime);
   startOverlay(runtime);
   startTimerNotifications(runtime);
+  services.timerNotifications.setOpenHandler(() =>
+    getOverlayStore(runtime).setState({ pendingDestination: { toolId: 'timers' } }),
+  );
   startEntitlementChecks(runtime);
   startContentRefresh(runtime);
   return runtime;

@@ -15,12 +15,14 @@ export interface FakeTimerNotifications extends TimerNotifications {
   /** Moves each notification whose time has come to `delivered`. */
   deliverDueNotifications(): void;
   pressRestart(notificationId: string): Promise<void>;
+  pressBody(notificationId: string): void;
 }
 
 export function createFakeTimerNotifications(
   onChange: () => void = () => undefined,
 ): FakeTimerNotifications {
   let handleRestart: ((notificationId: string) => Promise<void>) | undefined;
+  let handleOpen: (() => void) | undefined;
 
   const fake: FakeTimerNotifications = {
     scheduled: new Map(),
@@ -46,6 +48,9 @@ export function createFakeTimerNotifications(
     setRestartHandler(handler) {
       handleRestart = handler;
     },
+    setOpenHandler(handler) {
+      handleOpen = handler;
+    },
 
     deliverDueNotifications() {
       for (const alarm of fake.scheduled.values()) {
@@ -58,6 +63,11 @@ export function createFakeTimerNotifications(
     async pressRestart(notificationId) {
       // On a phone, the response listener and the background task can both receive one tap.
       await Promise.all([handleRestart?.(notificationId), handleRestart?.(notificationId)]);
+    },
+    pressBody(notificationId) {
+      fake.delivered.delete(notificationId);
+      onChange();
+      handleOpen?.();
     },
   };
   return fake;

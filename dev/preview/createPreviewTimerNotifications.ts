@@ -3,7 +3,7 @@ import {
   type FakeTimerNotifications,
 } from '../fakes/createFakeTimerNotifications';
 
-/** Delivers each notification on time, and shows it below the phone with its Restart button. */
+/** Delivers each notification on time, and shows it below the phone with its actions. */
 export function createPreviewTimerNotifications(): FakeTimerNotifications {
   const shade = document.body.appendChild(document.createElement('div'));
   shade.id = 'timer-notifications';
@@ -19,8 +19,11 @@ export function createPreviewTimerNotifications(): FakeTimerNotifications {
       const restartButton = document.createElement('button');
       restartButton.textContent = 'Restart';
       restartButton.addEventListener('click', () => void notifications.pressRestart(id));
+      const openButton = document.createElement('button');
+      openButton.textContent = 'Open';
+      openButton.addEventListener('click', () => notifications.pressBody(id));
       const row = document.createElement('aside');
-      row.append(`${title}: ${body}`, restartButton);
+      row.append(`${title}: ${body}`, openButton, restartButton);
       return row;
     });
     shade.replaceChildren(...rows);

@@ -23,4 +23,6 @@ export interface TimerNotifications {
    * loads: the button can start the process without an Activity.
    */
   setRestartHandler(handleRestart: (notificationId: string) => Promise<void>): void;
+  /** Handles a tap on a notification's body, including the tap that started the process. */
+  setOpenHandler(handleOpen: () => void): void;
 }

@@ -1,10 +1,14 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  AndroidNotificationPriority,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  DEFAULT_ACTION_IDENTIFIER,
   dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
   registerTaskAsync,
   requestExactAlarmPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -12,6 +16,7 @@ import {
   setNotificationCategoryAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  type NotificationResponse,
   type NotificationTaskPayload,
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
@@ -20,6 +25,11 @@ import type { TimerNotifications } from '../../services/TimerNotifications';
 const CATEGORY_ID = 'timer';
 const RESTART_ACTION_ID = 'restart';
 const RESTART_TASK_NAME = 'restart-timer';
+/**
+ * The library marks content with neither a sound nor a pattern as silent, which overrides the
+ * channel: the notification would not vibrate or appear over the game.
+ */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 /** A channel's sound cannot change after its creation, so each setting has a channel. */
 const AUDIBLE_CHANNEL = { id: 'timers', options: { name: 'Timers' } };
@@ -58,7 +68,15 @@ export function createTimerNotifications(): TimerNotifications {
       ]);
       await scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: hasSound, categoryIdentifier: CATEGORY_ID },
+        content: {
+          title,
+          body,
+          sound: hasSound,
+          vibrate: VIBRATION_PATTERN_MS,
+          // Android 7 has no channels.
+          priority: AndroidNotificationPriority.HIGH,
+          categoryIdentifier: CATEGORY_ID,
+        },
         trigger: {
           type: SchedulableTriggerInputTypes.DATE,
           date: deliverAtMs,
@@ -90,6 +108,17 @@ export function createTimerNotifications(): TimerNotifications {
       addNotificationResponseReceivedListener((response) => void handlePayload(response));
       defineTask<NotificationTaskPayload>(RESTART_TASK_NAME, ({ data }) => handlePayload(data));
       void registerTaskAsync(RESTART_TASK_NAME);
+    },
+
+    setOpenHandler(handleOpen) {
+      function handleResponse(response: NotificationResponse | null): void {
+        if (response?.actionIdentifier !== DEFAULT_ACTION_IDENTIFIER) return;
+        clearLastNotificationResponse();
+        handleOpen();
+      }
+      addNotificationResponseReceivedListener(handleResponse);
+      // The tap that started the process was emitted before any listener existed.
+      handleResponse(getLastNotificationResponse());
     },
   };
 }
