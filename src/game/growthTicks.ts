@@ -25,7 +25,20 @@ export function getCropReadyAtMs(
   return (previousTickIndex + tickCount) * tickMs - offsetMs;
 }
 
-/** The smallest offset that explains a tick seen at `seenAtMs`. It can exceed the maximum. */
-export function getOffsetForSeenTick(tickMinutes: number, seenAtMs: number): number {
-  return (tickMinutes - (Math.floor(seenAtMs / MINUTE_MS) % tickMinutes)) % tickMinutes;
+/**
+ * The offset that explains a tick seen at `seenAtMs`, or null if none up to the maximum does. Two
+ * offsets can explain a short tick; the one nearer to `currentOffsetMinutes` keeps an earlier,
+ * more precise observation.
+ */
+export function getOffsetForSeenTick(
+  tickMinutes: number,
+  seenAtMs: number,
+  currentOffsetMinutes: number,
+): number | null {
+  const seenMinute = Math.floor(seenAtMs / MINUTE_MS);
+  const getDistance = (offset: number): number => Math.abs(offset - currentOffsetMinutes);
+  const offsets = Array.from({ length: MAX_TICK_OFFSET_MINUTES + 1 }, (_, offset) => offset)
+    .filter((offset) => (seenMinute + offset) % tickMinutes === 0)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return offsets[0] ?? null;
 }

@@ -22,5 +22,13 @@ test.each([
   ['12:11:08', 9],
   ['12:20:30', 0],
 ])('a herb tick seen at %s means an offset of %d minutes', (time, expectedOffset) => {
-  expect(getOffsetForSeenTick(20, getUtcMs(time))).toBe(expectedOffset);
+  expect(getOffsetForSeenTick(20, getUtcMs(time), 0)).toBe(expectedOffset);
+});
+
+test('a herb tick keeps the offset of 29 minutes that a tree tick established', () => {
+  expect(getOffsetForSeenTick(20, getUtcMs('12:11:08'), 29)).toBe(29);
+});
+
+test('a tree tick 35 minutes before the shared schedule has no offset', () => {
+  expect(getOffsetForSeenTick(40, getUtcMs('12:05:00'), 0)).toBeNull();
 });

@@ -47,8 +47,8 @@ export function TickOffsetScreen(): ReactNode {
       ],
     });
     if (tickMinutes === null) return;
-    const seenOffsetMinutes = getOffsetForSeenTick(tickMinutes, seenAtMs);
-    if (seenOffsetMinutes <= MAX_TICK_OFFSET_MINUTES) setOffsetMinutes(seenOffsetMinutes);
+    const seenOffsetMinutes = getOffsetForSeenTick(tickMinutes, seenAtMs, offsetMinutes);
+    if (seenOffsetMinutes !== null) setOffsetMinutes(seenOffsetMinutes);
     else showToast({ message: 'No account has a tick now. Tap the moment the crop changes.' });
   }
 
@@ -65,7 +65,7 @@ export function TickOffsetScreen(): ReactNode {
               onPress={() => setOffsetMinutes(offsetMinutes - 1)}
             />
             <Fill>
-              <Text variant="display" align="center" aria-live="polite">
+              <Text variant="display" align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
                 {offsetMinutes} min
               </Text>
             </Fill>
