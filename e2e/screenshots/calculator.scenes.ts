@@ -5,6 +5,10 @@ const destination = { toolId: 'calculator' } as const;
 defineScenes('calculator', [
   { name: 'first-use', destination },
   { name: 'filled', destination: { ...destination, params: { expression: '(2.5m−340k)×12' } } },
+  {
+    name: 'long-sum',
+    destination: { ...destination, params: { expression: '2147483647×13034431+'.repeat(6) + '1' } },
+  },
   { name: 'error', destination: { ...destination, params: { expression: '12÷0' } } },
   {
     name: 'history',

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
+import { useToolHeader } from '../../host/useToolHeader';
 import { IconButton } from '../../ui/IconButton';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
@@ -18,15 +19,20 @@ import { calculatorState, useCalculator } from './useCalculator';
 const TALL_LAYOUT_MIN_HEIGHT = 440;
 
 export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
-  const { contentSize } = useToolHost();
+  const { contentSize, density, navigateToToolRoot } = useToolHost();
   const [{ isHistoryOpen }, setState] = useToolState(calculatorState);
   const { pressKey, ...displayProps } = useCalculator();
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  useToolHeader(
+    isHistoryOpen ? { title: 'History', onBack: () => setState({ isHistoryOpen: false }) } : {},
+  );
 
   useEffect(() => {
     if (params.expression === undefined) return;
     setState({ expression: params.expression, isSubmitted: false, isHistoryOpen: false });
-  }, [params.expression, setState]);
+    // A window mounts its route again after a tool switch, which would overwrite later input.
+    if (density === 'compact') navigateToToolRoot();
+  }, [params.expression, setState, density, navigateToToolRoot]);
 
   const display = (
     <Row style={isTall ? styles.tallDisplay : styles.wideDisplay}>

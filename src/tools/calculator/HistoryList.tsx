@@ -1,11 +1,11 @@
 import historyIcon from '@iconify-icons/lucide/history';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useDocument } from '../../features/storage/storageHooks';
 import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Card } from '../../ui/layout';
+import { Card, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { ScrollBody } from '../../ui/Screen';
 import { formatExpression, formatResult, toExpression } from './calculation';
@@ -42,13 +42,15 @@ export function HistoryList(): ReactNode {
   return (
     <ScrollBody>
       <Card isPadded={false}>
-        {entries.map((entry) => (
-          <ListRow
-            key={entry.expression}
-            title={formatResult(entry.result)}
-            subtitle={formatExpression(entry.expression)}
-            onPress={() => reuseEntry(entry)}
-          />
+        {entries.map((entry, index) => (
+          <Fragment key={entry.expression}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={formatResult(entry.result)}
+              subtitle={formatExpression(entry.expression)}
+              onPress={() => reuseEntry(entry)}
+            />
+          </Fragment>
         ))}
       </Card>
       <Button variant="text" label="Clear history" onPress={() => void clearHistory()} />

@@ -36,11 +36,14 @@ export function toExpression(value: number): string {
   return new Big(value).toFixed().replace('-', '−');
 }
 
-/** Adds thousands separators to each number. */
+/** Adds thousands separators to each number, and spaces around each binary operator. */
 export function formatExpression(expression: string): string {
-  return expression.replace(/(\.?)(\d+)/g, (match, point: string, digits: string) =>
-    point ? match : groupDigits(digits),
-  );
+  return expression
+    .replace(/(\.?)(\d+)/g, (match, point: string, digits: string) =>
+      point ? match : groupDigits(digits),
+    )
+    .replace(/([\d.)kmb])([+−×÷])/g, '$1 $2 ')
+    .trimEnd();
 }
 
 export function formatResult(value: number): string {
