@@ -26,7 +26,7 @@ function createCardScene(name: string, clueId: string, hasMap = true): Scene {
 }
 
 async function markPosition(surface: Locator): Promise<void> {
-  await surface.getByRole('button', { name: "I'm at…" }).click();
+  await surface.getByRole('button', { name: 'I’m at…' }).click();
   await surface.getByRole('textbox').fill('edgeville');
   await surface.getByRole('button', { name: /Glory/ }).first().click();
 }
@@ -63,7 +63,7 @@ defineScenes('clues', [
   {
     name: 'solver-places',
     destination: solver,
-    act: (surface) => surface.getByRole('button', { name: "I'm at…" }).click(),
+    act: (surface) => surface.getByRole('button', { name: 'I’m at…' }).click(),
   },
   { name: 'solver-temperature', destination: solver, arrange: seedMap, act: markPosition },
   {

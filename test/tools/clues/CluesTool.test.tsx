@@ -108,7 +108,7 @@ describe('gallery', () => {
 
 describe('hot-cold solver', () => {
   async function addReading(temperature: string) {
-    await pressButton("I'm at…");
+    await pressButton('I’m at…');
     await fireEvent.changeText(screen.getByLabelText('Teleport, ring or spot'), 'fairy ring aiq');
     await pressButton(/Fairy ring AIQ/);
     await pressButton(temperature);

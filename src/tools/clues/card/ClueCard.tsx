@@ -1,12 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { MapPreview } from '../../../features/map/MapPreview';
+import { useIsMapReady } from '../../../features/map/useIsMapReady';
 import type { Clue } from '../../../game/clue';
 import { useToolHost } from '../../../host/ToolHost';
 import { Button } from '../../../ui/Button';
-import { Card, Divider, SectionHeading } from '../../../ui/layout';
+import { Card, Divider, Fill, Row, SectionHeading } from '../../../ui/layout';
 import { Screen, ScrollBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { createStylesHook } from '../../../ui/theme';
+import { createStylesHook, SPACING } from '../../../ui/theme';
 import { useClueNavigation } from '../useClueNavigation';
 import type { ClueFact } from './ClueFact';
 import { ClueHighlights, ClueNotes } from './ClueNotices';
@@ -14,8 +16,8 @@ import { ClueScroll } from './ClueScroll';
 import { FactRow } from './FactRow';
 import { useClueFacts } from './useClueFacts';
 
-/** On a lower screen, "Next clue" scrolls with the card and leaves the room to the solution. */
-const MIN_HEIGHT_FOR_FOOTER = 400;
+/** On a lower screen, the map and "Next clue" move into a second column. */
+const SINGLE_COLUMN_MIN_HEIGHT = 400;
 
 function FactCard({ facts }: { facts: ClueFact[] }): ReactNode {
   if (facts.length === 0) return null;
@@ -37,27 +39,50 @@ export function ClueCard({ clue }: { clue: Clue }): ReactNode {
   const { startNextClue } = useClueNavigation();
   const { mainFacts, travelFacts, markers } = useClueFacts(clue);
   const nextButton = <Button label="Next clue" onPress={startNextClue} />;
-  const hasFooter = contentSize.height >= MIN_HEIGHT_FOR_FOOTER;
+  const isMapReady = useIsMapReady();
+  const isLow = contentSize.height < SINGLE_COLUMN_MIN_HEIGHT;
+  const map = isMapReady && markers.length > 0 && (
+    <MapPreview markers={markers} hasOpenButton style={isLow ? styles.sideMap : styles.inlineMap} />
+  );
+  const details = (
+    <ScrollBody>
+      <ClueScroll clue={clue} />
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        {clue.solution}
+      </Text>
+      <ClueHighlights clue={clue} />
+      {!isLow && map}
+      <FactCard facts={mainFacts} />
+      <ClueNotes clue={clue} />
+      {travelFacts.length > 0 && <SectionHeading title="Getting there" />}
+      <FactCard facts={travelFacts} />
+    </ScrollBody>
+  );
 
+  if (!isLow) return <Screen footer={nextButton}>{details}</Screen>;
   return (
-    <Screen footer={hasFooter && nextButton}>
-      <ScrollBody>
-        <ClueScroll clue={clue} />
-        <Text role="heading" variant="title">
-          {clue.solution}
-        </Text>
-        <ClueHighlights clue={clue} />
-        {markers.length > 0 && <MapPreview markers={markers} hasOpenButton style={styles.map} />}
-        <FactCard facts={mainFacts} />
-        <ClueNotes clue={clue} />
-        {travelFacts.length > 0 && <SectionHeading title="Getting there" />}
-        <FactCard facts={travelFacts} />
-        {!hasFooter && nextButton}
-      </ScrollBody>
+    <Screen>
+      <Row gap={0} style={styles.columns}>
+        <Fill>{details}</Fill>
+        <View style={[styles.sideColumn, map && styles.mapColumn]}>
+          {map}
+          {nextButton}
+        </View>
+      </Row>
     </Screen>
   );
 }
 
-const useStyles = createStylesHook(() => ({
-  map: { height: 230 },
+const useStyles = createStylesHook(({ gap, gutter }) => ({
+  inlineMap: { height: 230 },
+  columns: { flex: 1, alignItems: 'stretch' },
+  sideColumn: {
+    justifyContent: 'flex-end',
+    gap,
+    paddingTop: SPACING.xs,
+    paddingRight: gutter,
+    paddingBottom: gap,
+  },
+  mapColumn: { width: '42%' },
+  sideMap: { flex: 1 },
 }));

@@ -22,6 +22,7 @@ export function ClueScroll({ clue }: { clue: Clue }): ReactNode {
       {text ? (
         <Text
           variant="title"
+          maxFontSizeMultiplier={1.5}
           color="onParchment"
           style={text.length > MAX_LARGE_TEXT_LENGTH ? styles.longText : styles.text}
         >

@@ -112,6 +112,6 @@ export function FactRow({ fact }: { fact: ClueFact }): ReactNode {
 
 const useStyles = createStylesHook(({ touchSize }) => ({
   code: { letterSpacing: 1.5 },
-  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  compactLink: { minHeight: touchSize, borderRadius: RADIUS.small },
+  compactRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  compactLink: { alignItems: 'center', minHeight: touchSize, borderRadius: RADIUS.small },
 }));

@@ -31,7 +31,7 @@ export function MapClueGallery(): ReactNode {
   const header = (
     <Row style={styles.header}>
       <Fill>
-        <Text variant={isCompact ? 'small' : 'body'} color="textMuted">
+        <Text variant={isCompact ? 'small' : 'body'} color="textMuted" maxFontSizeMultiplier={1.3}>
           {isTierIgnored ? `No ${tier} maps. Other tiers:` : 'Pick the map on your scroll.'}
         </Text>
       </Fill>
@@ -41,6 +41,7 @@ export function MapClueGallery(): ReactNode {
   return (
     <Screen>
       <ListBody
+        scrollResetKey={tier}
         data={clues}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}

@@ -20,7 +20,13 @@ function DrawingFallback({ clue }: { clue: Clue }): ReactNode {
   return (
     <View style={styles.description}>
       {!isCompact && <Icon icon={CLUE_TYPE_ICONS.map} size={32} color="onParchment" />}
-      <Text variant="smallStrong" color="onParchment" align="center" numberOfLines={5}>
+      <Text
+        variant="smallStrong"
+        color="onParchment"
+        align="center"
+        numberOfLines={5}
+        maxFontSizeMultiplier={1.3}
+      >
         {clue.solution}
       </Text>
     </View>
@@ -52,8 +58,17 @@ export const MapClueTile = memo(function MapClueTile({
           fallback={<DrawingFallback clue={clue} />}
         />
       </View>
-      <Text variant="small" color="textMuted" numberOfLines={1}>
-        {!isCompact && <Text variant="smallStrong">{tierLabel} · </Text>}
+      <Text
+        variant="small"
+        color="textMuted"
+        numberOfLines={isCompact ? 1 : 2}
+        maxFontSizeMultiplier={1.3}
+      >
+        {!isCompact && (
+          <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+            {tierLabel} ·{' '}
+          </Text>
+        )}
         {clue.location?.name}
       </Text>
     </Touchable>

@@ -58,7 +58,7 @@ function SolverControls({ solver }: { solver: Solver }): ReactNode {
         <Button
           variant={position ? 'secondary' : 'primary'}
           icon={isCompact ? undefined : mapPinIcon}
-          label={position ? 'Change place' : "I'm at…"}
+          label={position ? 'Change place' : 'I’m at…'}
           onPress={() => solver.setPlaceQuery('')}
         />
       </Fill>

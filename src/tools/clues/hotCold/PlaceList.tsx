@@ -1,7 +1,6 @@
 import mapPinIcon from '@iconify-icons/lucide/map-pin';
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import type { ReactNode } from 'react';
-
+import { useEffect, type ReactNode } from 'react';
 import { useSingleton } from '../../../services/runtime';
 import { EmptyState } from '../../../ui/EmptyState';
 import { HighlightedText } from '../../../ui/HighlightedText';
@@ -18,7 +17,8 @@ import type { Solver } from './useSolver';
 /** Marks the player's position by name, which needs no map. */
 export function PlaceList({ query, solver }: { query: string; solver: Solver }): ReactNode {
   const { isCompact } = useTheme();
-  const places = useSingleton(createPlaceSearch)(query);
+  const searchPlaces = useSingleton(createPlaceSearch);
+  useEffect(() => void searchPlaces.warmUp(), [searchPlaces]);
   return (
     <Screen
       header={
@@ -30,8 +30,8 @@ export function PlaceList({ query, solver }: { query: string; solver: Solver }):
       }
     >
       <ListBody
-        key={query}
-        data={places}
+        scrollResetKey={query}
+        data={searchPlaces(query)}
         ListEmptyComponent={
           <EmptyState
             icon={searchXIcon}

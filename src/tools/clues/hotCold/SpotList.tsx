@@ -61,7 +61,7 @@ export function SpotList({ solver, hasMap }: SpotListProps): ReactNode {
   const { openClue } = useClueNavigation();
   return (
     <ListBody
-      key={solver.spots.length}
+      scrollResetKey={`${solver.tier} ${solver.readings.length}`}
       data={solver.spots}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
@@ -101,6 +101,7 @@ export function SpotList({ solver, hasMap }: SpotListProps): ReactNode {
 
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   summary: {
+    gap: isCompact ? 0 : SPACING.xs,
     paddingHorizontal: gutter,
     paddingTop: SPACING.xs,
     paddingBottom: isCompact ? 0 : SPACING.xs,

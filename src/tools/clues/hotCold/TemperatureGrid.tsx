@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TEMPERATURES, type Temperature } from '../../../game/hotCold';
+import { useIsTallScreen } from '../../../host/useIsTallScreen';
 import { applyAlpha, type ColorName } from '../../../ui/colors';
 import { ScrollBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
@@ -25,9 +26,14 @@ export function TemperatureGrid({
 }): ReactNode {
   const { colors, isCompact } = useTheme();
   const styles = useStyles();
+  const isTall = useIsTallScreen();
   return (
     <ScrollBody contentContainerStyle={styles.body}>
-      {!isCompact && <Text variant="title">What does the device say?</Text>}
+      {isTall && (
+        <Text variant="title" maxFontSizeMultiplier={1.3}>
+          What does the device say?
+        </Text>
+      )}
       <View style={styles.grid}>
         {TEMPERATURES.map((temperature) => {
           const backgroundColor = applyAlpha(colors[TEMPERATURE_COLORS[temperature]], 0.2);

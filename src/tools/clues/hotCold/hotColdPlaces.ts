@@ -1,7 +1,7 @@
 import { cluesContent } from '../../../features/clues/cluesContent';
 import { isOnSurface } from '../../../features/map/geometry/mapBounds';
 import { createMapPlaces } from '../../../features/map/mapPlaces';
-import { createTextSearch } from '../../../features/search/textSearch';
+import { createTextSearch, type TextSearch } from '../../../features/search/textSearch';
 import { getSpotPoint } from '../../../game/hotCold';
 import type { WorldPoint } from '../../../game/worldPoint';
 import type { Runtime } from '../../../services/runtime';
@@ -20,7 +20,7 @@ function createPlace(name: string, description: string, point?: WorldPoint): Hot
 }
 
 /** Creates the search over teleports, fairy rings and hot-cold spots. An empty query lists all. */
-export function createPlaceSearch(runtime: Runtime): (query: string) => HotColdPlace[] {
+export function createPlaceSearch(runtime: Runtime): TextSearch<HotColdPlace> {
   const mapPlaces = runtime.getSingleton(createMapPlaces);
   const arrivalPlaces = ['teleport', 'fairyRing']
     .flatMap((category) => mapPlaces.filter((place) => place.category === category))
@@ -35,5 +35,7 @@ export function createPlaceSearch(runtime: Runtime): (query: string) => HotColdP
     name,
     keywords: description,
   }));
-  return (query) => (query.trim() === '' ? places : searchPlaces(query));
+  const listPlaces = (query: string): HotColdPlace[] =>
+    query.trim() === '' ? places : searchPlaces(query);
+  return Object.assign(listPlaces, { warmUp: searchPlaces.warmUp });
 }

@@ -69,12 +69,9 @@ export function ClueResults({ results, isNarrow, onSelect }: ClueResultsProps): 
   );
   return (
     <ListBody
-      // A new key returns the list to its first row. It also keeps FlashList from throwing when a
-      // removed row's layout event arrives after the list has become shorter.
-      key={`${type} ${tier} ${query}`}
+      scrollResetKey={`${type} ${tier} ${query}`}
       data={results.clues}
       keyExtractor={({ id }) => id}
-
       ListHeaderComponent={header}
       renderItem={({ item }) => <ClueRow clue={item} query={query} onSelect={onSelect} />}
     />

@@ -8,6 +8,7 @@ import { IconPlate } from '../../../ui/IconPlate';
 import { ListRow } from '../../../ui/ListRow';
 import { useTheme } from '../../../ui/theme';
 import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
+import { hasLargeText } from './hasLargeText';
 
 interface ClueRowProps {
   clue: Clue;
@@ -26,6 +27,10 @@ export const ClueRow = memo(function ClueRow({
   const onPress = (): void => onSelect(clue);
   if (isCompact) {
     return <ListRow title={title} subtitle={clue.solution} lineCount={1} onPress={onPress} />;
+  }
+  if (hasLargeText()) {
+    const subtitle = `${CLUE_TIER_LABELS[clue.tier]} · ${clue.solution}`;
+    return <ListRow title={title} subtitle={subtitle} lineCount={3} onPress={onPress} />;
   }
   return (
     <ListRow

@@ -20,6 +20,7 @@ import { useClueNavigation } from '../useClueNavigation';
 import { ClueResults } from './ClueResults';
 import { ClueStart } from './ClueStart';
 import { CoordinateKeypad } from './CoordinateKeypad';
+import { hasLargeText } from './hasLargeText';
 import { TypePicker } from './TypePicker';
 
 export function ClueSearchScreen(): ReactNode {
@@ -56,7 +57,9 @@ export function ClueSearchScreen(): ReactNode {
     <SearchField
       ref={fieldRef}
       label="Search clues"
-      placeholder={isCompact ? 'Words or initials' : 'Words, initials or coordinates'}
+      placeholder={
+        isCompact || hasLargeText() ? 'Words or initials' : 'Words, initials or coordinates'
+      }
       value={query}
       onChangeText={(text) => setSearch({ query: text.slice(0, MAX_QUERY_LENGTH) })}
       onSubmitEditing={selectFirstResult}
@@ -73,7 +76,7 @@ export function ClueSearchScreen(): ReactNode {
     ) : (
       <>
         {field}
-        <Row>
+        <Row style={styles.filters}>
           <TierPicker />
           <TypePicker />
         </Row>
@@ -98,4 +101,7 @@ export function ClueSearchScreen(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(() => ({ body: { flex: 1, alignItems: 'stretch' } }));
+const useStyles = createStylesHook(() => ({
+  body: { flex: 1, alignItems: 'stretch' },
+  filters: { flexWrap: 'wrap' },
+}));

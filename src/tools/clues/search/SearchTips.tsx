@@ -5,6 +5,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { clueSearchState } from '../clueToolState';
+import { hasLargeText } from './hasLargeText';
 
 const TIPS = [
   { title: 'The first words', subtitle: 'Or any part; typos are fine', example: 'ghostly bon' },
@@ -33,11 +34,14 @@ export function SearchTips(): ReactNode {
             {index > 0 && <Divider />}
             <ListRow
               title={title}
-              subtitle={subtitle}
+              subtitle={hasLargeText() ? `${subtitle}\nTry “${example}”` : subtitle}
+              lineCount={0}
               trailing={
-                <Text variant="strong" color="accent">
-                  {example}
-                </Text>
+                !hasLargeText() && (
+                  <Text variant="strong" color="accent">
+                    {example}
+                  </Text>
+                )
               }
               onPress={() => setSearch({ query: example })}
             />
