@@ -77,6 +77,12 @@ defineScenes('timers', [
     },
   },
   { name: 'presets', destination: { toolId, params: { view: 'presets' } }, arrange: seedTimers },
+  {
+    name: 'presets-no-match',
+    destination: { toolId, params: { view: 'presets' } },
+    act: (surface) => surface.getByLabel('Search presets').fill('zzzz'),
+  },
+  { name: 'not-found', destination: { toolId, params: { timerId: 'unknown' } } },
   { name: 'preset', destination: { toolId, params: { presetId: 'crop-teak' } } },
   { name: 'tick-offset', destination: { toolId, params: { view: 'tick-offset' } } },
 ]);

@@ -46,5 +46,11 @@ defineScenes('todo', [
       await page.mouse.move(x, y + 100, { steps: 4 });
     },
   },
+  {
+    name: 'empty-text',
+    destination: { toolId },
+    arrange: seedTodos,
+    act: (surface) => surface.getByRole('button', { name: 'Add', exact: true }).click(),
+  },
   { name: 'editor', destination: { toolId, params: { todoId: 'agility' } }, arrange: seedTodos },
 ]);

@@ -4,7 +4,7 @@ import { MAX_QUERY_LENGTH } from '../search/normalizeSearchText';
 import { getCollection, type StoredRecord } from '../storage/collection';
 import { MAX_NOTE_TITLE_LENGTH, notesCollection, type Note } from './notesCollection';
 
-const EXCERPT_LENGTH = 160;
+const EXCERPT_LENGTH = 120;
 const EXCERPT_LEAD_LENGTH = 24;
 
 export type NoteRecord = StoredRecord<Note>;
@@ -54,7 +54,9 @@ export function summarizeNote(note: Note, query = ''): { heading: string; excerp
   const [term] = getQueryTerms(query);
   const matchIndex = term === undefined ? -1 : text.toLowerCase().indexOf(term);
   const startIndex = matchIndex > EXCERPT_LEAD_LENGTH ? findWordStart(text, matchIndex) : 0;
-  const excerpt = truncateText(text.slice(startIndex), EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
+  const excerpt = truncateText(text.slice(startIndex), EXCERPT_LENGTH)
+    .trim()
+    .replace(/\s+/g, (spacing) => (spacing.includes('\n') ? ' · ' : ' '));
   return { heading, excerpt: startIndex > 0 ? `…${excerpt}` : excerpt };
 }
 

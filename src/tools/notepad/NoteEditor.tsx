@@ -1,7 +1,8 @@
 import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
 import copyIcon from '@iconify-icons/lucide/copy';
 import trashIcon from '@iconify-icons/lucide/trash-2';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useClipboardReader } from '../../features/clipboard/useClipboardReader';
 import {
   MAX_NOTE_BODY_LENGTH,
   MAX_NOTE_TITLE_LENGTH,
@@ -22,7 +23,6 @@ import { Text } from '../../ui/Text';
 import { TextField, type TextInputHandle } from '../../ui/TextField';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { deleteNote, saveNoteField, type NoteField } from './noteActions';
-import { useClipboardReader } from '../../features/clipboard/useClipboardReader';
 
 /** The title's counter appears from this length. */
 const TITLE_COUNTER_MIN_LENGTH = 60;
@@ -31,12 +31,13 @@ interface NoteEditorProps {
   noteId: string;
   title: string;
   body: string;
+  onBeforeDelete: () => void;
 }
 
 /** The fields show the stored note, so every editor of one note shows the same text. */
-export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode {
+export function NoteEditor({ noteId, title, body, onBeforeDelete }: NoteEditorProps): ReactNode {
   const runtime = useRuntime();
-  const { showToast } = useToolHost();
+  const { showToast, density } = useToolHost();
   const styles = useStyles();
   const notes = useCollection(notesCollection);
   const readClipboard = useClipboardReader();
@@ -47,6 +48,12 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
   const isBlank = title === '' && body === '';
   const hasFooter = useIsTallScreen();
   useToolHeader({ title: isBlank ? 'New note' : 'Note' });
+
+  // A new note is ready for typing, except in a window, where the keyboard would cover the game.
+  const [shouldFocusOnMount] = useState(isBlank && density === 'regular');
+  useEffect(() => {
+    if (shouldFocusOnMount) bodyRef.current?.focus();
+  }, [shouldFocusOnMount]);
 
   function saveField(field: NoteField, text: string): void {
     setErrors({ [field]: saveNoteField(runtime, noteId, field, text) });
@@ -76,7 +83,10 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
 
   const confirmDelete = useDeleteAction(
     { title: 'Delete this note?', message: 'This can’t be undone.' },
-    () => deleteNote(runtime, noteId),
+    () => {
+      onBeforeDelete();
+      deleteNote(runtime, noteId);
+    },
   );
 
   const showClipboardError = (): void => showToast({ message: 'The clipboard isn’t available' });
@@ -132,9 +142,9 @@ export function NoteEditor({ noteId, title, body }: NoteEditorProps): ReactNode 
         />
         <Row style={styles.statusRow}>
           <Fill>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
               {title.length >= TITLE_COUNTER_MIN_LENGTH &&
-                `Title ${title.length} / ${MAX_NOTE_TITLE_LENGTH} · `}
+                `Title ${title.length} / ${MAX_NOTE_TITLE_LENGTH} · Text `}
               {formatNumber(body.length)} / {formatNumber(MAX_NOTE_BODY_LENGTH)}
             </Text>
           </Fill>

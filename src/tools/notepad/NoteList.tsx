@@ -95,6 +95,7 @@ export function NoteList(): ReactNode {
     <Screen header={header} footer={hasFooter && <Button {...newNoteAction} />}>
       {records.length > 0 ? (
         <ListBody
+          scrollResetKey={query}
           data={records}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (

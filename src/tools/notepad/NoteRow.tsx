@@ -26,11 +26,11 @@ export const NoteRow = memo(function NoteRow({ record, query, ageLabel }: NoteRo
       >
         <Row>
           <Fill>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={isCompact ? 1 : 2}>
               <HighlightedText text={heading} query={query} />
             </Text>
           </Fill>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {ageLabel}
           </Text>
         </Row>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { notesCollection } from '../../features/notes/notesCollection';
 import { useRecord } from '../../features/storage/storageHooks';
 import { useToolState } from '../../features/storage/toolState';
+import { useRetainedRecord } from '../../features/storage/useRetainedRecord';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,10 +14,17 @@ import { NoteList } from './NoteList';
 
 function NoteRoute({ noteId }: { noteId: string }): ReactNode {
   const { navigateToToolRoot } = useToolHost();
-  const note = useRecord(notesCollection, noteId);
+  const [note, retainNote] = useRetainedRecord(useRecord(notesCollection, noteId));
   const [blankNotes] = useToolState(blankNotesState);
   if (note !== undefined || blankNotes[noteId] === true) {
-    return <NoteEditor noteId={noteId} title={note?.title ?? ''} body={note?.body ?? ''} />;
+    return (
+      <NoteEditor
+        noteId={noteId}
+        title={note?.title ?? ''}
+        body={note?.body ?? ''}
+        onBeforeDelete={retainNote}
+      />
+    );
   }
   return (
     <ScrollBody>

@@ -28,7 +28,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
   const { isCompact } = useTheme();
   const isTall = useIsTallScreen();
   const sideRingSize = isCompact ? 56 : 96;
-  const ringSize = isTall ? clamp(contentSize.height * 0.4, 200, 280) : sideRingSize;
+  const ringSize = isTall ? clamp(contentSize.height * 0.4, 232, 280) : sideRingSize;
   const figureText = (
     <Text variant="display" color={colors.figure} numberOfLines={1} maxFontSizeMultiplier={1.3}>
       {figure}

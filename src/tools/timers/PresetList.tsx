@@ -1,6 +1,6 @@
 import playIcon from '@iconify-icons/lucide/play';
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useContent } from '../../features/content/content';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
@@ -9,7 +9,7 @@ import type { TimerPreset } from '../../features/timers/timersCollection';
 import { formatDuration } from '../../game/duration';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
-import { useRuntime } from '../../services/runtime';
+import { useSingleton } from '../../services/runtime';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -72,15 +72,16 @@ function CropListHeader(): ReactNode {
 
 /** A search covers every category. Without one, recent presets come first. */
 function useListedPresets(query: string, category: CategoryFilter): TimerPreset[] {
-  const runtime = useRuntime();
+  const searchPresets = useSingleton(createTimerPresetSearch);
   const presets = useContent(timerPresetsContent).records;
   const quickPresets = useQuickPresets();
+  useEffect(() => void searchPresets.warmUp(), [searchPresets]);
   return useMemo(() => {
-    if (query.trim() !== '') return runtime.getSingleton(createTimerPresetSearch)(query);
+    if (query.trim() !== '') return searchPresets(query);
     return [...new Set([...quickPresets, ...presets])].filter(
       (preset) => category === 'all' || preset.category === category,
     );
-  }, [runtime, presets, quickPresets, query, category]);
+  }, [searchPresets, presets, quickPresets, query, category]);
 }
 
 export function PresetList(): ReactNode {
@@ -127,8 +128,7 @@ export function PresetList(): ReactNode {
     <Screen header={header}>
       {presets.length > 0 ? (
         <ListBody
-          // A new list starts at the top.
-          key={category}
+          scrollResetKey={`${category} ${query}`}
           data={presets}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={category === 'crop' ? CropListHeader : undefined}

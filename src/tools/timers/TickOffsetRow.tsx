@@ -17,6 +17,7 @@ export function TickOffsetRow(): ReactNode {
       <ListRow
         title="Growth tick offset"
         subtitle={!isCompact && 'Matches crop timers to your account'}
+        lineCount={0}
         trailing={
           <>
             <Text color="textMuted">{offsetMinutes} min</Text>

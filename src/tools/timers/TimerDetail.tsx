@@ -8,29 +8,40 @@ import type { Timer } from '../../features/timers/timersCollection';
 import { getElapsedFraction, getTimerState } from '../../features/timers/timerState';
 import { useToolHost } from '../../host/ToolHost';
 import { useDeleteAction } from '../../host/useDeleteAction';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
-import { SPACING, useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { DialLayout } from './DialLayout';
 import { STATE_COLORS } from './stateColors';
 import { formatTimerFigure, formatTimerStatus, getTickIntervalMs } from './timerLabels';
 import { useMainAction } from './useMainAction';
 import { useTimerClock } from './useTimerClock';
 
-export function TimerDetail({ timerId, timer }: { timerId: string; timer: Timer }): ReactNode {
+interface TimerDetailProps {
+  timerId: string;
+  timer: Timer;
+  onBeforeDelete: () => void;
+}
+
+export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps): ReactNode {
   const runtime = useRuntime();
   const { navigateToTool } = useToolHost();
-  const { isCompact } = useTheme();
+  const isTall = useIsTallScreen();
   const nowMs = useTimerClock([timer], getTickIntervalMs);
   const state = getTimerState(timer, nowMs);
   const mainAction = useMainAction(timerId, state);
   useToolHeader({ title: timer.name });
 
-  const confirmDelete = useDeleteAction({ title: 'Delete this timer?', message: timer.name }, () =>
-    deleteTimer(runtime, timerId),
+  const confirmDelete = useDeleteAction(
+    { title: 'Delete this timer?', message: timer.name },
+    () => {
+      onBeforeDelete();
+      deleteTimer(runtime, timerId);
+    },
   );
 
   const secondaryActions = [
@@ -47,7 +58,7 @@ export function TimerDetail({ timerId, timer }: { timerId: string; timer: Timer 
       onPress: () => resetTimer(runtime, timerId),
     },
   ];
-  const footer = isCompact ? (
+  const footer = !isTall ? (
     <Row gap={SPACING.xs}>
       {secondaryActions.map((action) => (
         <IconButton key={action.label} {...action} />

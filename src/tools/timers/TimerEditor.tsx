@@ -78,6 +78,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
             label="Duration"
             placeholder="80m, 1h20, 1:20:00"
             isLabelVisible={isTall}
+            maxFontSizeMultiplier={1.3}
             autoCapitalize="none"
             autoCorrect={false}
             value={draft.durationText}

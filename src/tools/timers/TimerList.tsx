@@ -89,7 +89,7 @@ export function TimerList(): ReactNode {
     </Row>
   );
   const footer = (
-    <Row>
+    <Row style={styles.buttonRow}>
       <Button {...presetsAction} variant="secondary" style={styles.button} />
       <Button {...newTimerAction} style={styles.button} />
     </Row>
@@ -112,6 +112,7 @@ export function TimerList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  buttonRow: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, minWidth: '45%' },
   listContent: { paddingTop: 2, paddingBottom: SPACING.lg },
 });

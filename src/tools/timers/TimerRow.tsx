@@ -32,7 +32,7 @@ export const TimerRow = memo(function TimerRow({
   const colors = STATE_COLORS[state];
   const ringSize = isCompact ? 38 : 60;
   const figure = (
-    <Text variant="figure" color={colors.figure}>
+    <Text variant="figure" color={colors.figure} maxFontSizeMultiplier={1.3}>
       {formatTimerFigure(timer, nowMs)}
     </Text>
   );

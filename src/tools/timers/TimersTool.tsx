@@ -2,6 +2,7 @@ import hourglassIcon from '@iconify-icons/game-icons/hourglass';
 import type { ReactNode } from 'react';
 import { useContent } from '../../features/content/content';
 import { useRecord } from '../../features/storage/storageHooks';
+import { useRetainedRecord } from '../../features/storage/useRetainedRecord';
 import { timerPresetsContent } from '../../features/timers/timerPresets';
 import { timersCollection } from '../../features/timers/timersCollection';
 import { useToolHost } from '../../host/ToolHost';
@@ -29,10 +30,10 @@ function NotFound({ title }: { title: string }): ReactNode {
 }
 
 function TimerRoute({ timerId, isEditing }: { timerId: string; isEditing: boolean }): ReactNode {
-  const timer = useRecord(timersCollection, timerId);
+  const [timer, retainTimer] = useRetainedRecord(useRecord(timersCollection, timerId));
   if (timer === undefined) return <NotFound title="This timer no longer exists" />;
   if (isEditing) return <TimerEditor record={{ id: timerId, value: timer }} />;
-  return <TimerDetail timerId={timerId} timer={timer} />;
+  return <TimerDetail timerId={timerId} timer={timer} onBeforeDelete={retainTimer} />;
 }
 
 function PresetRoute({ presetId }: { presetId: string }): ReactNode {

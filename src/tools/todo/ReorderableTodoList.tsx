@@ -13,6 +13,7 @@ interface ReorderableTodoListProps {
   records: readonly TodoRecord[];
   skills: PlayerSkills;
   footer: ReactElement;
+  scrollResetKey: string;
 }
 
 /** The dragged row is drawn above the list, because the list may recycle its cell. */
@@ -20,6 +21,7 @@ export function ReorderableTodoList({
   records,
   skills,
   footer,
+  scrollResetKey,
 }: ReorderableTodoListProps): ReactNode {
   const runtime = useRuntime();
   const styles = useStyles();
@@ -34,6 +36,7 @@ export function ReorderableTodoList({
     <Fill style={styles.viewport}>
       <ListBody
         ref={setList}
+        scrollResetKey={scrollResetKey}
         data={records}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -9,6 +9,7 @@ import { deleteTodo, type TodoRecord } from '../../features/todos/todoList';
 import { getSkillName, SKILL_IDS, type SkillId } from '../../game/skills';
 import { useToolHost, type ChoiceOption } from '../../host/ToolHost';
 import { useDeleteAction } from '../../host/useDeleteAction';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { Button } from '../../ui/Button';
@@ -55,10 +56,17 @@ function GoalPreview({
   );
 }
 
-export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord }): ReactNode {
+interface TodoEditorProps {
+  record: TodoRecord;
+  onBeforeDelete: () => void;
+}
+
+export function TodoEditor({ record, onBeforeDelete }: TodoEditorProps): ReactNode {
+  const { id, value: todo } = record;
   const runtime = useRuntime();
   const { navigateBack } = useToolHost();
   const { isCompact } = useTheme();
+  const isTall = useIsTallScreen();
   const { draft, updateDraft, clearDraft, leave } = useDraft(todoDrafts, id, {
     text: todo.text,
     skillId: todo.skillId,
@@ -76,6 +84,7 @@ export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord
   }
 
   const confirmDelete = useDeleteAction({ title: 'Delete this to-do?', message: todo.text }, () => {
+    onBeforeDelete();
     deleteTodo(runtime, id);
     clearDraft();
   });
@@ -98,11 +107,11 @@ export function TodoEditor({ record: { id, value: todo } }: { record: TodoRecord
         <TextField
           label="To-do"
           isLabelVisible={!isCompact}
-          multiline={!isCompact}
+          multiline={isTall}
           value={draft.text}
           error={areErrorsShown ? errors.text : null}
           onChangeText={(text) => updateDraft({ text })}
-          style={!isCompact && styles.textInput}
+          style={isTall && styles.textInput}
         />
         <Row style={styles.goalRow}>
           <Fill style={styles.skillColumn}>

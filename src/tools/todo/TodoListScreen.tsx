@@ -101,8 +101,8 @@ export function TodoListScreen(): ReactNode {
     <Screen header={header}>
       {shownRecords.length > 0 ? (
         <ReorderableTodoList
-          // A new list starts at the top, where a new item is.
-          key={`${filter}:${addCount}`}
+          // A new item is at the top.
+          scrollResetKey={`${filter}:${addCount}`}
           records={shownRecords}
           skills={skills}
           footer={<View style={{ paddingHorizontal: gutter }}>{goalOwner}</View>}

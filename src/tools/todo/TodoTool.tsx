@@ -1,5 +1,6 @@
 import checklistIcon from '@iconify-icons/game-icons/checklist';
 import type { ReactNode } from 'react';
+import { useRetainedRecord } from '../../features/storage/useRetainedRecord';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,8 +11,9 @@ import { useTodos } from './useTodos';
 
 function TodoRoute({ todoId }: { todoId: string }): ReactNode {
   const { navigateToToolRoot } = useToolHost();
-  const record = useTodos().records.find(({ id }) => id === todoId);
-  if (record) return <TodoEditor record={record} />;
+  const { records } = useTodos();
+  const [record, retainRecord] = useRetainedRecord(records.find(({ id }) => id === todoId));
+  if (record) return <TodoEditor record={record} onBeforeDelete={retainRecord} />;
   return (
     <ScrollBody>
       <EmptyState

@@ -14,6 +14,25 @@ export interface TodoDraft {
 
 const LEVEL_MESSAGE = `Enter a level from ${MIN_TARGET_LEVEL} to ${MAX_VIRTUAL_LEVEL}.`;
 
+/** The abbreviations and spellings that players type. */
+const SKILL_ALIASES = new Map<string, SkillId>([
+  ['att', 'attack'],
+  ['atk', 'attack'],
+  ['str', 'strength'],
+  ['def', 'defence'],
+  ['defense', 'defence'],
+  ['hp', 'hitpoints'],
+  ['range', 'ranged'],
+  ['mage', 'magic'],
+  ['pray', 'prayer'],
+  ['agi', 'agility'],
+  ['rc', 'runecraft'],
+  ['runecrafting', 'runecraft'],
+  ['wc', 'woodcutting'],
+  ['fm', 'firemaking'],
+  ['con', 'construction'],
+]);
+
 const formSchema = object({
   text: string()
     .required('Enter what you want to do.')
@@ -44,10 +63,9 @@ export function validateTodoDraft({
 
 /** A text that is only a level and a skill, such as "Get 70 agility", becomes a level goal. */
 export function validateQuickTodo(text: string): FormValidation<TodoInput> {
-  const [, targetLevelText = '', skillName] =
+  const [, targetLevelText = '', skillName = ''] =
     /^(?:get |reach )?(?:level |lvl )?(\d{1,3}) ([a-z]+)$/.exec(text.trim().toLowerCase()) ?? [];
-  const goal = isSkillId(skillName)
-    ? validateTodoDraft({ text, skillId: skillName, targetLevelText })
-    : null;
+  const skillId = isSkillId(skillName) ? skillName : SKILL_ALIASES.get(skillName);
+  const goal = skillId ? validateTodoDraft({ text, skillId, targetLevelText }) : null;
   return goal?.input ? goal : validateTodoDraft({ text, skillId: null, targetLevelText: '' });
 }

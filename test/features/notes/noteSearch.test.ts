@@ -56,3 +56,7 @@ test('the excerpt starts near the match', () => {
   const note = createNote('Gear', `${'word '.repeat(500)}dragon claws`);
   expect(summarizeNote(note, 'claws').excerpt).toBe('…word word word dragon claws');
 });
+
+test('the excerpt keeps lines apart', () => {
+  expect(summarizeNote(createNote('Gear', 'Whip\n\nDefender\n')).excerpt).toBe('Whip · Defender');
+});

@@ -33,3 +33,10 @@ test.each(['1', '127', '70.5', 'max'])('the target level "%s" is refused', (targ
   const { errors } = validateTodoDraft({ text: 'Goal', skillId: 'agility', targetLevelText });
   expect(errors).toEqual({ targetLevel: 'Enter a level from 2 to 126.' });
 });
+
+test.each([
+  ['99 rc', 'runecraft', 99],
+  ['Get 70 Defense', 'defence', 70],
+])('"%s" names its skill as players do', (text, skillId, targetLevel) => {
+  expect(validateQuickTodo(text).input).toEqual({ text, skillId, targetLevel });
+});
