@@ -20,4 +20,24 @@ defineScenes('compare', [
     destination: getRoute('Iron Birch', 'Oak Tree', 'ironman'),
     act: (surface) => surface.getByText('Try Normal').waitFor(),
   },
+  {
+    name: 'bosses',
+    destination: getRoute('Oak Tree', 'Iron Birch'),
+    async act(surface, _app, isWindow) {
+      if (isWindow) await surface.getByRole('button', { name: 'Filters' }).click();
+      await surface.getByText('Bosses').click();
+    },
+  },
+  {
+    name: 'loading',
+    destination: getRoute('Oak Tree', 'Iron Birch'),
+    arrange: async (app) => void (await app.page.route('**/index_lite.json*', () => undefined)),
+  },
+  {
+    name: 'unavailable',
+    destination: getRoute('Oak Tree', 'Iron Birch'),
+    arrange: async (app) =>
+      void (await app.page.route('**/index_lite.json*', (route) => route.abort())),
+    act: (surface) => surface.getByText('Hiscores unavailable').first().waitFor(),
+  },
 ]);

@@ -58,4 +58,19 @@ defineScenes('hiscores', [
       await surface.getByText('Detected: Ironman').waitFor();
     },
   },
+  {
+    name: 'unavailable',
+    destination: getRoute('Oak Tree'),
+    arrange: async (app) =>
+      void (await app.page.route('**/index_lite.json*', (route) => route.abort())),
+    act: (surface) => surface.getByText('Hiscores unavailable').waitFor(),
+  },
+  {
+    name: 'offline',
+    destination: getRoute('Iron Birch', 'ironman'),
+    async act(surface, app) {
+      await surface.getByRole('button', { name: /^Slayer, level/ }).waitFor();
+      await app.setOnline(false);
+    },
+  },
 ]);

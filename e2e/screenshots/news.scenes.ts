@@ -10,4 +10,17 @@ defineScenes('news', [
     arrange: async (app) => void (await app.page.route('**/*.rss*', (route) => route.abort())),
     act: (surface) => surface.getByText('News unavailable').waitFor(),
   },
+  {
+    name: 'loading',
+    destination,
+    arrange: async (app) => void (await app.page.route('**/*.rss*', () => undefined)),
+  },
+  {
+    name: 'offline',
+    destination,
+    async act(surface, app) {
+      await surface.getByText('Mark all read').click();
+      await app.setOnline(false);
+    },
+  },
 ]);

@@ -34,4 +34,17 @@ defineScenes('tracker', [
     arrange: (app) => app.seedDefaultPlayer('Oak Tree'),
     act: (surface) => surface.getByText(/Total 1,978/).waitFor(),
   },
+  {
+    name: 'loading',
+    destination: getRoute('Oak Tree'),
+    arrange: async (app) => void (await app.page.route('**/v2/players/**', () => undefined)),
+  },
+  {
+    name: 'offline',
+    destination: getRoute('Oak Tree'),
+    async act(surface, app) {
+      await surface.getByText('Slayer').waitFor();
+      await app.setOnline(false);
+    },
+  },
 ]);
