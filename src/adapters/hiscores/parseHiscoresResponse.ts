@@ -1,40 +1,22 @@
 import type { HiscoreActivity, Hiscores, HiscoreSkill } from '../../services/HiscoresApi';
+import { readArray, readNumber, readObject, readString } from '../jsonFields';
 
-type Row = Record<string, unknown>;
-
-function readRows(body: unknown, key: string): Row[] {
-  const rows = (body as Row | null | undefined)?.[key];
-  if (!Array.isArray(rows)) throw new TypeError(`Hiscores field "${key}" is not an array`);
-  return rows as Row[];
-}
-
-function readName(row: Row): string {
-  if (typeof row.name !== 'string') throw new TypeError('Hiscores row has no "name" string');
-  return row.name;
-}
-
-function readNumber(row: Row, key: string): number {
-  const value = row[key];
-  if (typeof value !== 'number') {
-    throw new TypeError(`Field "${key}" of hiscores row "${readName(row)}" is not a number`);
-  }
-  return value;
-}
-
-function parseSkill(row: Row): HiscoreSkill {
+function parseSkill(row: unknown): HiscoreSkill {
+  const { name, rank, level, xp } = readObject(row, 'skill');
   return {
-    skill: readName(row).toLowerCase(),
-    rank: readNumber(row, 'rank'),
-    level: readNumber(row, 'level'),
-    xp: readNumber(row, 'xp'),
+    skill: readString(name, 'name').toLowerCase(),
+    rank: readNumber(rank, 'rank'),
+    level: readNumber(level, 'level'),
+    xp: readNumber(xp, 'xp'),
   };
 }
 
-function parseActivity(row: Row): HiscoreActivity {
+function parseActivity(row: unknown): HiscoreActivity {
+  const { name, rank, score } = readObject(row, 'activity');
   return {
-    activity: readName(row),
-    rank: readNumber(row, 'rank'),
-    score: readNumber(row, 'score'),
+    activity: readString(name, 'name'),
+    rank: readNumber(rank, 'rank'),
+    score: readNumber(score, 'score'),
   };
 }
 
@@ -43,8 +25,8 @@ function parseActivity(row: Row): HiscoreActivity {
  * because game updates insert rows.
  */
 export function parseHiscoresResponse(body: unknown): Hiscores {
-  const json: unknown = typeof body === 'string' ? JSON.parse(body) : body;
-  const skills = readRows(json, 'skills').map(parseSkill);
+  const json = readObject(typeof body === 'string' ? JSON.parse(body) : body, 'body');
+  const skills = readArray(json.skills, 'skills').map(parseSkill);
   if (skills.length === 0) throw new TypeError('Hiscores field "skills" is empty');
-  return { skills, activities: readRows(json, 'activities').map(parseActivity) };
+  return { skills, activities: readArray(json.activities, 'activities').map(parseActivity) };
 }

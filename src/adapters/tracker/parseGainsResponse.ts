@@ -1,5 +1,5 @@
 import type { ActivityGain, SkillGain, TrackerResult } from '../../services/TrackerApi';
-import { readNumber, readObject, readTimeMs } from './readFields';
+import { readNumber, readObject, readTimeMs } from '../jsonFields';
 
 /** `start` and `end` are -1 for an unknown value, and also for 0 XP. */
 interface Change {

@@ -1,10 +1,9 @@
 import type { XpSnapshot } from '../../services/TrackerApi';
-import { readNumber, readObject, readTimeMs } from './readFields';
+import { readArray, readNumber, readObject, readTimeMs } from '../jsonFields';
 
 /** Omits snapshots whose value is the -1 sentinel. */
 export function parseTimelineResponse(body: unknown): XpSnapshot[] {
-  if (!Array.isArray(body)) throw new TypeError('Tracker timeline is not an array');
-  return body
+  return readArray(body, 'body')
     .map((row) => {
       const { date, value } = readObject(row, 'snapshot');
       return { timeMs: readTimeMs(date, 'date'), xp: readNumber(value, 'value') };

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useToolHost } from '../../host/ToolHost';
 import type { NamedItem } from '../search/items/itemDocument';
 import type { StoredRecord } from '../storage/collection';
+import { putRecentRecord } from '../storage/recentRecords';
 import { useCollection, useRecords } from '../storage/storageHooks';
 import { recentItemsCollection, watchlistCollection } from './marketData';
 
@@ -45,12 +46,7 @@ export function useOpenItem(): (item: NamedItem) => void {
   const { navigateToTool } = useToolHost();
   return useCallback(
     ({ id, name }) => {
-      recentItems.put(String(id), { name });
-      const oldItems = toItemsOldestFirst(recentItems.getRecords()).slice(
-        0,
-        -MAX_RECENT_ITEM_COUNT,
-      );
-      for (const oldItem of oldItems) recentItems.remove(String(oldItem.id));
+      putRecentRecord(recentItems, String(id), { name }, MAX_RECENT_ITEM_COUNT);
       navigateToTool({ toolId: 'prices', params: { itemId: String(id) } });
     },
     [recentItems, navigateToTool],

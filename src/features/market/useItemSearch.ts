@@ -30,12 +30,13 @@ export function isItemQuery(text: string): boolean {
 
 /**
  * The items that match `text`, best first; undefined until the mapping is loaded and indexed. That
- * work starts when `isEnabled` first becomes true.
+ * work starts when `isEnabled` first becomes true. `matchedText` is the text that `matches` belongs
+ * to, which follows `text` after the keystroke has rendered.
  */
 export function useItemSearch(
   text: string,
   isEnabled: boolean,
-): { matches: Item[] | undefined; itemsQuery: UseQueryResult<Item[]> } {
+): { matches: Item[] | undefined; matchedText: string; itemsQuery: UseQueryResult<Item[]> } {
   const runtime = useRuntime();
   const itemsQuery = useItems(isEnabled);
   const items = itemsQuery.data;
@@ -50,5 +51,5 @@ export function useItemSearch(
     () => (isItemQuery(deferredText) ? search?.(deferredText) : undefined),
     [search, deferredText],
   );
-  return { matches, itemsQuery };
+  return { matches, matchedText: deferredText, itemsQuery };
 }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPlayerNameError } from '../../game/playerName';
-import { Fill, Row } from '../../ui/layout';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
+import { Row } from '../../ui/layout';
 import { SearchField } from '../../ui/SearchField';
 import type { TextInputHandle } from '../../ui/TextField';
 
@@ -31,6 +32,7 @@ export function PlayerNameField({
 }: PlayerNameFieldProps): ReactNode {
   const inputRef = useRef<TextInputHandle>(null);
   const [isEmptyNameSubmitted, setIsEmptyNameSubmitted] = useState(false);
+  const isStacked = useHasStackedLayout();
   const error = getPlayerNameError(name);
   const isEmpty = name.trim() === '';
 
@@ -45,7 +47,7 @@ export function PlayerNameField({
 
   return (
     <Row style={styles.row}>
-      <Fill>
+      <View style={isStacked ? styles.stackedField : styles.field}>
         <SearchField
           ref={inputRef}
           label={label}
@@ -57,13 +59,15 @@ export function PlayerNameField({
           onChangeText={onChangeName}
           onSubmitEditing={submitName}
         />
-      </Fill>
-      {children ? <View style={styles.control}>{children}</View> : null}
+      </View>
+      {children ? <View style={!isStacked && styles.control}>{children}</View> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'flex-start', flexWrap: 'wrap' },
+  field: { flex: 1 },
+  stackedField: { width: '100%' },
   control: { maxWidth: '42%' },
 });

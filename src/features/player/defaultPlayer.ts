@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { normalizePlayerName } from '../../game/playerName';
 import type { Runtime } from '../../services/runtime';
 import { settingsDocument } from '../settings/settings';
-import { reloadCollections } from '../storage/collection';
+import { getCollection, reloadCollections } from '../storage/collection';
 import { updateDocument } from '../storage/document';
 import { useDocument } from '../storage/storageHooks';
 import { readUserValues, writeUserValue } from '../storage/userStorageWrites';
-import type { Player } from './player';
+import { favouritePlayersCollection } from './favouritePlayers';
+import { getPlayerId, type Player } from './player';
 
 /** Starts the name of every per-player collection. */
 export const PLAYER_COLLECTION_PREFIX = 'player.';
@@ -39,6 +40,14 @@ export function setDefaultPlayer(runtime: Runtime, player: Player | null): void 
     defaultPlayer: player?.name ?? null,
     defaultMode: player?.mode ?? 'normal',
   });
+}
+
+/** Also adds `player` to the favourites, so that the quick switch can return to them. */
+export function saveDefaultPlayer(runtime: Runtime, player: Player): void {
+  const favourites = getCollection(runtime, favouritePlayersCollection);
+  const id = getPlayerId(player);
+  if (favourites.get(id) === undefined) favourites.put(id, player);
+  setDefaultPlayer(runtime, player);
 }
 
 export function useDefaultPlayer(): Player | null {

@@ -12,6 +12,11 @@ export const HISCORES_GROUPS = [
 
 export type HiscoresGroup = (typeof HISCORES_GROUPS)[number]['value'];
 
+/** Bosses and minigames list the highest score first. Other groups keep the order of the hiscores. */
+export function isOrderedByScore(group: HiscoresGroup): boolean {
+  return group === 'bosses' || group === 'minigames';
+}
+
 /** A skill or an activity, with null in place of each of the hiscores' sentinel values. */
 export interface HiscoresRow {
   /** The skill id, `overall`, or the activity's name. */

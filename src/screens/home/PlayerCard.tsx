@@ -17,6 +17,7 @@ import { useGains } from '../../features/tracker/trackerQueries';
 import { formatChange, formatQuantity } from '../../game/quantity';
 import { useToolHost } from '../../host/ToolHost';
 import type { Hiscores } from '../../services/HiscoresApi';
+import { useScaledContentSize } from '../../ui/adaptiveLayout';
 import { getChangeColor } from '../../ui/figures';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -25,17 +26,25 @@ import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 
-/** On a narrower screen the week's gain would crowd out the name and the levels. */
-const MIN_WEEKLY_GAIN_SCREEN_WIDTH = 360;
+/** On a narrower screen the week's gain goes below the name and the levels. */
+const MIN_TRAILING_GAIN_WIDTH = 360;
 
-function WeeklyGain({ player }: { player: Player }): ReactNode {
-  const { data: result } = useGains(isTrackedMode(player.mode) ? player.name : null, 'week');
-  if (!result?.coverage) return null;
-  const { xpGained } = getTotalGain(result);
+/** Null when the tracker has no current figure: a saved one may be of an earlier week. */
+function useWeeklyXpGain(player: Player): number | null {
+  const query = useGains(isTrackedMode(player.mode) ? player.name : null, 'week');
+  const isStale = useStaleDataLabel(query) !== null;
+  return query.data?.coverage && !isStale ? getTotalGain(query.data).xpGained : null;
+}
+
+function formatXpGain(xpGained: number): string {
+  return `${formatChange(xpGained, formatQuantity)} XP`;
+}
+
+function WeeklyGain({ xpGained }: { xpGained: number }): ReactNode {
   return (
     <View>
       <Text variant="strong" color={getChangeColor(xpGained)} align="right">
-        {`${formatChange(xpGained, formatQuantity)} XP`}
+        {formatXpGain(xpGained)}
       </Text>
       <Text variant="small" color="textMuted" align="right">
         this week
@@ -51,19 +60,21 @@ function PlayerRow({
   player: Player;
   query: UseQueryResult<Hiscores>;
 }): ReactNode {
-  const { navigateToTool, contentSize } = useToolHost();
+  const { navigateToTool } = useToolHost();
   const switchPlayer = usePlayerSwitch();
   const staleDataLabel = useStaleDataLabel(query);
   const status = query.data ? formatLevelSummary(query.data) : describeHiscoresStatus(query);
-  const hasWeeklyGain =
-    staleDataLabel === null && contentSize.width >= MIN_WEEKLY_GAIN_SCREEN_WIDTH;
+  const xpGained = useWeeklyXpGain(player);
+  const isGainTrailing = useScaledContentSize().width >= MIN_TRAILING_GAIN_WIDTH;
+  const gainLine =
+    xpGained === null || isGainTrailing ? null : `${formatXpGain(xpGained)} this week`;
   return (
     <ListRow
       title={player.name}
-      subtitle={staleDataLabel === null ? status : `${status}\n${staleDataLabel}`}
+      subtitle={[status, gainLine, staleDataLabel].filter((line) => line !== null).join('\n')}
       lineCount={0}
       leading={<SkillIcon skillId={OVERALL_ID} />}
-      trailing={hasWeeklyGain ? <WeeklyGain player={player} /> : null}
+      trailing={xpGained !== null && isGainTrailing && <WeeklyGain xpGained={xpGained} />}
       accessory={
         <IconButton icon={switchIcon} label="Switch player" onPress={() => void switchPlayer()} />
       }

@@ -6,6 +6,7 @@ import type { ToolProps } from '../../host/toolRoutes';
 import { useRuntime } from '../../services/runtime';
 import type { Side } from './compareRows';
 import { Comparison } from './Comparison';
+import { getSharedMode } from './getSharedMode';
 import { OpponentSearch } from './OpponentSearch';
 import { useMatchup } from './useMatchup';
 
@@ -38,8 +39,8 @@ export function CompareTool({ params }: ToolProps<'compare'>): ReactNode {
   function selectPlayer(typedPlayer: Player): void {
     const player = recordPlayerLookup(runtime, typedPlayer);
     clearDraft();
-    // The first player chosen brings their mode along.
-    setMatchup({ ...matchup, [side]: player.name, mode: otherName ? mode : player.mode });
+    const nextMode = otherName ? (getSharedMode(mode, player.mode) ?? mode) : player.mode;
+    setMatchup({ ...matchup, [side]: player.name, mode: nextMode });
   }
 
   return (

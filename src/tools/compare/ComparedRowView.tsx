@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HiscoresRowIcon } from '../../features/player/HiscoresRowIcon';
 import { formatChange, formatNumber, formatQuantity } from '../../game/quantity';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
@@ -21,9 +22,11 @@ function formatDifference({ valueDifference, xpDifference, winner, left }: Compa
 
 function SideValue({ row, side }: { row: ComparedRow; side: Side }): ReactNode {
   const { value = null, xp = null } = row[side] ?? {};
+  const styles = useStyles();
+  const isStacked = useHasStackedLayout();
   const neutralColor = value === null ? 'textMuted' : 'text';
   return (
-    <View style={useStyles().value}>
+    <View style={isStacked ? styles.stackedValue : styles.value}>
       <Text
         variant="strong"
         color={row.winner === side ? 'positive' : neutralColor}
@@ -49,29 +52,39 @@ export const ComparedRowView = memo(function ComparedRowView({
 }): ReactNode {
   const { isCompact } = useTheme();
   const difference = formatDifference(row);
+  const styles = useStyles();
   const values = `${formatNumber(row.left?.value)} against ${formatNumber(row.right?.value)}`;
-  return (
-    <Row accessible aria-label={`${row.name}: ${values} ${difference}`} style={useStyles().row}>
-      <SideValue row={row} side="left" />
-      <HiscoresRowIcon row={row} size={isCompact ? 28 : 36} />
-      <Fill>
-        <Text variant="strong" numberOfLines={2}>
-          {row.name}
+  const isStacked = useHasStackedLayout();
+  const align = isStacked ? 'center' : undefined;
+  const caption = (
+    <>
+      <Text variant="strong" align={align} numberOfLines={2}>
+        {row.name}
+      </Text>
+      {difference !== '' && (
+        <Text variant="caption" color="textMuted" align={align}>
+          {difference}
         </Text>
-        {difference !== '' && (
-          <Text variant="caption" color="textMuted">
-            {difference}
-          </Text>
-        )}
-      </Fill>
-      <SideValue row={row} side="right" />
-    </Row>
+      )}
+    </>
+  );
+  return (
+    <View accessible aria-label={`${row.name}: ${values} ${difference}`} style={styles.row}>
+      {isStacked && caption}
+      <Row>
+        <SideValue row={row} side="left" />
+        <HiscoresRowIcon row={row} size={isCompact ? 28 : 36} />
+        {!isStacked && <Fill>{caption}</Fill>}
+        <SideValue row={row} side="right" />
+      </Row>
+    </View>
   );
 });
 
 const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
   row: {
     minHeight: isCompact ? 40 : 56,
+    justifyContent: 'center',
     marginHorizontal: isCompact ? 0 : gutter,
     paddingHorizontal: isCompact ? gutter : SPACING.md,
     paddingVertical: isCompact ? 2 : SPACING.xs,
@@ -79,4 +92,5 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     borderColor: isCompact ? colors.border : colors.surfaceRaised,
   },
   value: { width: '17%' },
+  stackedValue: { flex: 1 },
 }));

@@ -1,4 +1,3 @@
-import equalIcon from '@iconify-icons/lucide/equal';
 import filterIcon from '@iconify-icons/lucide/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,21 +5,21 @@ import { formatCombatLevel } from '../../features/player/formatLevels';
 import type { Player } from '../../features/player/player';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
-import type { GameMode } from '../../game/gameModes';
+import { GAME_MODE_NAMES, type GameMode } from '../../game/gameModes';
 import { MISSING_VALUE } from '../../game/quantity';
-import { EmptyState } from '../../ui/EmptyState';
+import { useToolHeader } from '../../host/useToolHeader';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { ComparedRowView } from './ComparedRowView';
 import type { Side } from './compareRows';
 import { ComparisonFilters } from './ComparisonFilters';
+import { EmptyComparison } from './EmptyComparison';
 import { LookupNotice } from './LookupNotice';
-import { PlayerSlot } from './PlayerSlot';
+import { PlayerSlot, SLOT_TEXT_PROPS } from './PlayerSlot';
 import { useComparison, type ComparisonView } from './useComparison';
 
 const SIDES: Side[] = ['left', 'right'];
@@ -35,36 +34,24 @@ interface ComparisonProps {
 }
 
 function WinCount({ winCounts }: Pick<ComparisonView, 'winCounts'>): ReactNode {
-  if (winCounts === null) return <Text color="textMuted">vs</Text>;
+  if (winCounts === null)
+    return (
+      <Text color="textMuted" {...SLOT_TEXT_PROPS}>
+        vs
+      </Text>
+    );
   const { left, right } = winCounts;
   return (
     <View accessible aria-label={`Wins: ${left} to ${right}`}>
-      <Text variant="figure" color="accent" align="center">{`${left}–${right}`}</Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="figure"
+        color="accent"
+        align="center"
+        {...SLOT_TEXT_PROPS}
+      >{`${left}–${right}`}</Text>
+      <Text variant="caption" color="textMuted" align="center" {...SLOT_TEXT_PROPS}>
         wins
       </Text>
-    </View>
-  );
-}
-
-function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
-  const styles = useStyles();
-  if (view.winCounts !== null) {
-    const showAllRows = (): void => view.setFilter({ isDifferencesOnly: false });
-    return (
-      <EmptyState
-        icon={equalIcon}
-        title="No differences here"
-        action={{ label: 'Show everything', onPress: showAllRows }}
-      />
-    );
-  }
-  if (!SIDES.some((side) => view.queries[side].isFetching)) return null;
-  return (
-    <View style={styles.inset}>
-      <Skeleton>
-        <SkeletonRows rowCount={8} />
-      </Skeleton>
     </View>
   );
 }
@@ -77,6 +64,11 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
   const refreshProps = usePullToRefresh(() =>
     Promise.all(SIDES.map((side) => view.queries[side].refetch())),
   );
+  const { mode } = players.left;
+  // A window hides the mode picker among its filters.
+  useToolHeader({
+    title: isCompact && mode !== 'normal' ? `Compare · ${GAME_MODE_NAMES[mode]}` : undefined,
+  });
 
   function renderSlot(side: Side): ReactNode {
     const hiscores = view.queries[side].data;
@@ -93,17 +85,18 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
   const listHeader = (
     <View style={styles.inset}>
       {(!isCompact || areFiltersOpen) && (
-        <ComparisonFilters view={view} mode={players.left.mode} onChangeMode={onChangeMode} />
+        <ComparisonFilters view={view} mode={mode} onChangeMode={onChangeMode} />
       )}
-      {SIDES.map((side) => (
-        <LookupNotice
-          key={side}
-          player={players[side]}
-          query={view.queries[side]}
-          onTryNormalMode={() => onChangeMode('normal')}
-          onChangePlayer={() => onChangePlayer(side)}
-        />
-      ))}
+      {!view.hasSharedFailure &&
+        SIDES.map((side) => (
+          <LookupNotice
+            key={side}
+            player={players[side]}
+            query={view.queries[side]}
+            onTryNormalMode={() => onChangeMode('normal')}
+            onChangePlayer={() => onChangePlayer(side)}
+          />
+        ))}
     </View>
   );
 
@@ -125,7 +118,7 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
       </Row>
       <ListBody
         // The filters are at the top of the list, so opening them resets its scroll position.
-        key={String(areFiltersOpen)}
+        scrollResetKey={String(areFiltersOpen)}
         data={view.rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ComparedRowView row={item} />}

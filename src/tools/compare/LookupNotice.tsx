@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { describeHiscoresStatus } from '../../features/player/describeHiscoresStatus';
 import type { Player } from '../../features/player/player';
+import { describeServiceError } from '../../features/query/describeServiceError';
 import { useStaleDataLabel } from '../../features/query/useStaleDataLabel';
 import { isServiceError } from '../../services/ServiceError';
 import { Banner } from '../../ui/Banner';
@@ -24,15 +25,18 @@ export function LookupNotice({
   if (staleDataLabel !== null) return <Banner message={`${player.name}: ${staleDataLabel}`} />;
   if (query.data !== undefined || !(query.isError || query.isPaused)) return null;
 
+  const isUnavailable = !query.isPaused && !isServiceError(query.error, 'notFound');
+
   function getAction(): { label: string; onPress: () => void } | undefined {
     if (query.isPaused) return undefined;
-    if (!isServiceError(query.error, 'notFound')) {
+    if (isUnavailable) {
       return { label: 'Try again', onPress: () => void query.refetch() };
     }
     return player.mode === 'normal'
       ? { label: 'Change', onPress: onChangePlayer }
       : { label: 'Try Normal', onPress: onTryNormalMode };
   }
-  const message = `${player.name}: ${describeHiscoresStatus(query)}`;
+  const cause = isUnavailable ? `. ${describeServiceError(query.error)}` : '';
+  const message = `${player.name}: ${describeHiscoresStatus(query)}${cause}`;
   return <Banner tone="warning" message={message} action={getAction()} />;
 }

@@ -12,7 +12,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import type { Side } from './compareRows';
-import { PlayerSlot, SIDE_LABELS } from './PlayerSlot';
+import { PlayerSlot, SIDE_LABELS, SLOT_TEXT_PROPS } from './PlayerSlot';
 import type { Matchup } from './useMatchup';
 
 /** A window, a landscape screen and an open keyboard leave no room for the two slots. */
@@ -65,7 +65,7 @@ export function OpponentSearch({
       {hasSlots && (
         <Row>
           {renderSlot('left')}
-          <Text variant="smallStrong" color="textMuted">
+          <Text variant="smallStrong" color="textMuted" {...SLOT_TEXT_PROPS}>
             vs
           </Text>
           {renderSlot('right')}

@@ -6,6 +6,13 @@ import type { Side } from './compareRows';
 
 export const SIDE_LABELS: Record<Side, string> = { left: 'First player', right: 'Second player' };
 
+/** The two slots and the win count share one line, which limits the growth of their text. */
+export const SLOT_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
+
 interface PlayerSlotProps {
   side: Side;
   name: string | undefined;
@@ -34,12 +41,11 @@ export function PlayerSlot({
         variant="strong"
         color={name === undefined ? 'textMuted' : 'text'}
         align={side}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        {...SLOT_TEXT_PROPS}
       >
         {name ?? SIDE_LABELS[side]}
       </Text>
-      <Text variant="small" color="textMuted" align={side} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="small" color="textMuted" align={side} {...SLOT_TEXT_PROPS}>
         {detail}
       </Text>
     </Touchable>

@@ -1,4 +1,9 @@
-import { OVERALL_ID, type HiscoresRow } from '../../features/player/hiscoresRows';
+import {
+  isOrderedByScore,
+  OVERALL_ID,
+  type HiscoresGroup,
+  type HiscoresRow,
+} from '../../features/player/hiscoresRows';
 
 export type Side = 'left' | 'right';
 
@@ -38,6 +43,16 @@ export function compareRows(
     const winner = lead === 0 ? null : lead > 0 ? 'left' : 'right';
     return { id, name, group, left, right, valueDifference, xpDifference, winner };
   });
+}
+
+function getHigherValue({ left, right }: ComparedRow): number {
+  return Math.max(left?.value ?? 0, right?.value ?? 0);
+}
+
+export function getGroupRows(rows: readonly ComparedRow[], group: HiscoresGroup): ComparedRow[] {
+  const groupRows = rows.filter((row) => row.group === group);
+  if (!isOrderedByScore(group)) return groupRows;
+  return groupRows.sort((first, second) => getHigherValue(second) - getHigherValue(first));
 }
 
 /** Overall is not counted, because it sums the other rows. */

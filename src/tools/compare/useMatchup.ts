@@ -6,6 +6,7 @@ import type { GameMode } from '../../game/gameModes';
 import { normalizePlayerName } from '../../game/playerName';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolParams } from '../../host/toolRoutes';
+import { getSharedMode } from './getSharedMode';
 
 /** The two names, of which either may still be missing, and their one mode. */
 export interface Matchup {
@@ -24,7 +25,7 @@ function parseMatchup(params: ToolParams<'compare'>, defaultPlayer: Player | nul
   const right = parsePlayerParams({ name: params.otherName })?.name;
   const isDefaultPlayerComparable =
     defaultPlayer !== null &&
-    (mode === 'normal' || mode === defaultPlayer.mode) &&
+    getSharedMode(mode, defaultPlayer.mode) === mode &&
     normalizePlayerName(defaultPlayer.name) !== normalizePlayerName(left ?? '');
   return {
     left,

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { setDefaultPlayer, useDefaultPlayer } from '../../features/player/defaultPlayer';
-import { favouritePlayersCollection } from '../../features/player/favouritePlayers';
-import { getPlayerId, type Player } from '../../features/player/player';
+import {
+  saveDefaultPlayer,
+  setDefaultPlayer,
+  useDefaultPlayer,
+} from '../../features/player/defaultPlayer';
+import { type Player } from '../../features/player/player';
 import { MAX_NAME_INPUT_LENGTH } from '../../features/player/PlayerNameField';
-import { useCollection } from '../../features/storage/storageHooks';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
 import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
 import { useToolHost } from '../../host/ToolHost';
@@ -28,7 +30,6 @@ export function DefaultPlayerForm(): ReactNode {
   const { navigateBack, requestConfirmation } = useToolHost();
   const { isCompact } = useTheme();
   const defaultPlayer = useDefaultPlayer();
-  const favourites = useCollection(favouritePlayersCollection);
   const [{ draft }, setState] = useToolState(formState);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const player = draft ?? defaultPlayer ?? EMPTY_PLAYER;
@@ -40,18 +41,15 @@ export function DefaultPlayerForm(): ReactNode {
     return nameError === null;
   }
 
-  function closeWith(nextPlayer: Player | null): void {
-    setDefaultPlayer(runtime, nextPlayer);
+  function closeForm(): void {
     setState({ draft: null });
     navigateBack();
   }
 
   function savePlayer(): void {
     if (!validateName()) return;
-    const nextPlayer = { ...player, name: cleanPlayerName(player.name) };
-    // The quick switch lists favourites, so this keeps the player reachable after a switch.
-    favourites.put(getPlayerId(nextPlayer), nextPlayer);
-    closeWith(nextPlayer);
+    saveDefaultPlayer(runtime, { ...player, name: cleanPlayerName(player.name) });
+    closeForm();
   }
 
   async function removePlayer(name: string): Promise<void> {
@@ -61,7 +59,9 @@ export function DefaultPlayerForm(): ReactNode {
       confirmLabel: 'Stop using',
       isDestructive: true,
     });
-    if (isConfirmed) closeWith(null);
+    if (!isConfirmed) return;
+    setDefaultPlayer(runtime, null);
+    closeForm();
   }
 
   return (

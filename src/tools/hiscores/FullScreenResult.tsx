@@ -1,13 +1,13 @@
 import ellipsisIcon from '@iconify-icons/lucide/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { findOverallRow, HISCORES_GROUPS } from '../../features/player/hiscoresRows';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
-import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
+import { useHasStackedLayout, useHasTwoPanes, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Button } from '../../ui/Button';
 import { useActionMenu } from '../../ui/dialogs/useActionMenu';
-import { Card, Fill, Row } from '../../ui/layout';
+import { Card, Fill } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { HiscoresList } from './HiscoresList';
@@ -22,7 +22,9 @@ const MIN_FIXED_FOOTER_SCREEN_HEIGHT = 640;
 
 export function FullScreenResult({ result }: { result: HiscoresResult }): ReactNode {
   const styles = useStyles();
-  const isTall = useToolHost().contentSize.height >= MIN_FIXED_FOOTER_SCREEN_HEIGHT;
+  const isTall = useScaledContentSize().height >= MIN_FIXED_FOOTER_SCREEN_HEIGHT;
+  const hasTwoPanes = useHasTwoPanes();
+  const isStacked = useHasStackedLayout();
   const view = useHiscoresView(result.hiscores);
   const { compare, track, refresh, virtualLevels, layout, defaultPlayer } =
     useHiscoresActions(result);
@@ -37,46 +39,83 @@ export function FullScreenResult({ result }: { result: HiscoresResult }): ReactN
 
   const overall = findOverallRow(view.rows);
   const detailedSkill = view.selectedSkill ?? (isTall && view.hasGrid ? overall : undefined);
+  const summary = <PlayerSummary result={result} overall={overall} />;
+  const detail = detailedSkill && (
+    <Card style={styles.detail}>
+      <SkillDetail skill={detailedSkill} hasVirtualLevels={view.hasVirtualLevels} />
+    </Card>
+  );
   const buttons = (
-    <Row style={styles.footerBlock}>
-      <Button variant="secondary" {...compare} icon={undefined} style={styles.button} />
-      <Button {...track} icon={undefined} style={styles.button} />
-    </Row>
+    <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
+      <Button
+        variant="secondary"
+        {...compare}
+        icon={undefined}
+        style={!isStacked && styles.button}
+      />
+      <Button {...track} icon={undefined} style={!isStacked && styles.button} />
+    </View>
+  );
+  const list = (
+    <Fill>
+      <HiscoresList
+        rows={view.listedRows}
+        refreshProps={refreshProps}
+        header={
+          <View style={[styles.header, hasTwoPanes && styles.headerBesidePane]}>
+            {!hasTwoPanes && summary}
+            <SegmentedControl
+              options={HISCORES_GROUPS}
+              selectedValue={view.group}
+              onSelect={view.selectGroup}
+            />
+            {view.hasGrid && <SkillGrid view={view} />}
+          </View>
+        }
+        footer={isTall || hasTwoPanes ? null : <View style={styles.footer}>{buttons}</View>}
+      />
+    </Fill>
   );
 
+  if (hasTwoPanes) {
+    return (
+      <View style={styles.panes}>
+        <ScrollView style={styles.summaryPane} contentContainerStyle={styles.summaryPaneContent}>
+          {summary}
+          {detail}
+          {buttons}
+        </ScrollView>
+        {list}
+      </View>
+    );
+  }
   return (
     <>
-      <Fill>
-        <HiscoresList
-          rows={view.listedRows}
-          refreshProps={refreshProps}
-          header={
-            <View style={styles.header}>
-              <PlayerSummary result={result} overall={overall} />
-              <SegmentedControl
-                options={HISCORES_GROUPS}
-                selectedValue={view.group}
-                onSelect={view.selectGroup}
-              />
-              {view.hasGrid && <SkillGrid view={view} />}
-            </View>
-          }
-          footer={isTall ? null : buttons}
-        />
-      </Fill>
-      {detailedSkill && (
-        <Card style={[styles.footerBlock, styles.detail]}>
-          <SkillDetail skill={detailedSkill} hasVirtualLevels={view.hasVirtualLevels} />
-        </Card>
+      {list}
+      {(detail || isTall) && (
+        <View style={styles.footer}>
+          {detail}
+          {isTall && buttons}
+        </View>
       )}
-      {isTall && buttons}
     </>
   );
 }
 
 const useStyles = createStylesHook(({ gutter }) => ({
   header: { paddingHorizontal: gutter, paddingBottom: SPACING.xs, gap: SPACING.sm },
-  footerBlock: { marginHorizontal: gutter, marginTop: SPACING.xs, marginBottom: SPACING.sm },
-  detail: { paddingVertical: SPACING.sm, marginBottom: SPACING.xs },
+  headerBesidePane: { paddingLeft: SPACING.sm, gap: SPACING.xs },
+  footer: {
+    marginHorizontal: gutter,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
+    gap: SPACING.sm,
+  },
+  detail: { paddingVertical: SPACING.sm },
+  buttons: { gap: SPACING.sm },
+  buttonRow: { flexDirection: 'row' },
   button: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  summaryPane: { flexGrow: 0, width: 296 },
+  summaryPaneContent: { paddingLeft: gutter, paddingBottom: SPACING.sm, gap: SPACING.xs },
 }));

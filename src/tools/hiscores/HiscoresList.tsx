@@ -37,13 +37,21 @@ interface HiscoresListProps {
   rows: HiscoresRow[];
   header: ReactElement | null;
   footer?: ReactElement | null;
+  scrollResetKey?: string;
   refreshProps?: { refreshing: boolean; onRefresh: () => void };
 }
 
-export function HiscoresList({ rows, header, footer, refreshProps }: HiscoresListProps): ReactNode {
+export function HiscoresList({
+  rows,
+  header,
+  footer,
+  scrollResetKey,
+  refreshProps,
+}: HiscoresListProps): ReactNode {
   return (
     <ListBody
       data={rows}
+      scrollResetKey={scrollResetKey}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HiscoresListRow row={item} />}
       ListHeaderComponent={header}

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { FavouriteButton } from '../../features/player/FavouriteButton';
 import type { HiscoresRow } from '../../features/player/hiscoresRows';
 import { getPlayerCombatLevel, getPlayerSkills } from '../../features/player/playerSkills';
+import { StatGroup } from '../../features/player/StatGroup';
 import { useDataAgeLabel } from '../../features/query/useDataAgeLabel';
+import { useStaleDataLabel } from '../../features/query/useStaleDataLabel';
 import { formatNumber, formatQuantity } from '../../game/quantity';
-import { Stat } from '../../ui/figures';
 import { Card, Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { useHasWideLayout } from './useHasWideLayout';
 import type { HiscoresResult } from './useHiscoresView';
 
 interface PlayerSummaryProps {
@@ -19,19 +19,14 @@ interface PlayerSummaryProps {
 
 export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNode {
   const { player, hiscores, query } = result;
-  const hasWideLayout = useHasWideLayout();
+  const isStale = useStaleDataLabel(query) !== null;
   const ageLabel = useDataAgeLabel(query);
   const combat = getPlayerCombatLevel(getPlayerSkills(hiscores));
-  const stats = (
-    <Row style={[styles.stats, hasWideLayout && styles.inlineStats]}>
-      <Stat label="Total level" value={formatNumber(overall?.value)} />
-      <Stat
-        label={combat.isLowerBound ? 'Combat at least' : 'Combat'}
-        value={String(combat.level)}
-      />
-      <Stat label="Total XP" value={formatQuantity(overall?.xp)} />
-    </Row>
-  );
+  const stats = [
+    { label: 'Total level', value: formatNumber(overall?.value) },
+    { label: combat.isLowerBound ? 'Combat at least' : 'Combat', value: String(combat.level) },
+    { label: 'Total XP', value: formatQuantity(overall?.xp) },
+  ];
   return (
     <Card style={styles.card}>
       <Row style={styles.heading}>
@@ -40,13 +35,15 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
             {player.name}
           </Text>
           <Text variant="small" color="textMuted">
-            {`Rank ${formatNumber(overall?.rank)} · ${ageLabel}`}
+            {`Rank ${formatNumber(overall?.rank)} · `}
+            <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>
+              {ageLabel}
+            </Text>
           </Text>
         </Fill>
-        {hasWideLayout && stats}
         <FavouriteButton player={player} />
       </Row>
-      {!hasWideLayout && stats}
+      <StatGroup stats={stats} />
     </Card>
   );
 }
@@ -54,6 +51,4 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, gap: SPACING.xs },
   heading: { marginRight: -SPACING.md },
-  stats: { alignItems: 'flex-end' },
-  inlineStats: { flex: 1 },
 });

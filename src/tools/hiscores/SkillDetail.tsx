@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { HiscoresRow } from '../../features/player/hiscoresRows';
 import { formatNumber } from '../../game/quantity';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { getSkillGoal } from './getSkillGoal';
@@ -18,6 +19,8 @@ interface SkillDetailProps {
 
 export function SkillDetail({ skill, hasVirtualLevels }: SkillDetailProps): ReactNode {
   const goal = getSkillGoal(skill, hasVirtualLevels);
+  const isStacked = useHasStackedLayout();
+  const openGoal = goal !== null && goal.remainingXp > 0 ? goal : null;
   return (
     <Row accessible aria-live="polite">
       <Fill>
@@ -25,14 +28,17 @@ export function SkillDetail({ skill, hasVirtualLevels }: SkillDetailProps): Reac
         <Text variant="small" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
           {formatSkillDetail(skill)}
         </Text>
+        {openGoal && isStacked && (
+          <Text variant="small">{`${formatNumber(openGoal.remainingXp)} ${openGoal.label}`}</Text>
+        )}
       </Fill>
-      {goal !== null && goal.remainingXp > 0 && (
+      {openGoal && !isStacked && (
         <View>
           <Text variant="strong" align="right">
-            {formatNumber(goal.remainingXp)}
+            {formatNumber(openGoal.remainingXp)}
           </Text>
           <Text variant="small" color="textMuted" align="right">
-            {goal.label}
+            {openGoal.label}
           </Text>
         </View>
       )}

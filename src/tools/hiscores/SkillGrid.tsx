@@ -4,27 +4,29 @@ import { SkillIcon } from '../../features/icons/SkillIcon';
 import { MAX_LEVEL } from '../../game/experience';
 import { formatNumber } from '../../game/quantity';
 import { getSkillName, SKILL_GRID_ORDER, type SkillId } from '../../game/skills';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { applyAlpha } from '../../ui/colors';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getSkillGoal } from './getSkillGoal';
-import { useHasWideLayout } from './useHasWideLayout';
 import type { HiscoresView } from './useHiscoresView';
 
 /** The game's three columns, or six where height is scarce. */
 export function useSkillColumnCount(): number {
   const { isCompact } = useTheme();
-  return useHasWideLayout() || isCompact ? 6 : 3;
+  return useHasTwoPanes() || isCompact ? 6 : 3;
 }
 
 function SkillCell({ skillId, view }: { skillId: SkillId; view: HiscoresView }): ReactNode {
   const { isCompact } = useTheme();
+  const isNarrow = useHasTwoPanes();
   const styles = useStyles();
   const row = view.rows.find(({ id }) => id === skillId);
   const level = row?.value ?? null;
   const fraction = (row && getSkillGoal(row, view.hasVirtualLevels)?.fraction) ?? 0;
   const isSelected = view.selectedSkill?.id === skillId;
+  const regularIconSize = isNarrow ? 26 : 34;
   const levelColor = level !== null && level >= MAX_LEVEL ? 'accent' : 'text';
 
   return (
@@ -33,16 +35,16 @@ function SkillCell({ skillId, view }: { skillId: SkillId; view: HiscoresView }):
       aria-selected={isSelected}
       hitSlop={2}
       onPress={() => view.toggleSkill(skillId)}
-      style={[styles.cell, isSelected && styles.selectedCell]}
+      style={[styles.cell, isNarrow && styles.narrowCell, isSelected && styles.selectedCell]}
     >
-      <SkillIcon skillId={skillId} size={isCompact ? 20 : 34} />
+      <SkillIcon skillId={skillId} size={isCompact ? 20 : regularIconSize} />
       <Text
         variant="figure"
         color={level === null ? 'textMuted' : levelColor}
-        align={isCompact ? 'center' : 'right'}
+        align={isCompact || isNarrow ? 'center' : 'right'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.level}
+        style={[styles.level, isNarrow && styles.narrowLevel]}
       >
         {formatNumber(level)}
       </Text>
@@ -88,8 +90,10 @@ const useStyles = createStylesHook(({ colors, cardColor, isCompact, touchSize })
       borderColor: 'transparent',
       backgroundColor: cardColor,
     },
+    narrowCell: { minHeight: 44, paddingLeft: SPACING.xs, paddingRight: 0 },
     selectedCell: { borderColor: colors.accent },
     level: { flex: 1, fontSize: isCompact ? 13 : 20 },
+    narrowLevel: { fontSize: 17 },
     progress: {
       position: 'absolute',
       left: 0,

@@ -75,7 +75,7 @@ export function WindowResult({ result, onChangePlayer }: WindowResultProps): Rea
       )}
       <Fill>
         <HiscoresList
-          key={view.group}
+          scrollResetKey={view.group}
           rows={view.listedRows}
           header={view.hasGrid ? <SkillGrid view={view} height={gridHeight} /> : null}
         />

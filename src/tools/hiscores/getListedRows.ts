@@ -1,4 +1,5 @@
 import {
+  isOrderedByScore,
   OVERALL_ID,
   type HiscoresGroup,
   type HiscoresRow,
@@ -13,6 +14,6 @@ export function getListedRows(
 ): HiscoresRow[] {
   const groupRows = rows.filter((row) => row.group === group);
   if (hasGrid) return groupRows.filter(({ id }) => id !== OVERALL_ID && !isSkillId(id));
-  if (group === 'skills' || group === 'clues') return groupRows;
+  if (!isOrderedByScore(group)) return groupRows;
   return groupRows.sort((first, second) => (second.value ?? 0) - (first.value ?? 0));
 }

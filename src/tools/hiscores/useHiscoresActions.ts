@@ -6,7 +6,7 @@ import scaleIcon from '@iconify-icons/lucide/scale';
 import sparklesIcon from '@iconify-icons/lucide/sparkles';
 import starIcon from '@iconify-icons/lucide/star';
 import userCheckIcon from '@iconify-icons/lucide/user-round-check';
-import { setDefaultPlayer } from '../../features/player/defaultPlayer';
+import { saveDefaultPlayer } from '../../features/player/defaultPlayer';
 import { useFavouriteToggle } from '../../features/player/favouritePlayers';
 import { useDocument } from '../../features/storage/storageHooks';
 import { useToolHost } from '../../host/ToolHost';
@@ -60,7 +60,7 @@ export function useHiscoresActions({
       label: 'Set as my player',
       icon: userCheckIcon,
       onPress() {
-        setDefaultPlayer(runtime, player);
+        saveDefaultPlayer(runtime, player);
         showToast({ message: `Your tools now use ${player.name}’s levels.` });
       },
     },

@@ -1,7 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import { Image } from 'react-native';
-import { getActivityMetric } from '../../features/player/activityMetrics';
+import { useMemo } from 'react';
 import {
   applyVirtualLevels,
   getHiscoresRows,
@@ -12,10 +10,10 @@ import type { Player } from '../../features/player/player';
 import { useDocument } from '../../features/storage/storageHooks';
 import { useToolState } from '../../features/storage/toolState';
 import type { Hiscores } from '../../services/HiscoresApi';
-import { useServices } from '../../services/runtime';
 import { getListedRows } from './getListedRows';
 import { hiscoresPreferencesDocument } from './hiscoresPreferences';
 import { hiscoresState } from './hiscoresState';
+import { useActivityIconPrefetch } from './useActivityIconPrefetch';
 
 export interface HiscoresResult {
   player: Player;
@@ -34,17 +32,6 @@ export interface HiscoresView {
   selectedSkill: HiscoresRow | undefined;
   /** Selects a skill of the grid, or deselects the selected one. */
   toggleSkill: (skillId: string) => void;
-}
-
-/** Fills the image cache, so that the other groups have their icons at once and offline. */
-function useActivityIconPrefetch({ activities }: Hiscores): void {
-  const { getGameImageUrl } = useServices();
-  useEffect(() => {
-    const urls = activities
-      .filter(({ score }) => score > 0)
-      .map(({ activity }) => getGameImageUrl('metrics', getActivityMetric(activity)));
-    void Promise.allSettled(urls.map((url) => Image.prefetch(url)));
-  }, [activities, getGameImageUrl]);
 }
 
 export function useHiscoresView(hiscores: Hiscores): HiscoresView {

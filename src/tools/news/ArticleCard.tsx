@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { NewsArticle } from '../../services/NewsApi';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -24,6 +25,7 @@ export const ArticleCard = memo(function ArticleCard({
 }: ArticleCardProps): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
+  const isStacked = useHasStackedLayout();
   const date = publishedAtMs === null ? '' : formatArticleDate(publishedAtMs);
   const byline = [category, date].filter((part) => part !== '').join(' · ');
 
@@ -37,7 +39,7 @@ export const ArticleCard = memo(function ArticleCard({
       {isFeatured && <ArticleImage url={imageUrl} style={styles.featuredImage} />}
       <View style={styles.content}>
         <Row gap={isCompact ? SPACING.sm : SPACING.md}>
-          {!isFeatured && <ArticleImage url={imageUrl} style={styles.thumbnail} />}
+          {!isFeatured && !isStacked && <ArticleImage url={imageUrl} style={styles.thumbnail} />}
           <Fill>
             <Row gap={6}>
               {isUnread && <View style={styles.unreadMark} />}
@@ -47,7 +49,10 @@ export const ArticleCard = memo(function ArticleCard({
                 </Text>
               </Fill>
             </Row>
-            <Text variant={isFeatured ? 'title' : 'strong'} numberOfLines={3}>
+            <Text
+              variant={isFeatured ? 'title' : 'strong'}
+              numberOfLines={isCompact ? 3 : undefined}
+            >
               {title}
             </Text>
           </Fill>

@@ -1,5 +1,5 @@
 import scrollUnfurledIcon from '@iconify-icons/game-icons/scroll-unfurled';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { createStylesHook } from '../../ui/theme';
@@ -9,12 +9,22 @@ interface ArticleImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The placeholder lies under the picture, so it also shows while loading and after a failure. */
+/** The picture, or an icon when there is none or it cannot be loaded. */
 export function ArticleImage({ url, style }: ArticleImageProps): ReactNode {
+  // A recycled list row keeps its state, so the failure is stored with its URL.
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   return (
     <View aria-hidden style={[useStyles().frame, style]}>
-      <Icon icon={scrollUnfurledIcon} size={28} />
-      {url !== null && <Image key={url} source={{ uri: url }} style={StyleSheet.absoluteFill} />}
+      {url === null || url === failedUrl ? (
+        <Icon icon={scrollUnfurledIcon} size={28} />
+      ) : (
+        <Image
+          key={url}
+          source={{ uri: url }}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUrl(url)}
+        />
+      )}
     </View>
   );
 }

@@ -4,8 +4,9 @@ import { useDataAgeLabel } from '../../features/query/useDataAgeLabel';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import { useToolHost } from '../../host/ToolHost';
 import type { NewsArticle } from '../../services/NewsApi';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Button } from '../../ui/Button';
-import { Fill, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
@@ -20,6 +21,7 @@ interface ArticleListProps {
 export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
   const { openUrl, density, contentSize } = useToolHost();
   const styles = useStyles();
+  const isStacked = useHasStackedLayout();
   const { readUrls, markAsRead } = useReadArticles();
   const ageLabel = useDataAgeLabel(query);
   const refreshProps = usePullToRefresh(query.refetch);
@@ -35,12 +37,10 @@ export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
   );
 
   const header = (
-    <Row style={styles.header}>
-      <Fill>
-        <Text variant="small" color="textMuted">
-          {unreadUrls.length > 0 ? `${unreadUrls.length} unread · ${ageLabel}` : ageLabel}
-        </Text>
-      </Fill>
+    <Row style={[styles.header, isStacked && styles.stackedHeader]}>
+      <Text variant="small" color="textMuted" style={styles.status}>
+        {unreadUrls.length > 0 ? `${unreadUrls.length} unread · ${ageLabel}` : ageLabel}
+      </Text>
       {unreadUrls.length > 0 && (
         <Button
           variant="text"
@@ -70,4 +70,6 @@ export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
 
 const useStyles = createStylesHook(({ gutter, touchSize }) => ({
   header: { minHeight: touchSize, paddingLeft: gutter + 2, marginBottom: -SPACING.xs },
+  stackedHeader: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingRight: gutter },
+  status: { flexGrow: 1, flexShrink: 1 },
 }));

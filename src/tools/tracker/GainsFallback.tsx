@@ -32,7 +32,7 @@ export function GainsFallback({ name, query, update }: GainsFallbackProps): Reac
       <EmptyState
         icon={progressionIcon}
         title={`${name} isn’t tracked yet`}
-        message="Wise Old Man records this player’s public hiscores from today, and gains appear with each update."
+        message="Wise Old Man records their hiscores from today. Gains appear with each update."
         action={{ label: 'Start tracking', onPress: update.requestUpdate }}
       />
     );

@@ -1,16 +1,19 @@
 import progressionIcon from '@iconify-icons/game-icons/progression';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OVERALL_ID } from '../../features/player/hiscoresRows';
+import { StatGroup } from '../../features/player/StatGroup';
 import { getTotalGain, getTrainedSkills } from '../../features/tracker/gains';
-import { formatChange, formatNumber } from '../../game/quantity';
+import { formatChange, formatCount, formatNumber } from '../../game/quantity';
 import type { TrackerResult } from '../../services/TrackerApi';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { getChangeColor, Stat } from '../../ui/figures';
-import { Card, Row, SectionHeading } from '../../ui/layout';
+import { getChangeColor } from '../../ui/figures';
+import { Card, Fill, Row, SectionHeading } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { ActivityGainRow, formatRankChange, SkillGainRow } from './GainRows';
 import { describePartialCoverage } from './periods';
 import { XpChart } from './XpChart';
@@ -44,15 +47,13 @@ function Summary({ result }: ReportProps): ReactNode {
         </Text>
       </View>
       <XpChart name={result.name} period={result.period} />
-      <Row style={styles.stats}>
-        <Stat label="Levels" value={formatChange(levelsGained)} />
-        <Stat label="Boss kills" value={formatNumber(killCount)} />
-        <Stat
-          label="Rank"
-          value={formatRankChange(rankChange)}
-          color={getChangeColor(rankChange)}
-        />
-      </Row>
+      <StatGroup
+        stats={[
+          { label: 'Levels', value: formatChange(levelsGained) },
+          { label: 'Boss kills', value: formatNumber(killCount) },
+          { label: 'Rank', value: formatRankChange(rankChange), color: getChangeColor(rankChange) },
+        ]}
+      />
     </Card>
   );
 }
@@ -74,7 +75,9 @@ function NoGains({ result: { coverage, period } }: ReportProps): ReactNode {
 
 /** The totals, the chart and each gain. A window puts the gains first. */
 export function GainsReport({ result }: ReportProps): ReactNode {
-  const { isCompact } = useTheme();
+  const { isCompact, gap } = useTheme();
+  const hasTwoPanes = useHasTwoPanes();
+  const [areOtherSkillsShown, setAreOtherSkillsShown] = useState(false);
   const trainedSkills = getTrainedSkills(result);
   const coverageNote = describePartialCoverage(result);
   const coverageBanner = coverageNote !== null && <Banner message={coverageNote} />;
@@ -100,17 +103,42 @@ export function GainsReport({ result }: ReportProps): ReactNode {
       .filter((gain) => gain.isBoss === isBoss)
       .map((gain) => <ActivityGainRow key={gain.metric} gain={gain} />);
 
-  return (
+  const summary = <Summary result={result} />;
+  const rowGroups = (
     <>
-      {coverageBanner}
-      {!isCompact && <Summary result={result} />}
       <RowGroup title="Skills" rows={renderSkills(trainedSkills)} />
       <RowGroup title="Bosses" rows={renderActivities(true)} />
       <RowGroup title="Clues and minigames" rows={renderActivities(false)} />
-      {isCompact && <Summary result={result} />}
-      <RowGroup title="Other skills" rows={renderSkills(otherSkills)} />
+      {areOtherSkillsShown && <RowGroup title="Other skills" rows={renderSkills(otherSkills)} />}
+      {!areOtherSkillsShown && otherSkills.length > 0 && (
+        <Button
+          variant="text"
+          label={`Show ${formatCount(otherSkills.length, 'other skill')}`}
+          onPress={() => setAreOtherSkillsShown(true)}
+        />
+      )}
+    </>
+  );
+
+  if (hasTwoPanes) {
+    return (
+      <Row gap={gap} style={styles.panes}>
+        <Fill style={{ gap }}>
+          {coverageBanner}
+          {summary}
+        </Fill>
+        <Fill style={{ gap }}>{rowGroups}</Fill>
+      </Row>
+    );
+  }
+  return (
+    <>
+      {coverageBanner}
+      {!isCompact && summary}
+      {rowGroups}
+      {isCompact && summary}
     </>
   );
 }
 
-const styles = StyleSheet.create({ stats: { alignItems: 'flex-end', marginTop: SPACING.xs } });
+const styles = StyleSheet.create({ panes: { alignItems: 'flex-start' } });

@@ -11,8 +11,9 @@ import { getTotalGain, isTrackedMode } from '../../features/tracker/gains';
 import { useGains } from '../../features/tracker/trackerQueries';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { formatChange } from '../../game/quantity';
-import { useToolHost } from '../../host/ToolHost';
+import { isServiceError } from '../../services/ServiceError';
 import type { TrackerPeriod, TrackerResult } from '../../services/TrackerApi';
+import { useHasStackedLayout, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Banner } from '../../ui/Banner';
 import { Fill, Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
@@ -53,7 +54,8 @@ interface PlayerGainsProps {
 
 export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): ReactNode {
   const { isCompact } = useTheme();
-  const { contentSize } = useToolHost();
+  const contentSize = useScaledContentSize();
+  const isStacked = useHasStackedLayout();
   const hasFooter = !isCompact && contentSize.height >= MIN_FOOTER_SCREEN_HEIGHT;
   const styles = useStyles();
   const [{ period }, setState] = useToolState(periodState);
@@ -61,6 +63,7 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
   const update = usePlayerUpdate(player.name);
   const staleDataLabel = useStaleDataLabel(query);
   const result = query.data;
+  const isUntracked = !result && isServiceError(query.error, 'notFound');
   const periodProps = {
     options: PERIOD_OPTIONS,
     selectedValue: period,
@@ -83,11 +86,15 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
         </View>
       )}
       <ScrollBody>
-        {!isCompact && (
-          <Row>
-            <Fill>
-              <SegmentedControl {...periodProps} />
-            </Fill>
+        {!isCompact && !isUntracked && (
+          <Row style={styles.controls}>
+            {isStacked ? (
+              <Picker label="Period" {...periodProps} />
+            ) : (
+              <Fill>
+                <SegmentedControl {...periodProps} />
+              </Fill>
+            )}
             {!hasFooter && result && <UpdateButton update={update} />}
           </Row>
         )}
@@ -119,6 +126,7 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
 
 const useStyles = createStylesHook(({ colors, gutter }) => ({
   barWithoutUpdate: { paddingRight: gutter },
+  controls: { justifyContent: 'space-between', flexWrap: 'wrap' },
   error: { paddingHorizontal: gutter, paddingVertical: SPACING.xs },
   footer: {
     paddingHorizontal: gutter,

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { describeServiceError } from '../../features/query/describeServiceError';
+import { getPendingChartState } from '../../features/query/getPendingChartState';
 import { useXpTimeline } from '../../features/tracker/trackerQueries';
 import type { TrackerPeriod, XpSnapshot } from '../../services/TrackerApi';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import type { ChartData } from '../../ui/chart/chartData';
 import { ChartFrame, type ChartState } from '../../ui/chart/ChartFrame';
 import { useTheme } from '../../ui/theme';
@@ -19,16 +20,14 @@ function getChartData(snapshots: readonly XpSnapshot[]): ChartData | null {
 
 export function XpChart({ name, period }: { name: string; period: TrackerPeriod }): ReactNode {
   const { isCompact } = useTheme();
+  const isShort = useHasTwoPanes() || isCompact;
   const query = useXpTimeline(name, period);
   const data = useMemo(() => query.data && getChartData(query.data), [query.data]);
 
   function getState(): ChartState {
     if (data) return { status: 'ready', data };
     if (data === null) return { status: 'empty', message: 'The chart needs two snapshots.' };
-    if (query.isPaused) return { status: 'empty', message: 'Offline – no saved chart' };
-    if (!query.isError || query.isFetching) return { status: 'loading' };
-    const message = describeServiceError(query.error);
-    return { status: 'failed', message, onRetry: () => void query.refetch() };
+    return getPendingChartState(query);
   }
-  return <ChartFrame label="XP over time" state={getState()} height={isCompact ? 120 : 160} />;
+  return <ChartFrame label="XP over time" state={getState()} height={isShort ? 120 : 160} />;
 }

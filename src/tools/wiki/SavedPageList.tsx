@@ -46,7 +46,7 @@ function ClearRecentPagesButton(): ReactNode {
 
 /** Bookmarks, then the recent pages that are not bookmarked. */
 export function SavedPageList({ onOpen }: { onOpen: (url: string) => void }): ReactNode {
-  const { gutter } = useTheme();
+  const { gutter, gap } = useTheme();
   const bookmarks = getValuesNewestFirst(useRecords(wikiBookmarksCollection));
   const recentTitles = getValuesNewestFirst(useRecords(recentWikiPagesCollection)).filter(
     (title) => !bookmarks.includes(title),
@@ -76,7 +76,7 @@ export function SavedPageList({ onOpen }: { onOpen: (url: string) => void }): Re
         icon ? (
           <PageRow title={title} icon={icon} onOpen={onOpen} />
         ) : (
-          <View style={{ paddingHorizontal: gutter }}>
+          <View style={{ paddingHorizontal: gutter, paddingTop: gap }}>
             <SectionHeading title={title} />
           </View>
         )

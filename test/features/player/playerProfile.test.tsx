@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
 import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
 import { settingsDocument } from '../../../src/features/settings/settings';
 import { getCollection } from '../../../src/features/storage/collection';
 import { readDocument } from '../../../src/features/storage/document';
 import { parseGainsResponse } from '../../../src/adapters/tracker/parseGainsResponse';
+import { ServiceError } from '../../../src/services/ServiceError';
 import { createGainsBody } from '../../support/createGainsBody';
 import { createFakeHiscoresApi, createHiscores } from '../../support/createHiscores';
 import { createTestServices } from '../../support/createTestRuntime';
@@ -51,6 +52,16 @@ describe('Home', () => {
     await renderWithPlayer(OAK_TREE);
 
     expect(await screen.findByText('+1.42m XP')).toBeOnTheScreen();
+  });
+
+  test('omits a saved weekly gain that the tracker cannot refresh', async () => {
+    const { runtime, services } = await renderWithPlayer(OAK_TREE);
+    await screen.findByText(/1\.42m XP/);
+    services.trackerApi.getGains = () => Promise.reject(new ServiceError('timeout', 'Timed out'));
+
+    await act(() => runtime.queryClient.invalidateQueries());
+
+    await waitFor(() => expect(screen.queryByText(/1\.42m XP/)).not.toBeOnTheScreen());
   });
 
   test('uses the ironman values of a dead hardcore player', async () => {

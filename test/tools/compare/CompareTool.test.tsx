@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
+import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
+import { getCollection } from '../../../src/features/storage/collection';
 import { ServiceError } from '../../../src/services/ServiceError';
 import { createFakeHiscoresApi, createHiscores } from '../../support/createHiscores';
 import { createTestServices } from '../../support/createTestRuntime';
@@ -8,6 +10,8 @@ import { renderWindow } from '../../support/renderWindow';
 const TABLES = {
   'normal:oak': createHiscores({ skills: { defence: { rank: 1, level: 60, xp: 273_742 } } }),
   'normal:elm': createHiscores(),
+  'ironman:oak': createHiscores(),
+  'ironman:elm': createHiscores(),
   'normal:slow': new ServiceError('timeout', 'Timed out'),
 };
 
@@ -55,12 +59,48 @@ test('the differences-only filter hides ties', async () => {
 
 test.each([
   ['Nobody', 'Nobody: Player not found in this mode'],
-  ['Slow', 'Slow: Hiscores unavailable'],
+  ['Slow', 'Slow: Hiscores unavailable. The server took too long to answer.'],
 ])('when %s fails, the other player is still shown', async (name, expectedMessage) => {
   await renderCompare({ name, otherName: 'Elm' });
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Attack: – against 50/)).toBeOnTheScreen();
+});
+
+test('when both lookups fail, one retry repeats both', async () => {
+  const error = new ServiceError('timeout', 'Timed out');
+  const tables = { 'normal:oak': error, 'normal:elm': error };
+  const services = createTestServices({ hiscoresApi: createFakeHiscoresApi(tables) });
+  await renderWindow(
+    { toolId: 'compare', params: { name: 'Oak', otherName: 'Elm' } },
+    { services },
+  );
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  Object.assign(tables, TABLES);
+
+  await fireEvent.press(retryButton);
+
+  expect(await screen.findByLabelText('Wins: 1 to 0')).toBeOnTheScreen();
+});
+
+test('a window names a mode other than Normal in its title', async () => {
+  await renderCompare({ name: 'Oak', otherName: 'Elm', mode: 'ironman' });
+
+  expect(await screen.findByText('Compare · Ironman')).toBeOnTheScreen();
+});
+
+test('an ironman and a favourite main are compared on the Normal table', async () => {
+  await renderCompare(undefined, (runtime) => {
+    setDefaultPlayer(runtime, { name: 'Oak', mode: 'ironman' });
+    getCollection(runtime, favouritePlayersCollection).put('normal:elm', {
+      name: 'Elm',
+      mode: 'normal',
+    });
+  });
+
+  await fireEvent.press(await screen.findByText('Elm'));
+
+  expect(await screen.findByLabelText('Wins: 1 to 0')).toBeOnTheScreen();
 });
 
 test('pressing a name replaces that player only', async () => {

@@ -1,5 +1,5 @@
 import { getHiscoresRows } from '../../../src/features/player/hiscoresRows';
-import { compareRows, countWins } from '../../../src/tools/compare/compareRows';
+import { compareRows, countWins, getGroupRows } from '../../../src/tools/compare/compareRows';
 import { createHiscores } from '../../support/createHiscores';
 
 function compare(leftOptions, rightOptions) {
@@ -47,4 +47,17 @@ test('rows are paired by name when one response has an inserted row', () => {
 
 test('the win count omits Overall', () => {
   expect(countWins(compare({ level: 60 }, { level: 50 }), 'left')).toBe(24);
+});
+
+test('bosses are ordered by the higher of the two scores', () => {
+  const rows = compareRows(
+    getHiscoresRows(createHiscores({ scores: { Kraken: 0, Vorkath: 30, Zulrah: 5 } })),
+    getHiscoresRows(createHiscores({ scores: { Kraken: 0, Vorkath: 0, Zulrah: 90 } })),
+  );
+
+  expect(getGroupRows(rows, 'bosses').map(({ name }) => name)).toEqual([
+    'Zulrah',
+    'Vorkath',
+    'Kraken',
+  ]);
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
 import { getCollection } from '../../../src/features/storage/collection';
 import { ServiceError } from '../../../src/services/ServiceError';
@@ -179,6 +180,29 @@ test('another spelling of a favourite is the same favourite, as first typed', as
   await lookUp('OAK-TREE');
 
   expect(await screen.findByLabelText('Remove Oak_Tree from favourites')).toBeOnTheScreen();
+});
+
+test('Set as my player also makes the player a favourite for the quick switch', async () => {
+  await renderHiscores(undefined, OAK_TREE_URL);
+
+  await chooseFromMenu('Set as my player');
+
+  expect(await screen.findByLabelText('Remove Oak Tree from favourites')).toBeOnTheScreen();
+});
+
+test('each activity icon is prefetched once, whichever player is shown', async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockClear();
+  const { services } = await renderHiscores({
+    'normal:a': createHiscores({ level: 20, scores: { Zulrah: 0 } }),
+    'normal:b': createHiscores({ level: 30, scores: { Zulrah: 9 } }),
+  });
+
+  await lookUp('A');
+  await findSkillCells(20);
+  await lookUp('B');
+  await findSkillCells(30);
+
+  expect(prefetch.mock.calls).toEqual([[services.getGameImageUrl('metrics', 'zulrah')]]);
 });
 
 test('Compare carries the name and the mode', async () => {

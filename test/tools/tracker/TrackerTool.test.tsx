@@ -37,6 +37,15 @@ test('shows the XP and the levels of a trained skill', async () => {
   expect(screen.getByText('+4 levels')).toBeOnTheScreen();
 });
 
+test('lists the skills without a gain on request', async () => {
+  const body = createGainsBody({ ...SKILLS, agility: { xp: [5000, 5000] } });
+  await renderTracker({ getGains: createGetGains(body) });
+
+  await pressButton('Show 1 other skill');
+
+  expect(screen.getByText('Agility')).toBeOnTheScreen();
+});
+
 test('shows boss kills under the name of the boss', async () => {
   const body = createGainsBody(SKILLS, { bosses: { kreearra: [10, 22] } });
   await renderTracker({ getGains: createGetGains(body) });
@@ -130,6 +139,8 @@ test('a player who opted out gets no retry', async () => {
 test('a failed chart leaves the gains in place', async () => {
   await renderTracker({ getXpTimeline: rejectWith('timeout') });
 
-  expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Chart unavailable. The server took too long to answer.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('+250,000 XP')).toBeOnTheScreen();
 });

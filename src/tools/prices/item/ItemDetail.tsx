@@ -1,12 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { PriceQuote } from '../../../features/market/savedPrices';
 import type { Market } from '../../../features/market/useMarket';
 import { useIsOnline } from '../../../features/query/useDataAgeLabel';
 import { useToolHost } from '../../../host/ToolHost';
 import type { Item } from '../../../services/PricesApi';
+import { useHasTwoPanes } from '../../../ui/adaptiveLayout';
+import { Fill, Row } from '../../../ui/layout';
 import { Screen, ScrollBody } from '../../../ui/Screen';
-import { useTheme } from '../../../ui/theme';
+import { SPACING, useTheme } from '../../../ui/theme';
 import { getMarketNotice } from '../markets';
 import { PriceAgeLabel } from '../PriceAgeLabel';
 import { HeadlinePrice } from './HeadlinePrice';
@@ -29,7 +32,7 @@ interface ItemDetailProps {
 
 export function ItemDetail({ item, quote, market, query }: ItemDetailProps): ReactNode {
   const { contentSize } = useToolHost();
-  const { isCompact } = useTheme();
+  const { isCompact, gap } = useTheme();
   const { range, historyQuery } = usePriceHistory(market.id, item.id);
   const history = historyQuery.data;
   const price = quote.data;
@@ -43,16 +46,34 @@ export function ItemDetail({ item, quote, market, query }: ItemDetailProps): Rea
     />
   );
   const isChartFirst = !isCompact && contentSize.height >= CHART_FIRST_MIN_HEIGHT;
+  const hasTwoPanes = useHasTwoPanes();
   const tiles = <PriceTiles itemId={item.id} price={price} />;
+  const chart = <PriceChartCard historyQuery={historyQuery} range={range} />;
+  const heading = (
+    <>
+      <ItemHeader item={item} marketId={market.id} notice={isOutdated && ageLabel} />
+      {!isCompact && <HeadlinePrice price={price} history={history} range={range} />}
+    </>
+  );
 
   return (
     <Screen>
       <ScrollBody>
-        <ItemHeader item={item} marketId={market.id} notice={isOutdated && ageLabel} />
-        {!isCompact && <HeadlinePrice price={price} history={history} range={range} />}
-        {!isChartFirst && tiles}
-        <PriceChartCard historyQuery={historyQuery} range={range} />
-        {isChartFirst && tiles}
+        {hasTwoPanes ? (
+          <Row gap={gap} style={styles.panes}>
+            <Fill style={styles.summaryPane}>
+              {heading}
+              {tiles}
+            </Fill>
+            <Fill>{chart}</Fill>
+          </Row>
+        ) : (
+          <>
+            {heading}
+            {isChartFirst ? chart : tiles}
+            {isChartFirst ? tiles : chart}
+          </>
+        )}
         <FlipFigures item={item} price={price} />
         <BuyLimitTimerButton item={item} />
         <ItemFigures item={item} price={price} market={market} history={history} range={range} />
@@ -62,3 +83,8 @@ export function ItemDetail({ item, quote, market, query }: ItemDetailProps): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { alignItems: 'stretch' },
+  summaryPane: { justifyContent: 'space-between', gap: SPACING.md },
+});

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeServiceError } from '../../../features/query/describeServiceError';
+import { getPendingChartState } from '../../../features/query/getPendingChartState';
 import { useToolState } from '../../../features/storage/toolState';
 import { clamp } from '../../../game/clamp';
 import { useToolHost } from '../../../host/ToolHost';
@@ -45,10 +45,7 @@ function getChartState(
 ): ChartState {
   if (data?.points.length) return { status: 'ready', data };
   if (data) return { status: 'empty', message: `No trades ${range.period}` };
-  if (historyQuery.isPaused) return { status: 'empty', message: 'Offline – no saved chart' };
-  if (!historyQuery.isError || historyQuery.isFetching) return { status: 'loading' };
-  const message = `Chart unavailable. ${describeServiceError(historyQuery.error)}`;
-  return { status: 'failed', message, onRetry: () => void historyQuery.refetch() };
+  return getPendingChartState(historyQuery);
 }
 
 export function PriceChartCard(props: PriceChartCardProps): ReactNode {

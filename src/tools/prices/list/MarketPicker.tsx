@@ -21,7 +21,7 @@ export function MarketPicker(): ReactNode {
   );
 }
 
-/** The picker of a window, which has room for an icon only. */
+/** The picker for a window and for large text, which leave room for an icon only. */
 export function MarketButton(): ReactNode {
   const { requestChoice } = useToolHost();
   const [{ marketId }, updateChoice] = useDocument(marketChoiceDocument);

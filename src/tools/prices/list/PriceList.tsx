@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Market } from '../../../features/market/useMarket';
 import type { NamedItem } from '../../../features/search/items/itemDocument';
@@ -28,10 +27,10 @@ interface PriceListProps {
 
 /** Saved prices differ in age, and the footer must not understate it. */
 function getOldestFetchTimeMs(entries: readonly ListEntry[], market: Market): number {
-  const quotes = entries.flatMap((entry) =>
-    typeof entry === 'string' ? [] : (market.getQuote(entry.id) ?? []),
-  );
-  return Math.min(...quotes.map(({ fetchedAtMs }) => fetchedAtMs));
+  const items = entries.filter((entry) => typeof entry !== 'string');
+  // The quotes of a complete market are all from one response.
+  const sampledItems = market.isComplete ? items.slice(0, 1) : items;
+  return Math.min(...sampledItems.map(({ id }) => market.getQuote(id)?.fetchedAtMs ?? Infinity));
 }
 
 /** At least one item of `entries` must have a quote. */
@@ -43,10 +42,6 @@ export function PriceList({
   query,
 }: PriceListProps): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<ListEntry>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
 
   function renderEntry({ item: entry }: { item: ListEntry }): ReactElement {
     if (typeof entry !== 'string') {
@@ -62,7 +57,7 @@ export function PriceList({
   return (
     <>
       <ListBody
-        ref={listRef}
+        scrollResetKey={searchText}
         data={entries}
         keyExtractor={(entry) => (typeof entry === 'string' ? entry : String(entry.id))}
         getItemType={(entry) => typeof entry}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isItemQuery, useItemSearch } from '../../../features/market/useItemSearch';
 import { useToolState } from '../../../features/storage/toolState';
+import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
@@ -16,11 +17,14 @@ export function PriceListScreen(): ReactNode {
   const [{ searchText }, setSearchState] = useToolState(searchState);
   // Indexing starts at the first focus, so that it is usually done by the second character.
   const [hasHadFocus, setHasHadFocus] = useState(false);
-  const isSearching = isItemQuery(searchText);
-  const { matches, itemsQuery } = useItemSearch(searchText, hasHadFocus || isSearching);
+  const hasMarketButton = useHasStackedLayout() || isCompact;
+  const { matches, matchedText, itemsQuery } = useItemSearch(
+    searchText,
+    hasHadFocus || isItemQuery(searchText),
+  );
 
   const header = (
-    <Row gap={isCompact ? 0 : undefined}>
+    <Row gap={hasMarketButton ? 0 : undefined}>
       <SearchField
         label="Search items"
         value={searchText}
@@ -28,13 +32,13 @@ export function PriceListScreen(): ReactNode {
         onFocus={() => setHasHadFocus(true)}
         containerStyle={styles.field}
       />
-      {isCompact ? <MarketButton /> : <MarketPicker />}
+      {hasMarketButton ? <MarketButton /> : <MarketPicker />}
     </Row>
   );
   return (
     <Screen header={header}>
-      {isSearching ? (
-        <SearchResults searchText={searchText} matches={matches} itemsQuery={itemsQuery} />
+      {isItemQuery(matchedText) ? (
+        <SearchResults searchText={matchedText} matches={matches} itemsQuery={itemsQuery} />
       ) : (
         <Watchlist onSearch={(text) => setSearchState({ searchText: text })} />
       )}

@@ -1,0 +1,35 @@
+import equalIcon from '@iconify-icons/lucide/equal';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { QueryFallback } from '../../features/query/QueryFallback';
+import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { useTheme } from '../../ui/theme';
+import type { ComparisonView } from './useComparison';
+
+/** The loading, offline, unavailable or all-tied state of a comparison without rows. */
+export function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
+  const { gutter } = useTheme();
+  const { left, right } = view.queries;
+  if (view.winCounts !== null) {
+    const showAllRows = (): void => view.setFilter({ isDifferencesOnly: false });
+    return (
+      <EmptyState
+        icon={equalIcon}
+        title="No differences here"
+        action={{ label: 'Show everything', onPress: showAllRows }}
+      />
+    );
+  }
+
+  const skeleton = (
+    <View style={{ paddingHorizontal: gutter }}>
+      <Skeleton>
+        <SkeletonRows rowCount={8} />
+      </Skeleton>
+    </View>
+  );
+  if (!view.hasSharedFailure) return left.isFetching || right.isFetching ? skeleton : null;
+  const query = { ...left, refetch: () => Promise.race([left.refetch(), right.refetch()]) };
+  return <QueryFallback query={query} errorTitle="Hiscores unavailable" skeleton={skeleton} />;
+}

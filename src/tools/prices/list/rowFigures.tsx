@@ -1,0 +1,97 @@
+import { type ReactNode } from 'react';
+import { formatAge } from '../../../features/clock/formatAge';
+import { useNow } from '../../../features/clock/useNow';
+import { getLastTradeTimeMs, isPriceStale } from '../../../features/market/priceFigures';
+import { formatChange } from '../../../game/quantity';
+import type { ItemPrice } from '../../../services/PricesApi';
+import { useScaledContentSize } from '../../../ui/adaptiveLayout';
+import { getChangeColor } from '../../../ui/figures';
+import { Text } from '../../../ui/Text';
+import { formatShortCoins } from '../formatCoins';
+
+const MIN_WIDTH_FOR_MARGIN_AND_AGE = 360;
+
+function StaleMark({ tradedAtMs }: { tradedAtMs: number | null }): ReactNode {
+  if (!isPriceStale(tradedAtMs, useNow())) return null;
+  return (
+    <Text variant="small" color="accent">
+      {' stale'}
+    </Text>
+  );
+}
+
+function TradeAge({ price }: { price: ItemPrice }): ReactNode {
+  const nowMs = useNow();
+  const tradedAtMs = getLastTradeTimeMs(price);
+  return tradedAtMs === null ? 'No trades yet' : formatAge(nowMs - tradedAtMs);
+}
+
+interface FigureProps {
+  price: ItemPrice;
+  margin: number | null;
+}
+
+/** The margin after tax, or the age of the last trade for a row without one. */
+export function MarginOrAge({ price, margin }: FigureProps): ReactNode {
+  return (
+    <Text variant="small" align="right" color={getChangeColor(margin)}>
+      {margin === null ? (
+        <TradeAge price={price} />
+      ) : (
+        `${formatChange(margin, formatShortCoins)} after tax`
+      )}
+    </Text>
+  );
+}
+
+export function BuyPrice({ price }: { price: ItemPrice }): ReactNode {
+  return (
+    <Text variant="strong" align="right">
+      <Text variant="small" color="textMuted">
+        {'Buy '}
+      </Text>
+      {formatShortCoins(price.high)}
+      <StaleMark tradedAtMs={price.highTimeMs} />
+    </Text>
+  );
+}
+
+function SellPrice({ price }: { price: ItemPrice }): ReactNode {
+  return (
+    <>
+      {`Sell ${formatShortCoins(price.low)}`}
+      <StaleMark tradedAtMs={price.lowTimeMs} />
+    </>
+  );
+}
+
+/** The row's text below the name. With large text, it holds the trailing figures too. */
+export function RowSubtitle({
+  price,
+  margin,
+  isStacked,
+}: FigureProps & { isStacked: boolean }): ReactNode {
+  const hasRoomForAge = useScaledContentSize().width >= MIN_WIDTH_FOR_MARGIN_AND_AGE;
+  if (isStacked) {
+    return (
+      <>
+        <BuyPrice price={price} />
+        {'\n'}
+        <SellPrice price={price} />
+        {'\n'}
+        <MarginOrAge price={price} margin={margin} />
+      </>
+    );
+  }
+  return (
+    <>
+      <SellPrice price={price} />
+      {margin !== null && hasRoomForAge && (
+        <>
+          {' · '}
+          <TradeAge price={price} />
+        </>
+      )}
+    </>
+  );
+}
