@@ -1,4 +1,5 @@
 import cooksAssistantGuide from '../content/quest-guides/cooks-assistant.json';
+import curseOfArravGuide from '../content/quest-guides/the-curse-of-arrav.json';
 import wantedGuide from '../content/quest-guides/wanted.json';
 import type { GuideStep } from '../src/features/quests/questGuide';
 import { expect, test } from './support/fixtures';
@@ -84,4 +85,23 @@ test('the last line of a long step can be reached in a portrait strip', async ({
   await app.page.mouse.wheel(0, 2000);
 
   await expect(questWindow.getByText(longStep.details!.at(-1)!)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the full guide shows the top of a long current step after a rotation', async ({ app }) => {
+  const longStep = curseOfArravGuide.records
+    .flatMap(({ steps }): GuideStep[] => steps)
+    .find(({ details = [] }) => details.length > 15)!;
+  await app.seedRecord('player.quest-guide-positions/_/the-curse-of-arrav', {
+    stepId: longStep.id,
+    stepIndex: 0,
+    visitedAtMs: 1,
+  });
+  await app.open({ toolId: 'quests', params: { questId: 'the-curse-of-arrav', view: 'steps' } });
+  const stepText = app.screen.getByText(longStep.text);
+  await stepText.waitFor();
+
+  await app.setDisplaySize(800, 360);
+
+  await expect.poll(async () => (await stepText.boundingBox())?.width).toBeGreaterThan(500);
+  await expect(stepText).toBeInViewport({ ratio: 1 });
 });

@@ -3,7 +3,7 @@ import type { WorldPoint } from '../../game/worldPoint';
 import type { Runtime } from '../../services/runtime';
 import { defineContent, type ContentFile } from '../content/content';
 import type { ListedItem } from '../requirements/ListedItem';
-import { createTextSearch } from '../search/textSearch';
+import { createTextSearch, type TextSearch } from '../search/textSearch';
 
 export const DIARY_DIFFICULTY_NAMES = {
   easy: 'Easy',
@@ -45,7 +45,7 @@ export function getDiaryTierName({ regionName, difficulty }: DiaryTier): string 
   return `${regionName} ${DIARY_DIFFICULTY_NAMES[difficulty]}`;
 }
 
-export function createDiaryTierSearch(runtime: Runtime): (query: string) => DiaryTier[] {
+export function createDiaryTierSearch(runtime: Runtime): TextSearch<DiaryTier> {
   return createTextSearch(runtime.getSingleton(diariesContent).records, (tier) => ({
     name: getDiaryTierName(tier),
     keywords: `achievement diary diaries ${tier.rewards.itemName}`,

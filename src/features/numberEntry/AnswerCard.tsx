@@ -40,6 +40,7 @@ export function AnswerCard(props: AnswerCardProps): ReactNode {
               color="accent"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
               style={{ flexShrink: 1 }}
             >
               {value}

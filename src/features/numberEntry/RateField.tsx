@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { Stat } from '../../ui/figures';
 import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
@@ -15,12 +16,22 @@ interface RateFieldProps {
 
 /** A number field beside the figure that is calculated from it. */
 export function RateField({ input, placeholder, resultLabel, result }: RateFieldProps): ReactNode {
+  const isTextCrowded = useIsTextCrowded();
   return (
-    <Row gap={SPACING.lg} style={styles.row}>
-      <NumberField input={input} placeholder={placeholder} style={styles.field} />
+    <Row gap={SPACING.lg} style={[styles.row, isTextCrowded && styles.wrappedRow]}>
+      <NumberField
+        input={input}
+        placeholder={placeholder}
+        style={isTextCrowded ? styles.fullWidthField : styles.field}
+      />
       <Stat label={resultLabel} value={result} color="accent" />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, field: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  wrappedRow: { flexWrap: 'wrap' },
+  field: { flex: 1 },
+  fullWidthField: { width: '100%' },
+});

@@ -4,7 +4,7 @@ import type { WorldPoint } from '../../game/worldPoint';
 import type { Runtime } from '../../services/runtime';
 import { defineContent, type ContentFile } from '../content/content';
 import type { ListedItem } from '../requirements/ListedItem';
-import { createTextSearch } from '../search/textSearch';
+import { createTextSearch, type TextSearch } from '../search/textSearch';
 
 export const QUEST_DIFFICULTY_NAMES = {
   novice: 'Novice',
@@ -73,7 +73,7 @@ function getAbbreviation(name: string): string {
     .join('');
 }
 
-export function createQuestSearch(runtime: Runtime): (query: string) => Quest[] {
+export function createQuestSearch(runtime: Runtime): TextSearch<Quest> {
   return createTextSearch(runtime.getSingleton(questsContent).records, ({ name, series = '' }) => ({
     name,
     keywords: `${getAbbreviation(name)} ${series} ${/\bII\b/.test(name) ? '2' : ''}`,

@@ -14,11 +14,11 @@ import type { ToolRoute } from '../../host/toolRoutes';
 import { useSingleton } from '../../services/runtime';
 import { ListRow } from '../../ui/ListRow';
 import { Checkbox } from '../../ui/toggles';
+import { GlyphPlate } from '../icons/GlyphPlate';
 import { SkillIcon } from '../icons/SkillIcon';
 import { createQuestsById } from '../quests/quests';
 import { useSetQuestState } from '../quests/useSetQuestState';
 import { describeRequirement } from './describeRequirement';
-import { GlyphPlate } from '../icons/GlyphPlate';
 import { StatusLabel } from './StatusLabel';
 import { unlocksCollection } from './unlocks';
 import { usePlayerTicks } from './usePlayerTicks';
@@ -47,6 +47,25 @@ function getRoute(requirement: SingleRequirement, status: RequirementStatus): To
   return { toolId: isAboutQuests(requirement) ? 'quests' : 'skills' };
 }
 
+interface RequirementCheckboxProps {
+  requirement: SingleRequirement;
+  label: string;
+  isChecked: boolean;
+}
+
+function RequirementCheckbox({ requirement, ...props }: RequirementCheckboxProps): ReactNode {
+  const setQuestState = useSetQuestState();
+  const { setTicked } = usePlayerTicks(unlocksCollection);
+
+  function tickRequirement(isTicked: boolean): void {
+    if (requirement.type === 'unlock') setTicked(requirement.name, isTicked);
+    if (requirement.type === 'quest')
+      setQuestState(requirement.questId, isTicked ? requirement.state : null);
+  }
+
+  return <Checkbox {...props} onChange={tickRequirement} />;
+}
+
 interface RequirementRowProps {
   requirement: SingleRequirement;
   account: Account;
@@ -54,8 +73,6 @@ interface RequirementRowProps {
 
 export function RequirementRow({ requirement, account }: RequirementRowProps): ReactNode {
   const { navigateToTool } = useToolHost();
-  const setQuestState = useSetQuestState();
-  const { setTicked } = usePlayerTicks(unlocksCollection);
   const { title, detail } = describeRequirement(
     requirement,
     account,
@@ -64,12 +81,6 @@ export function RequirementRow({ requirement, account }: RequirementRowProps): R
   const status = evaluateRequirement(requirement, account);
   const route = getRoute(requirement, status);
   const isTickable = requirement.type === 'quest' || requirement.type === 'unlock';
-
-  function tickRequirement(isTicked: boolean): void {
-    if (requirement.type === 'unlock') setTicked(requirement.name, isTicked);
-    if (requirement.type === 'quest')
-      setQuestState(requirement.questId, isTicked ? requirement.state : null);
-  }
 
   return (
     <ListRow
@@ -86,7 +97,11 @@ export function RequirementRow({ requirement, account }: RequirementRowProps): R
       trailing={!isTickable && <StatusLabel status={status} />}
       accessory={
         isTickable ? (
-          <Checkbox label={title} isChecked={status === 'met'} onChange={tickRequirement} />
+          <RequirementCheckbox
+            requirement={requirement}
+            label={title}
+            isChecked={status === 'met'}
+          />
         ) : undefined
       }
       onPress={route ? () => navigateToTool(route) : undefined}

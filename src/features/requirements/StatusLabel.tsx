@@ -3,8 +3,10 @@ import checkIcon from '@iconify-icons/lucide/check';
 import unknownIcon from '@iconify-icons/lucide/circle-help';
 import xIcon from '@iconify-icons/lucide/x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { RequirementStatus } from '../../game/evaluateRequirement';
 import type { IconData } from '../../host/ToolHost';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import type { ColorName } from '../../ui/colors';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
@@ -23,6 +25,13 @@ export const STATUS_APPEARANCES: Record<
 
 export function StatusLabel({ status }: { status: RequirementStatus }): ReactNode {
   const { label, color, icon } = STATUS_APPEARANCES[status];
+  if (useIsTextCrowded()) {
+    return (
+      <View role="img" aria-label={label}>
+        <Icon icon={icon} color={color} size={28} />
+      </View>
+    );
+  }
   return (
     <Row gap={SPACING.xs}>
       <Icon icon={icon} color={color} size={16} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
 import type { SkillId } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
 import { useTheme } from '../../ui/theme';
@@ -7,7 +8,8 @@ import { Grid } from '../../ui/Grid';
 import { NumberField } from '../numberEntry/NumberField';
 import type { NumberInput } from '../numberEntry/numberInput';
 
-const MIN_FIELD_WIDTH = 104;
+const MIN_FIELD_WIDTH = 96;
+const MIN_COLUMN_COUNT = 2;
 const COMPACT_COLUMN_COUNT = 4;
 
 export interface LevelField {
@@ -19,16 +21,22 @@ export interface LevelField {
 export function LevelFieldGrid({ fields }: { fields: readonly LevelField[] }): ReactNode {
   const { isCompact, gutter } = useTheme();
   const { contentSize } = useToolHost();
-  const regularColumnCount = Math.floor((contentSize.width - gutter * 2) / MIN_FIELD_WIDTH);
+  const regularColumnCount = Math.floor(
+    (contentSize.width - gutter * 2) / (MIN_FIELD_WIDTH * PixelRatio.getFontScale()),
+  );
   return (
-    <Grid columnCount={isCompact ? COMPACT_COLUMN_COUNT : Math.max(regularColumnCount, 1)}>
+    <Grid
+      columnCount={
+        isCompact ? COMPACT_COLUMN_COUNT : Math.max(regularColumnCount, MIN_COLUMN_COUNT)
+      }
+    >
       {fields.map(({ skillId, input }) => (
         <NumberField
           key={skillId}
           input={input}
           placeholder="?"
           compactLabel={skillId === 'hitpoints' ? 'HP' : input.label.slice(0, 3)}
-          leading={<SkillIcon skillId={skillId} size={isCompact ? 24 : 28} />}
+          leading={<SkillIcon skillId={skillId} size={24} />}
         />
       ))}
     </Grid>

@@ -11,8 +11,12 @@ export function XpGoalCard({
   goal: EditableXpGoal;
   leading?: ReactNode;
 }): ReactNode {
-  const { remainingXp, fraction, target } = goal;
-  const progressText = `${Math.floor(fraction * 100)}% of ${formatNumber(target.xp)} XP`;
+  const { remainingXp, startXp, fraction, current, target } = goal;
+  const rangeText =
+    startXp > 0
+      ? `of the way from level ${current.levelInput.value}`
+      : `of ${formatNumber(target.xp)} XP`;
+  const progressText = `${Math.floor(fraction * 100)}% ${rangeText}`;
   return (
     <AnswerCard
       label="XP remaining"

@@ -1,7 +1,7 @@
 import type { SkillId } from '../../game/skills';
 import type { Runtime } from '../../services/runtime';
 import { defineContent, type ContentFile } from '../content/content';
-import { createTextSearch } from '../search/textSearch';
+import { createTextSearch, type TextSearch } from '../search/textSearch';
 
 export interface SkillAction {
   id: string;
@@ -31,7 +31,7 @@ export const skillActionsContent = defineContent<
 >('skill-actions');
 
 /** Searches the actions of all skills. */
-export function createSkillActionSearch(runtime: Runtime): (query: string) => SkillAction[] {
+export function createSkillActionSearch(runtime: Runtime): TextSearch<SkillAction> {
   return createTextSearch(runtime.getSingleton(skillActionsContent).records, (action) => ({
     name: action.name,
     keywords: action.skillId,

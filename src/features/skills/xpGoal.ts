@@ -19,7 +19,9 @@ export interface XpGoal {
   target: XpPoint;
   /** Null unless both points are known; 0 when the target is reached. */
   remainingXp: number | null;
-  /** The current XP as a share of the target, from 0 to 1. */
+  /** Where the progress starts: the current level for a target up to the next level, otherwise 0. */
+  startXp: number;
+  /** The progress from `startXp` to the target, from 0 to 1. */
   fraction: number;
   inputs: NumberInput[];
 }
@@ -66,11 +68,14 @@ function createXpPoint(
   return { xp, xpInput, levelInput: createLevelInput(xp === null ? '' : `${getLevelForXp(xp)}`) };
 }
 
+function getNextLevelXp(xp: number): number {
+  const level = getLevelForXp(xp);
+  return level === MAX_VIRTUAL_LEVEL ? MAX_XP : getXpForLevel(level + 1);
+}
+
 function getDefaultTargetXp(currentXp: number | null, targetLevel?: number): number | null {
   if (targetLevel !== undefined) return getXpForLevel(targetLevel);
-  if (currentXp === null) return null;
-  const level = getLevelForXp(currentXp);
-  return level === MAX_VIRTUAL_LEVEL ? MAX_XP : getXpForLevel(level + 1);
+  return currentXp === null ? null : getNextLevelXp(currentXp);
 }
 
 export function createXpGoal(source: XpGoalSource): XpGoal {
@@ -82,11 +87,13 @@ export function createXpGoal(source: XpGoalSource): XpGoal {
   );
   const inputs = [current.levelInput, current.xpInput, target.levelInput, target.xpInput];
   if (current.xp === null || target.xp === null) {
-    return { current, target, inputs, remainingXp: null, fraction: 0 };
+    return { current, target, inputs, remainingXp: null, startXp: 0, fraction: 0 };
   }
   const remainingXp = Math.max(target.xp - current.xp, 0);
-  const fraction = remainingXp === 0 ? 1 : current.xp / target.xp;
-  return { current, target, inputs, remainingXp, fraction };
+  const startXp =
+    target.xp <= getNextLevelXp(current.xp) ? getXpForLevel(getLevelForXp(current.xp)) : 0;
+  const fraction = remainingXp === 0 ? 1 : (current.xp - startXp) / (target.xp - startXp);
+  return { current, target, inputs, remainingXp, startXp, fraction };
 }
 
 /** Returns `undefined` unless `text` is a level from 1 to 126. */

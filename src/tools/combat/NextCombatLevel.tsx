@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { SkillIcon } from '../../features/icons/SkillIcon';
+import { FigureRow } from '../../features/skills/FigureRow';
 import {
   COMBAT_SKILL_IDS,
   getCombatLevel,
@@ -14,7 +15,6 @@ import { useToolHost } from '../../host/ToolHost';
 import { Banner } from '../../ui/Banner';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { Card, SectionHeading } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
@@ -64,16 +64,12 @@ export function NextCombatLevel({ levels }: { levels: CombatLevels }): ReactNode
       <SectionHeading title={`For combat ${combatLevel + 1}, any one of`} />
       <Card isPadded={false}>
         {options.map(({ skillId, levelCount }) => (
-          <ListRow
+          <FigureRow
             key={skillId}
             leading={<SkillIcon skillId={skillId} />}
             title={getSkillName(skillId)}
             subtitle={`From ${levels[skillId]} to ${levels[skillId] + levelCount}`}
-            trailing={
-              <Text variant="strong" color="accent">
-                +{formatCount(levelCount, 'level')}
-              </Text>
-            }
+            figure={`+${formatCount(levelCount, 'level')}`}
             onPress={() => openSkill(skillId, levelCount)}
           />
         ))}

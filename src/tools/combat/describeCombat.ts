@@ -24,7 +24,7 @@ export function describeCombat({ fields, levels, isLowerBound }: CombatForm): Co
   }
   const level = getCombatLevel(levels);
   if (isLowerBound) {
-    return { levelText: `At least ${level}`, detail: 'Type the levels marked ?', fraction: 0 };
+    return { levelText: `At least ${level}`, detail: 'Fill in the empty levels', fraction: 0 };
   }
   const exactLevel = getExactCombatLevel(levels);
   return {

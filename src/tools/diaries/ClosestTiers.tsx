@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { getDiaryTierName } from '../../features/diaries/diaries';
 import { getClosestTiers, type TierEvaluation } from '../../features/diaries/evaluateTier';
 import { SkillIcon } from '../../features/icons/SkillIcon';
+import { FigureRow } from '../../features/skills/FigureRow';
 import type { Account } from '../../game/evaluateRequirement';
 import { formatQuantity } from '../../game/quantity';
 import { getSkillName } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
 import { EmptyState } from '../../ui/EmptyState';
 import { Card } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
-import { Text } from '../../ui/Text';
 import { hasUnknownLevel } from './summarizeTier';
 
 export function ClosestTiers({
@@ -45,19 +44,14 @@ export function ClosestTiers({
           (first, second) => second.missingXp - first.missingXp,
         );
         return (
-          <ListRow
+          <FigureRow
             key={tier.id}
             leading={levels[0] && <SkillIcon skillId={levels[0].skillId} />}
             title={getDiaryTierName(tier)}
             subtitle={levels
               .map(({ skillId, level }) => `${level}\u00A0${getSkillName(skillId)}`)
               .join(', ')}
-            trailing={
-              <Text variant="strong" color="accent">
-                {formatQuantity(missingXp)}
-                {hasUnknownLevel(evaluation, account) ? '+' : ''} XP
-              </Text>
-            }
+            figure={`${formatQuantity(missingXp)}${hasUnknownLevel(evaluation, account) ? '+' : ''} XP`}
             onPress={() => navigateToTool({ toolId: 'diaries', params: { tierId: tier.id } })}
           />
         );

@@ -7,9 +7,9 @@ import { PlayerPicker } from '../../features/player/PlayerPicker';
 import { useGameAccount } from '../../features/requirements/useGameAccount';
 import { usePlayerTicks } from '../../features/requirements/usePlayerTicks';
 import { useToolState } from '../../features/storage/toolState';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useTheme } from '../../ui/theme';
 import { ClosestTiers } from './ClosestTiers';
 import { diariesToolState } from './diariesToolState';
 import { TierGrid } from './TierGrid';
@@ -21,7 +21,7 @@ const TAB_OPTIONS = [
 ] as const;
 
 export function DiaryOverview(): ReactNode {
-  const { isCompact } = useTheme();
+  const isTallScreen = useIsTallScreen();
   const [{ overviewTab }, setState] = useToolState(diariesToolState);
   const { records: tiers } = useContent(diariesContent);
   const account = useGameAccount();
@@ -35,7 +35,7 @@ export function DiaryOverview(): ReactNode {
   return (
     <Screen>
       <ScrollBody>
-        {!isCompact && <PlayerPicker />}
+        {isTallScreen && <PlayerPicker />}
         <UnknownLevelsBanner />
         <SegmentedControl
           options={TAB_OPTIONS}
@@ -43,7 +43,7 @@ export function DiaryOverview(): ReactNode {
           onSelect={(tab) => setState({ overviewTab: tab })}
         />
         <TabContent evaluations={evaluations} account={account} />
-        {isCompact && <PlayerPicker />}
+        {!isTallScreen && <PlayerPicker />}
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,8 @@
+import lampIcon from '@iconify-icons/game-icons/magic-lamp';
+import trophyIcon from '@iconify-icons/lucide/trophy';
 import type { ReactNode } from 'react';
 import type { TierEvaluation } from '../../features/diaries/evaluateTier';
+import { GlyphPlate } from '../../features/icons/GlyphPlate';
 import { AddGoalsButton } from '../../features/requirements/AddGoalsButton';
 import { RequirementList } from '../../features/requirements/RequirementList';
 import { WikiButton } from '../../features/requirements/WikiButton';
@@ -51,10 +54,14 @@ export function TierRequirements({
       <SectionHeading title="Rewards" />
       <Card isPadded={false}>
         <ListRow
+          leading={<GlyphPlate icon={trophyIcon} />}
+          lineCount={0}
           title={itemName}
           subtitle={`From ${tier.taskmaster}, once every easier tier is done`}
         />
         <ListRow
+          leading={<GlyphPlate icon={lampIcon} />}
+          lineCount={0}
           title={`${formatNumber(lampXp)} XP lamp`}
           subtitle={
             lampMinimumLevel > 1

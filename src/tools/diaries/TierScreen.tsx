@@ -6,20 +6,22 @@ import { useGameAccount } from '../../features/requirements/useGameAccount';
 import { usePlayerTicks } from '../../features/requirements/usePlayerTicks';
 import { useToolState } from '../../features/storage/toolState';
 import { formatNumber } from '../../game/quantity';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Card, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 import { diariesToolState } from './diariesToolState';
 import { hasUnknownLevel, summarizeTier } from './summarizeTier';
 import { TierRequirements } from './TierRequirements';
 import { TierTasks } from './TierTasks';
 
 export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
-  const { isCompact } = useTheme();
+  const isTallScreen = useIsTallScreen();
+  const isTextCrowded = useIsTextCrowded();
   const [{ tierTab }, setState] = useToolState(diariesToolState);
   const account = useGameAccount();
   const { tickedIds } = usePlayerTicks(completedDiaryTasksCollection);
@@ -29,7 +31,7 @@ export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
   const { missingXp, completedTaskCount } = evaluation;
   const { headline, color } = summarizeTier(evaluation, account);
   const tabOptions = [
-    { value: 'requirements', label: 'Requirements' },
+    { value: 'requirements', label: isTextCrowded ? 'Needs' : 'Requirements' },
     { value: 'tasks', label: `Tasks ${completedTaskCount}/${tier.tasks.length}` },
   ] as const;
   const TabContent = tierTab === 'tasks' ? TierTasks : TierRequirements;
@@ -50,7 +52,7 @@ export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
   return (
     <Screen>
       <ScrollBody>
-        {isCompact ? (
+        {!isTallScreen ? (
           summary
         ) : (
           <Card>
@@ -60,6 +62,9 @@ export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
               color="positive"
               label="Tasks done"
             />
+            <Text variant="caption" color="textMuted">
+              {completedTaskCount} of {tier.tasks.length} tasks done
+            </Text>
           </Card>
         )}
         <SegmentedControl

@@ -5,6 +5,7 @@ import { guidePositionsCollection } from '../../features/quests/guidePositions';
 import { questsContent, type Quest } from '../../features/quests/quests';
 import type { Account } from '../../game/evaluateRequirement';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { ProgressRing } from '../../ui/progress';
@@ -18,6 +19,7 @@ const MAX_ROW_COUNT = 3;
 function ContinueRow({ quest }: { quest: Quest }): ReactNode {
   const { navigateToTool } = useToolHost();
   const { plateSize } = useTheme();
+  const isTextCrowded = useIsTextCrowded();
   const progress = useGuideProgress(quest.id);
   if (progress === null) return null;
   const { steps, stepIndex } = progress;
@@ -33,11 +35,13 @@ function ContinueRow({ quest }: { quest: Quest }): ReactNode {
       }
       title={quest.name}
       subtitle={`Step ${stepIndex + 1} of ${steps.length} · ${steps[stepIndex]?.section.title}`}
-      lineCount={1}
+      lineCount={isTextCrowded ? 2 : 1}
       trailing={
-        <Text variant="strong" color="accent">
-          Continue
-        </Text>
+        !isTextCrowded && (
+          <Text variant="strong" color="accent">
+            Continue
+          </Text>
+        )
       }
       onPress={() =>
         navigateToTool({ toolId: 'quests', params: { questId: quest.id, view: 'steps' } })

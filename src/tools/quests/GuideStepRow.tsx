@@ -49,7 +49,11 @@ export function GuideStepRow({
             {index < currentIndex ? (
               <Icon icon={checkIcon} size={16} color="positive" />
             ) : (
-              <Text variant="smallStrong" color={isCurrent ? 'onAccent' : 'textMuted'}>
+              <Text
+                variant="smallStrong"
+                color={isCurrent ? 'onAccent' : 'textMuted'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {index + 1}
               </Text>
             )}

@@ -1,18 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { Quest } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useToolHost } from '../../host/ToolHost';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
-import { Picker } from '../../ui/Picker';
-import { ListBody } from '../../ui/ListBody';
-import { Screen, ScrollBody } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { createStylesHook, useTheme } from '../../ui/theme';
-import { GuideCredit } from './GuideCredit';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
+import { Fill, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
+import { GuideControls } from './GuideControls';
 import type { RouteStep } from './guideRoute';
-import { GuideStepRow } from './GuideStepRow';
+import { StepList } from './StepList';
 import type { GuideProgress } from './useGuideProgress';
 import { VariantChooser } from './VariantChooser';
 
@@ -20,90 +17,61 @@ interface GuideTabProps {
   quest: Quest;
   progress: GuideProgress;
   isFinished: boolean;
+  tabs: ReactNode;
 }
 
 /** The whole guide. A tap makes a step the current one, and in a window also opens the strip. */
-export function GuideTab({ quest, progress, isFinished }: GuideTabProps): ReactNode {
-  const { steps, stepIndex, variants, variant, goToStep, selectVariant } = progress;
-  const { navigateToTool } = useToolHost();
+export function GuideTab({ quest, progress, isFinished, tabs }: GuideTabProps): ReactNode {
+  const { navigateToTool, contentSize } = useToolHost();
   const { isCompact } = useTheme();
-  const styles = useStyles();
+  const isTallScreen = useIsTallScreen();
   const setQuestState = useSetQuestState();
   const listRef = useRef<FlashListRef<RouteStep>>(null);
-  const [initialStepIndex] = useState(stepIndex);
 
   if (progress.needsVariant) {
     return (
-      <ScrollBody>
+      <Screen header={tabs}>
         <VariantChooser progress={progress} />
-      </ScrollBody>
+      </Screen>
     );
   }
 
-  function showStep(index: number): void {
-    goToStep(index);
+  function selectStep(index: number): void {
+    progress.goToStep(index);
     if (isCompact)
       navigateToTool({ toolId: 'quests', params: { questId: quest.id, view: 'steps' } });
-    else void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.2 });
   }
 
-  const isLastStep = stepIndex === steps.length - 1;
-  const footer = (
-    <Row>
-      <Button
-        variant="secondary"
-        label="Previous"
-        disabled={stepIndex === 0}
-        onPress={() => showStep(stepIndex - 1)}
-        style={styles.footerButton}
-      />
-      <Text variant="smallStrong" color="textMuted">
-        {stepIndex + 1} of {steps.length}
-      </Text>
-      <Button
-        label={isLastStep ? 'Finish' : 'Next'}
-        disabled={isLastStep && isFinished}
-        onPress={() => (isLastStep ? setQuestState(quest.id, 'finished') : showStep(stepIndex + 1))}
-        style={styles.footerButton}
-      />
-    </Row>
-  );
-  const routePicker = variant !== undefined && (
-    <Row style={styles.gutter}>
-      <Picker
-        label="Route"
-        options={variants.map((name) => ({ value: name, label: name }))}
-        selectedValue={variant}
-        onSelect={selectVariant}
-      />
-    </Row>
-  );
+  function scrollToStep(index: number): void {
+    progress.goToStep(index);
+    void listRef.current?.scrollToIndex({ index, animated: true });
+  }
 
+  const controls = (
+    <GuideControls
+      stepIndex={progress.stepIndex}
+      stepCount={progress.steps.length}
+      isFinished={isFinished}
+      onGoToStep={scrollToStep}
+      onFinish={() => setQuestState(quest.id, 'finished')}
+    />
+  );
+  // In landscape, a footer would leave room for only two steps.
+  const header = (
+    <Row>
+      <Fill>{tabs}</Fill>
+      {!isCompact && !isTallScreen && <Fill>{controls}</Fill>}
+    </Row>
+  );
   return (
-    <Screen footer={!isCompact && footer}>
-      <ListBody
-        ref={listRef}
-        data={steps}
-        initialScrollIndex={initialStepIndex > 0 ? initialStepIndex : undefined}
-        keyExtractor={({ step }) => step.id}
-        renderItem={({ item, index }) => (
-          <GuideStepRow
-            routeStep={item}
-            index={index}
-            currentIndex={stepIndex}
-            onPress={() => showStep(index)}
-          />
-        )}
-        ListHeaderComponent={routePicker || null}
-        ListFooterComponent={<GuideCredit />}
-        ListFooterComponentStyle={styles.credit}
+    <Screen header={header} footer={isTallScreen && controls}>
+      <StepList
+        // A rotation changes each row's height, so the list starts again at the current step.
+        key={isCompact ? undefined : contentSize.width}
+        listRef={listRef}
+        progress={progress}
+        onPressStep={selectStep}
       />
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(({ gutter }) => ({
-  gutter: { paddingHorizontal: gutter },
-  credit: { padding: gutter },
-  footerButton: { flex: 1 },
-}));

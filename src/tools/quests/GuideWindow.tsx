@@ -6,7 +6,7 @@ import { questStatesCollection } from '../../features/quests/questStates';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useToolHost } from '../../host/ToolHost';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen, ScrollBody } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { StepStrip } from './StepStrip';
 import type { GuideProgress } from './useGuideProgress';
 import { VariantChooser } from './VariantChooser';
@@ -33,9 +33,7 @@ export function GuideWindow({
   if (progress.needsVariant) {
     return (
       <Screen>
-        <ScrollBody>
-          <VariantChooser progress={progress} />
-        </ScrollBody>
+        <VariantChooser progress={progress} />
       </Screen>
     );
   }

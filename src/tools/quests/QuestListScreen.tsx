@@ -1,24 +1,20 @@
 import searchIcon from '@iconify-icons/lucide/search-x';
 import filterIcon from '@iconify-icons/lucide/sliders-horizontal';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { createQuestSearch, questsContent, type Quest } from '../../features/quests/quests';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { createQuestSearch, questsContent } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useGameAccount } from '../../features/requirements/useGameAccount';
 import { MAX_QUERY_LENGTH } from '../../features/search/normalizeSearchText';
 import { useToolState } from '../../features/storage/toolState';
 import { isIronmanMode } from '../../game/gameModes';
-import { useRuntime, useSingleton } from '../../services/runtime';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
+import { useSingleton } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
-import { ContinueList } from './ContinueList';
-import { QuestFilterBar } from './QuestFilterBar';
 import {
   filterQuests,
   hasQuestFilters,
@@ -26,31 +22,32 @@ import {
   NO_QUEST_FILTERS,
   sortQuests,
 } from './questList';
+import { QuestListHeader } from './QuestListHeader';
 import { QuestRow } from './QuestRow';
-import { questsToolState } from './questsToolState';
-import { QuestTotals } from './QuestTotals';
+import { questSearchState, questsToolState } from './questsToolState';
 
 export function QuestListScreen(): ReactNode {
-  const runtime = useRuntime();
-  const { isCompact } = useTheme();
-  const styles = useStyles();
-  const [{ query, filters, sort: chosenSort, areFiltersOpen }, setState] =
-    useToolState(questsToolState);
+  const isTallScreen = useIsTallScreen();
+  const searchQuests = useSingleton(createQuestSearch);
+  const [{ query }, setSearchState] = useToolState(questSearchState);
+  const [{ filters, sort: chosenSort, areFiltersOpen }, setState] = useToolState(questsToolState);
   const { records: allQuests } = useSingleton(questsContent);
   const account = useGameAccount();
   const setQuestState = useSetQuestState();
   const sort = chosenSort ?? (isIronmanMode(account.mode) ? 'ironman' : 'main');
   const isSearching = query.trim() !== '';
 
-  const quests = useMemo(() => {
-    const candidates = isSearching
-      ? runtime.getSingleton(createQuestSearch)(query)
-      : sortQuests(allQuests, sort);
-    return filterQuests(candidates, filters, account);
-  }, [runtime, allQuests, isSearching, query, sort, filters, account]);
+  useEffect(() => void searchQuests.warmUp(), [searchQuests]);
 
-  const listRef = useRef<FlashListRef<Quest>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [query, sort, filters]);
+  const quests = useMemo(() => {
+    const candidates = isSearching ? searchQuests(query) : sortQuests(allQuests, sort);
+    return filterQuests(candidates, filters, account);
+  }, [searchQuests, allQuests, isSearching, query, sort, filters, account]);
+
+  function showAllQuests(): void {
+    setSearchState({ query: '' });
+    setState({ filters: NO_QUEST_FILTERS });
+  }
 
   const header = (
     <Row gap={0}>
@@ -59,10 +56,10 @@ export function QuestListScreen(): ReactNode {
           label="Search quests"
           value={query}
           maxLength={MAX_QUERY_LENGTH}
-          onChangeText={(text) => setState({ query: text })}
+          onChangeText={(text) => setSearchState({ query: text })}
         />
       </Fill>
-      {isCompact && (
+      {!isTallScreen && (
         <IconButton
           icon={filterIcon}
           label="Filters and quest points"
@@ -73,19 +70,19 @@ export function QuestListScreen(): ReactNode {
       )}
     </Row>
   );
-  const areOptionsShown = !isCompact || areFiltersOpen;
   const listHeader = (
-    <View style={styles.listHeader}>
-      {areOptionsShown && <QuestFilterBar sort={sort} />}
-      {!isSearching && <ContinueList questStates={account.questStates} />}
-      {!isSearching && areOptionsShown && <QuestTotals account={account} />}
-    </View>
+    <QuestListHeader
+      account={account}
+      sort={sort}
+      isSearching={isSearching}
+      areOptionsShown={isTallScreen || areFiltersOpen}
+    />
   );
 
   return (
     <Screen header={header}>
       <ListBody
-        ref={listRef}
+        scrollResetKey={JSON.stringify([query, sort, filters])}
         data={quests}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -109,7 +106,7 @@ export function QuestListScreen(): ReactNode {
             }
             action={{
               label: 'Show all quests',
-              onPress: () => setState({ query: '', filters: NO_QUEST_FILTERS }),
+              onPress: showAllQuests,
             }}
           />
         }
@@ -117,11 +114,3 @@ export function QuestListScreen(): ReactNode {
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(({ gutter, isCompact }) => ({
-  listHeader: {
-    paddingHorizontal: gutter,
-    paddingVertical: isCompact ? 2 : 0,
-    gap: isCompact ? SPACING.xs : SPACING.sm,
-  },
-}));

@@ -2,12 +2,16 @@ import { memo, type ReactNode } from 'react';
 import type { Quest } from '../../features/quests/quests';
 import type { QuestState } from '../../game/Requirement';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { Badge } from '../../ui/figures';
 import { HighlightedText } from '../../ui/HighlightedText';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { Checkbox } from '../../ui/toggles';
 import { describeQuest } from './describeQuest';
+
+const STARTED_BADGE = { label: 'Started', color: 'accent' } as const;
+const READY_BADGE = { label: 'Ready', color: 'positive' } as const;
 
 interface QuestRowProps {
   quest: Quest;
@@ -25,7 +29,9 @@ export const QuestRow = memo(function QuestRow({
   onChangeState,
 }: QuestRowProps): ReactNode {
   const { navigateToTool } = useToolHost();
+  const isTextCrowded = useIsTextCrowded();
   const isFinished = state === 'finished';
+  const badge = state === 'started' ? STARTED_BADGE : isDoable && READY_BADGE;
   return (
     <ListRow
       title={
@@ -33,14 +39,8 @@ export const QuestRow = memo(function QuestRow({
           <HighlightedText text={quest.name} query={query} />
         </Text>
       }
-      subtitle={describeQuest(quest)}
-      trailing={
-        state === 'started' ? (
-          <Badge label="Started" color="accent" />
-        ) : (
-          isDoable && <Badge label="Ready" color="positive" />
-        )
-      }
+      subtitle={(badge && isTextCrowded ? `${badge.label} · ` : '') + describeQuest(quest)}
+      trailing={badge && !isTextCrowded && <Badge {...badge} />}
       accessory={
         <Checkbox
           label={`${quest.name} complete`}

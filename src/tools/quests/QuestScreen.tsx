@@ -53,32 +53,28 @@ export function QuestScreen({ quest, progress, initialTab }: QuestScreenProps): 
   const tabs = progress && (
     <SegmentedControl options={TAB_OPTIONS} selectedValue={tab} onSelect={selectTab} />
   );
+  if (progress && tab === 'guide') {
+    return (
+      <GuideTab quest={quest} progress={progress} isFinished={state === 'finished'} tabs={tabs} />
+    );
+  }
   return (
     <Screen header={tabs}>
-      {progress && tab === 'guide' ? (
-        <GuideTab quest={quest} progress={progress} isFinished={state === 'finished'} />
-      ) : (
-        <ScrollBody>
-          <QuestSummary
-            quest={quest}
-            account={account}
-            progress={progress}
-            onOpenGuide={openGuide}
+      <ScrollBody>
+        <QuestSummary quest={quest} account={account} progress={progress} onOpenGuide={openGuide} />
+        {progress === null && <WikiButton articleTitle={quest.wikiTitle} />}
+        <QuestFacts quest={quest} account={account} />
+        {progress !== null && <WikiButton articleTitle={quest.wikiTitle} />}
+        {state === 'started' && (
+          <Button
+            variant="text"
+            label="Mark as not started"
+            onPress={() => setQuestState(quest.id, null)}
           />
-          {progress === null && <WikiButton articleTitle={quest.wikiTitle} />}
-          <QuestFacts quest={quest} account={account} />
-          {progress !== null && <WikiButton articleTitle={quest.wikiTitle} />}
-          {state === 'started' && (
-            <Button
-              variant="text"
-              label="Mark as not started"
-              onPress={() => setQuestState(quest.id, null)}
-            />
-          )}
-          <PlayerPicker />
-          <GuideCredit />
-        </ScrollBody>
-      )}
+        )}
+        <PlayerPicker />
+        <GuideCredit />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -21,7 +21,10 @@ export function QuestStart({ start: { name, area, worldPoint } }: Pick<Quest, 's
           accessory={<MapPinButton point={worldPoint} label={name} />}
         />
         {worldPoint && (
-          <MapPreview markers={[{ point: worldPoint }]} style={{ height: isCompact ? 110 : 180 }} />
+          <MapPreview
+            markers={[{ point: worldPoint }]}
+            style={{ height: isCompact ? 110 : 180, borderRadius: 0 }}
+          />
         )}
       </Card>
     </>

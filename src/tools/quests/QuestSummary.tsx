@@ -9,7 +9,7 @@ import { STATUS_APPEARANCES } from '../../features/requirements/StatusLabel';
 import { evaluateAllRequirements, type Account } from '../../game/evaluateRequirement';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { CheckboxMark } from '../../ui/toggles';
@@ -48,9 +48,10 @@ export function QuestSummary({
     ({ parentId }) => parentId === quest.id,
   );
   const unstartedLabel = isFinished ? 'Read guide' : 'Start guide';
+  const Container = isCompact ? View : Card;
 
   return (
-    <>
+    <Container style={styles.summary}>
       <View>
         {!isCompact && (
           <Text role="heading" variant="title">
@@ -95,11 +96,12 @@ export function QuestSummary({
           }
         />
       )}
-    </>
+    </Container>
   );
 }
 
-const useStyles = createStylesHook(({ colors, touchSize, isCompact }) => ({
+const useStyles = createStylesHook(({ colors, gap, touchSize, isCompact }) => ({
+  summary: { gap },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },
   completeButton: {

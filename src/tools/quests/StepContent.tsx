@@ -5,6 +5,14 @@ import { formatItem } from '../../features/requirements/ListedItem';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
+const MAX_INLINE_OPTION_COUNT = 3;
+
+/** A long list gets one line per option, so that the player can find the one on screen. */
+function formatDialogueOptions(options: readonly string[]): string {
+  const separator = options.length > MAX_INLINE_OPTION_COUNT ? '\n' : ' · ';
+  return options.map((option) => `“${option}”`).join(separator);
+}
+
 /** A muted label followed by its text, such as "Bring Pot, Grain". It renders nothing without text. */
 export function LabelledLine({ label, text }: { label: string; text: string }): ReactNode {
   if (text === '') return null;
@@ -29,7 +37,7 @@ export function StepContent({
   return (
     <View style={styles.content}>
       <Text variant={isCurrent ? 'strong' : 'body'}>{text}</Text>
-      <LabelledLine label="Say" text={dialogueOptions.map((option) => `“${option}”`).join(' · ')} />
+      <LabelledLine label="Say" text={formatDialogueOptions(dialogueOptions)} />
       <LabelledLine label="Items" text={items.map(formatItem).join(', ')} />
       {details.map((detail, index) => (
         <Row key={index} gap={6} style={styles.detail}>

@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { SPACING } from '../../ui/theme';
+import { formatStripTitle } from './formatStripTitle';
 import { getLaterItems } from './guideRoute';
 import { questsToolState } from './questsToolState';
 import { LabelledLine, StepContent } from './StepContent';
@@ -28,16 +29,6 @@ const CHROME_HEIGHT = 40 + PROGRESS_BAR_HEIGHT;
 const MIN_TEXT_HEIGHT = 88;
 const MAX_TEXT_HEIGHT = 132;
 const MAX_EXPANDED_TEXT_HEIGHT = 290;
-/** The title bar's buttons and the step number. */
-const TITLE_RESERVED_WIDTH = 245;
-const TITLE_CHARACTER_WIDTH = 6.7;
-
-/** Shortens a name that would push the step number out of the title bar. */
-function getTitleName({ name }: Quest, windowWidth: number): string {
-  const maxLength = Math.floor((windowWidth - TITLE_RESERVED_WIDTH) / TITLE_CHARACTER_WIDTH);
-  const ownName = name.split(' - ').at(-1) ?? name;
-  return ownName.length <= maxLength ? ownName : `${ownName.slice(0, maxLength - 1).trim()}…`;
-}
 
 interface StepStripProps {
   quest: Quest;
@@ -53,7 +44,7 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
   const [textHeight, setTextHeight] = useState(0);
   const maxTextHeight = isStripExpanded ? MAX_EXPANDED_TEXT_HEIGHT : MAX_TEXT_HEIGHT;
   useToolHeader({
-    title: `${getTitleName(quest, contentSize.width)} · ${stepIndex + 1} of ${steps.length}`,
+    title: formatStripTitle(quest.name, `${stepIndex + 1} of ${steps.length}`, contentSize.width),
     windowSize: {
       width: STRIP_WIDTH,
       height: CHROME_HEIGHT + clamp(Math.ceil(textHeight), MIN_TEXT_HEIGHT, maxTextHeight),

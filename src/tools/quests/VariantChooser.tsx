@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
+import { ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import type { GuideProgress } from './useGuideProgress';
 
 export function VariantChooser({ progress }: { progress: GuideProgress }): ReactNode {
   return (
-    <>
+    <ScrollBody>
       <Text role="heading" variant="title">
         Which route are you taking?
       </Text>
@@ -20,6 +21,6 @@ export function VariantChooser({ progress }: { progress: GuideProgress }): React
       <Text variant="small" color="textMuted">
         You can change it later, at the top of the full guide.
       </Text>
-    </>
+    </ScrollBody>
   );
 }

@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ItemIcon } from '../../features/icons/ItemIcon';
 import { SkillIcon } from '../../features/icons/SkillIcon';
+import { FigureRow } from '../../features/skills/FigureRow';
 import { formatNumber } from '../../game/quantity';
 import { applyAlpha } from '../../ui/colors';
-import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import type { ActionRowData } from './actionRows';
@@ -20,7 +20,7 @@ export const ActionRow = memo(function ActionRow({
   const textColor = isLocked ? 'textMuted' : 'text';
   return (
     <View accessible style={isPinned && styles.pinnedRow}>
-      <ListRow
+      <FigureRow
         leading={
           <View style={isLocked && styles.lockedIcon}>
             {action.itemId === undefined ? (
@@ -36,11 +36,8 @@ export const ActionRow = memo(function ActionRow({
           </Text>
         }
         subtitle={`${isLocked ? 'Needs level' : 'Level'} ${action.level} · ${formatNumber(xpPerAction, 2)} XP`}
-        trailing={
-          <Text variant="strong" color={isLocked ? 'textMuted' : 'accent'}>
-            {actionCount === null ? formatNumber(null) : `× ${formatNumber(actionCount)}`}
-          </Text>
-        }
+        figure={actionCount === null ? formatNumber(null) : `× ${formatNumber(actionCount)}`}
+        figureColor={isLocked ? 'textMuted' : 'accent'}
       />
     </View>
   );

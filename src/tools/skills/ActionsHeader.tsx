@@ -10,7 +10,7 @@ import { Fill, Row } from '../../ui/layout';
 import { SearchField } from '../../ui/SearchField';
 import { useTheme } from '../../ui/theme';
 import { SkillTabs } from './SkillTabs';
-import { skillsToolState } from './skillsToolState';
+import { actionQueriesState, skillsToolState } from './skillsToolState';
 
 const ONE_ROW_MIN_WIDTH = 600;
 
@@ -19,14 +19,15 @@ export function ActionsHeader({ skillId }: { skillId: SkillId }): ReactNode {
   const { isCompact } = useTheme();
   const { contentSize } = useToolHost();
   const [state, setState] = useToolState(skillsToolState);
-  const { queries, activeBonusIds, isFreeOnly, isAvailableOnly, areOptionsOpen } = state;
+  const [queries, setQueries] = useToolState(actionQueriesState);
+  const { activeBonusIds, isFreeOnly, isAvailableOnly, areOptionsOpen } = state;
   const query = queries[skillId] ?? '';
   const searchField = (
     <SearchField
       label={`Search ${getSkillName(skillId)}`}
       value={query}
       maxLength={MAX_QUERY_LENGTH}
-      onChangeText={(text) => setState({ queries: { ...queries, [skillId]: text } })}
+      onChangeText={(text) => setQueries({ [skillId]: text })}
     />
   );
 

@@ -1,6 +1,5 @@
 import searchIcon from '@iconify-icons/lucide/search-x';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NumberForm } from '../../features/numberEntry/NumberForm';
 import { RateField } from '../../features/numberEntry/RateField';
@@ -16,11 +15,10 @@ import { Screen } from '../../ui/Screen';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { ActionFilters } from './ActionFilters';
 import { ActionRow } from './ActionRow';
-import type { ActionRowData } from './actionRows';
 import { ActionsHeader } from './ActionsHeader';
 import { formatActionCount } from './formatActionCount';
 import { GoalLine, GoalSummary } from './GoalSummary';
-import { skillsToolState } from './skillsToolState';
+import { actionQueriesState, skillsToolState } from './skillsToolState';
 import { useActionRows } from './useActionRows';
 
 const CUSTOM_XP_RANGE = { min: 0.01, max: MAX_XP };
@@ -34,17 +32,21 @@ interface ActionsTabProps {
 export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
-  const [{ areOptionsOpen, isCustomXpShown, queries }, setState] = useToolState(skillsToolState);
+  const [{ areOptionsOpen, isCustomXpShown }, setState] = useToolState(skillsToolState);
+  const [queries, setQueries] = useToolState(actionQueriesState);
+  const query = queries[skillId]?.trim() ?? '';
   const rows = useActionRows(skillId, goal, pinnedActionId);
   const customXpInput = useDraftInput(`custom/${skillId}`, 'Custom XP each', CUSTOM_XP_RANGE);
   const customCount = formatActionCount(goal.remainingXp, customXpInput.value);
   const customAnswer = isCustomXpShown ? `\nActions needed: ${customCount}` : '';
 
   // Search results need the room, above all while the keyboard is open.
-  const isGoalCollapsed = isCompact ? areOptionsOpen : Boolean(queries[skillId]?.trim());
+  const isGoalCollapsed = isCompact ? areOptionsOpen : query !== '';
 
-  const listRef = useRef<FlashListRef<ActionRowData>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [queries, areOptionsOpen]);
+  function showAllActions(): void {
+    setQueries({ [skillId]: '' });
+    setState({ isFreeOnly: false, isAvailableOnly: false });
+  }
 
   const listHeader = (
     <View style={styles.header}>
@@ -68,15 +70,7 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
     <EmptyState
       icon={searchIcon}
       title="No matching actions"
-      action={{
-        label: 'Show all actions',
-        onPress: () =>
-          setState({
-            queries: { ...queries, [skillId]: '' },
-            isFreeOnly: false,
-            isAvailableOnly: false,
-          }),
-      }}
+      action={{ label: 'Show all actions', onPress: showAllActions }}
     />
   );
 
@@ -87,7 +81,7 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
     >
       <Screen header={<ActionsHeader skillId={skillId} />}>
         <ListBody
-          ref={listRef}
+          scrollResetKey={`${areOptionsOpen}/${query}`}
           data={rows}
           keyExtractor={({ action }) => action.id}
           renderItem={({ item }) => (

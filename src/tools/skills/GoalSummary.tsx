@@ -6,10 +6,10 @@ import { describeXpGoal } from '../../features/skills/xpGoal';
 import { XpGoalCard } from '../../features/skills/XpGoalCard';
 import { XpGoalFields } from '../../features/skills/XpGoalFields';
 import type { SkillId } from '../../game/skills';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 
 export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
   return (
@@ -24,7 +24,7 @@ export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
   );
 }
 
-/** The goal's figure and fields. A window has room for one line in place of the card. */
+/** The goal's figure and fields. A window or a landscape screen gets one line in place of the card. */
 export function GoalSummary({
   skillId,
   goal,
@@ -32,12 +32,14 @@ export function GoalSummary({
   skillId: SkillId;
   goal: EditableXpGoal;
 }): ReactNode {
-  const { isCompact } = useTheme();
+  const isTallScreen = useIsTallScreen();
   return (
     <>
-      {!isCompact && <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />}
+      {isTallScreen && (
+        <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />
+      )}
       <XpGoalFields goal={goal} />
-      {isCompact && <GoalLine goal={goal} />}
+      {!isTallScreen && <GoalLine goal={goal} />}
     </>
   );
 }

@@ -45,10 +45,15 @@ export function SkillChooser({ isSkillUnknown }: { isSkillUnknown: boolean }): R
                       color={level ? 'textMuted' : 'text'}
                       numberOfLines={1}
                       adjustsFontSizeToFit
+                      maxFontSizeMultiplier={1.6}
                     >
                       {getSkillName(skillId)}
                     </Text>
-                    {level && <Text variant="figure">{level}</Text>}
+                    {level && (
+                      <Text variant="figure" maxFontSizeMultiplier={1.4}>
+                        {level}
+                      </Text>
+                    )}
                   </Fill>
                 )}
               </Touchable>

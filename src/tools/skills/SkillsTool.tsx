@@ -6,10 +6,11 @@ import { XP_PER_HITPOINT } from '../../game/killXp';
 import { getSkillName, isSkillId, type SkillId } from '../../game/skills';
 import type { ToolProps } from '../../host/toolRoutes';
 import { useToolHeader } from '../../host/useToolHeader';
+import { useSingleton } from '../../services/runtime';
 import { ActionsTab } from './ActionsTab';
 import { KillsTab } from './KillsTab';
 import { SkillChooser } from './SkillChooser';
-import { skillsToolState } from './skillsToolState';
+import { actionQueriesState, skillsToolState } from './skillsToolState';
 import { TableTab } from './TableTab';
 
 function SkillCalculator({
@@ -17,6 +18,7 @@ function SkillCalculator({
   params,
 }: ToolProps<'skills'> & { skillId: SkillId }): ReactNode {
   const [{ tab }, setState] = useToolState(skillsToolState);
+  const { setState: setQueries } = useSingleton(actionQueriesState);
   const goal = useXpGoal(skillId, parseTargetLevel(params.targetLevel));
   const xpPerHitpoint = XP_PER_HITPOINT[skillId];
   useToolHeader({ title: getSkillName(skillId) });
@@ -24,8 +26,9 @@ function SkillCalculator({
   // A link to a target or an action must show it, whichever tab and query were left behind.
   useLayoutEffect(() => {
     if (params.targetLevel === undefined && params.actionId === undefined) return;
-    setState(({ queries }) => ({ tab: 'actions', queries: { ...queries, [skillId]: '' } }));
-  }, [skillId, params.targetLevel, params.actionId, setState]);
+    setState({ tab: 'actions' });
+    setQueries({ [skillId]: '' });
+  }, [skillId, params.targetLevel, params.actionId, setState, setQueries]);
 
   if (tab === 'table') return <TableTab currentXp={goal.current.xp} />;
   if (xpPerHitpoint !== undefined) {

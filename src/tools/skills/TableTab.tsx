@@ -4,6 +4,7 @@ import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
 import { getLevelForXp, getXpForLevel, MAX_LEVEL, MAX_VIRTUAL_LEVEL } from '../../game/experience';
 import { formatNumber } from '../../game/quantity';
+import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { applyAlpha } from '../../ui/colors';
 import { Chip } from '../../ui/Chip';
 import { Fill, Row } from '../../ui/layout';
@@ -16,6 +17,8 @@ import { skillsToolState } from './skillsToolState';
 
 const VIRTUAL_LEVELS = Array.from({ length: MAX_VIRTUAL_LEVEL }, (_, index) => index + 1);
 const REAL_LEVELS = VIRTUAL_LEVELS.slice(0, MAX_LEVEL);
+/** Four columns of up to eleven characters must fit on one line. */
+const MAX_TABLE_FONT_SCALE = 1.2;
 const COLUMN_TITLES = ['Level', 'XP', 'Difference', 'To go'];
 
 function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): ReactNode {
@@ -29,6 +32,7 @@ function TableCells({ cells, ...textProps }: TextProps & { cells: string[] }): R
           align={index === 0 ? 'left' : 'right'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           style={index === 0 ? styles.levelCell : styles.xpCell}
         >
           {cell}
@@ -63,19 +67,26 @@ const LevelRow = memo(function LevelRow(props: {
 
 export function TableTab({ currentXp }: { currentXp: number | null }): ReactNode {
   const [{ areVirtualLevelsShown }, setState] = useToolState(skillsToolState);
+  const isTextCrowded = useIsTextCrowded();
   const levels = areVirtualLevelsShown ? VIRTUAL_LEVELS : REAL_LEVELS;
   const currentLevel = currentXp === null ? 0 : Math.min(getLevelForXp(currentXp), levels.length);
+  const virtualLevelsChip = (
+    <Chip
+      label="Virtual levels"
+      isSelected={areVirtualLevelsShown}
+      onPress={() => setState({ areVirtualLevelsShown: !areVirtualLevelsShown })}
+    />
+  );
   const header = (
-    <Row>
-      <Fill>
-        <SkillTabs />
-      </Fill>
-      <Chip
-        label="Virtual levels"
-        isSelected={areVirtualLevelsShown}
-        onPress={() => setState({ areVirtualLevelsShown: !areVirtualLevelsShown })}
-      />
-    </Row>
+    <>
+      <Row>
+        <Fill>
+          <SkillTabs />
+        </Fill>
+        {!isTextCrowded && virtualLevelsChip}
+      </Row>
+      {isTextCrowded && <Row>{virtualLevelsChip}</Row>}
+    </>
   );
   return (
     <Screen header={header}>

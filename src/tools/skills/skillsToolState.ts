@@ -3,7 +3,6 @@ import type { SkillId } from '../../game/skills';
 
 interface SkillsToolState {
   tab: 'actions' | 'table';
-  queries: Partial<Record<SkillId, string>>;
   activeBonusIds: Partial<Record<SkillId, string[]>>;
   isFreeOnly: boolean;
   isAvailableOnly: boolean;
@@ -15,7 +14,6 @@ interface SkillsToolState {
 
 export const skillsToolState = defineToolState<SkillsToolState>({
   tab: 'actions',
-  queries: {},
   activeBonusIds: {},
   isFreeOnly: false,
   isAvailableOnly: false,
@@ -23,3 +21,6 @@ export const skillsToolState = defineToolState<SkillsToolState>({
   areOptionsOpen: false,
   areVirtualLevelsShown: false,
 });
+
+/** Each skill's search text. It is apart so that a keystroke does not re-render the filters. */
+export const actionQueriesState = defineToolState<Partial<Record<SkillId, string>>>({});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useContent } from '../../features/content/content';
 import { createTextSearch } from '../../features/search/textSearch';
 import { skillActionsContent } from '../../features/skills/skillActions';
@@ -6,7 +6,7 @@ import type { XpGoal } from '../../features/skills/xpGoal';
 import { useToolState } from '../../features/storage/toolState';
 import type { SkillId } from '../../game/skills';
 import { getActionRows, sortActions, type ActionRowData } from './actionRows';
-import { skillsToolState } from './skillsToolState';
+import { actionQueriesState, skillsToolState } from './skillsToolState';
 
 /**
  * The rows of the Actions tab. Without a query, they have the order of `sortActions`, and
@@ -18,7 +18,8 @@ export function useActionRows(
   pinnedActionId: string | undefined,
 ): ActionRowData[] {
   const { records, bonuses } = useContent(skillActionsContent);
-  const [{ queries, activeBonusIds, isFreeOnly, isAvailableOnly }] = useToolState(skillsToolState);
+  const [queries] = useToolState(actionQueriesState);
+  const [{ activeBonusIds, isFreeOnly, isAvailableOnly }] = useToolState(skillsToolState);
   const query = queries[skillId]?.trim() ?? '';
   const bonusIds = activeBonusIds[skillId];
   const currentLevel = current.levelInput.value;
@@ -31,6 +32,8 @@ export function useActionRows(
     () => createTextSearch(actions, ({ name }) => ({ name })),
     [actions],
   );
+
+  useEffect(() => void searchActions.warmUp(), [searchActions]);
 
   return useMemo(() => {
     const activeBonuses = bonuses.filter(({ id }) => bonusIds?.includes(id));

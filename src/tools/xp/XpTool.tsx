@@ -46,7 +46,7 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
   }
 
   const skillRow = (
-    <Row style={{ justifyContent: 'space-between' }}>
+    <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
       <Picker
         label="Skill"
         options={ALPHABETICAL_SKILL_IDS.map((id) => ({

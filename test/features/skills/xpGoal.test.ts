@@ -42,3 +42,11 @@ test.each([undefined, '', '0', '127', '7.5', 'abc'])(
     expect(parseTargetLevel(text)).toBeUndefined();
   },
 );
+
+test('progress to the next level counts from the current level', () => {
+  expect(createGoal(225).fraction).toBe(0.5);
+});
+
+test('progress to a later level counts from 0 XP', () => {
+  expect(createGoal(225, { 'Target XP': '900' }).fraction).toBe(0.25);
+});

@@ -5,6 +5,7 @@ import { getCollection } from '../../../src/features/storage/collection';
 import type { Runtime } from '../../../src/services/runtime';
 import { createPlayerOptions } from '../../support/gameAccounts';
 import { pressControl } from '../../support/pressControls';
+import { renderApp } from '../../support/renderApp';
 import { renderWindow } from '../../support/renderWindow';
 
 function getRoute(questId: string, view?: string) {
@@ -27,12 +28,39 @@ describe('the list', () => {
     expect(screen.getByText('1 of 357 quest points')).toBeOnTheScreen();
   });
 
+  test('"Show all quests" clears the search', async () => {
+    await renderWindow({ toolId: 'quests' });
+    await fireEvent.changeText(screen.getByLabelText('Search quests'), 'zqzq');
+
+    await pressControl('button', 'Show all quests');
+
+    expect(await screen.findByText("Cook's Assistant")).toBeOnTheScreen();
+  });
+
   test('a search without matches shows the empty state', async () => {
     await renderWindow({ toolId: 'quests' });
 
     await fireEvent.changeText(screen.getByLabelText('Search quests'), 'שלום 🐉 <b>zq');
 
     expect(await screen.findByText('No matching quests')).toBeOnTheScreen();
+  });
+});
+
+describe('the full guide', () => {
+  const guidePath = '/tools/quests?questId=cooks-assistant&view=steps';
+
+  test('Next advances one step', async () => {
+    await renderApp(guidePath);
+
+    await pressControl('button', 'Next');
+
+    expect(screen.getByText(/^2 of \d+$/)).toBeOnTheScreen();
+  });
+
+  test('Previous is disabled on the first step', async () => {
+    await renderApp(guidePath);
+
+    expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
   });
 });
 

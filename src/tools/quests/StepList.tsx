@@ -1,0 +1,64 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type RefObject } from 'react';
+import { Row } from '../../ui/layout';
+import { ListBody } from '../../ui/ListBody';
+import { Picker } from '../../ui/Picker';
+import { createStylesHook } from '../../ui/theme';
+import { GuideCredit } from './GuideCredit';
+import type { RouteStep } from './guideRoute';
+import { GuideStepRow } from './GuideStepRow';
+import type { GuideProgress } from './useGuideProgress';
+
+interface StepListProps {
+  progress: GuideProgress;
+  onPressStep: (stepIndex: number) => void;
+  listRef: RefObject<FlashListRef<RouteStep> | null>;
+}
+
+/** Every step of the chosen route. The list starts at the current step. */
+export function StepList({ progress, onPressStep, listRef }: StepListProps): ReactNode {
+  const { steps, stepIndex, variants, variant, selectVariant } = progress;
+  const styles = useStyles();
+  const [initialStepIndex] = useState(stepIndex);
+
+  // `initialScrollIndex` estimates the heights of the earlier rows; `scrollToIndex` measures them.
+  function correctInitialScroll(): void {
+    if (initialStepIndex > 0) void listRef.current?.scrollToIndex({ index: initialStepIndex });
+  }
+
+  const routePicker = variant !== undefined && (
+    <Row style={styles.gutter}>
+      <Picker
+        label="Route"
+        options={variants.map((name) => ({ value: name, label: name }))}
+        selectedValue={variant}
+        onSelect={selectVariant}
+      />
+    </Row>
+  );
+  return (
+    <ListBody
+      ref={listRef}
+      data={steps}
+      initialScrollIndex={initialStepIndex > 0 ? initialStepIndex : undefined}
+      onLoad={correctInitialScroll}
+      keyExtractor={({ step }) => step.id}
+      renderItem={({ item, index }) => (
+        <GuideStepRow
+          routeStep={item}
+          index={index}
+          currentIndex={stepIndex}
+          onPress={() => onPressStep(index)}
+        />
+      )}
+      ListHeaderComponent={routePicker || null}
+      ListFooterComponent={<GuideCredit />}
+      ListFooterComponentStyle={styles.credit}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ gutter }) => ({
+  gutter: { paddingHorizontal: gutter },
+  credit: { padding: gutter },
+}));
