@@ -1,6 +1,6 @@
 import type { Runtime } from '../../services/runtime';
 import { getCollection, serializeRecord, type StoredRecord } from '../storage/collection';
-import type { BackupCollection, BackupRecord } from './backupFormat';
+import type { BackupCollection } from './backupFormat';
 import type { Backup } from './readBackup';
 
 export type MergeOutcome = 'added' | 'updated' | 'keptBoth' | 'unchanged';
@@ -20,21 +20,22 @@ interface Merge {
 }
 
 function mergeRecord(
-  { isConflict }: BackupCollection,
+  collection: BackupCollection,
   localRecords: LocalRecords,
-  imported: BackupRecord,
+  imported: StoredRecord<unknown>,
 ): Merge {
   const local = localRecords.get(imported.id);
   if (local === undefined) return { outcome: 'added', recordsToWrite: [imported] };
 
   const isImportedNewer = imported.updatedAtMs > local.updatedAtMs;
-  if (isConflict?.(local.value as never, imported.value as never)) {
+  if (collection.isConflict?.(local.value as never, imported.value as never)) {
     const older = isImportedNewer ? local : imported;
-    // The copy's id derives from the older version, so a second import adds no second copy.
+    // The copy's id derives from the older version, so a second import adds no second copy. The copy
+    // is merged too, because a record with that id may exist and hold another text.
     const copy = { ...older, id: `${older.id}-${older.updatedAtMs}` };
-    if (!isImportedNewer && localRecords.has(copy.id))
-      return { outcome: 'unchanged', recordsToWrite: [] };
-    return { outcome: 'keptBoth', recordsToWrite: isImportedNewer ? [copy, imported] : [copy] };
+    const { recordsToWrite } = mergeRecord(collection, localRecords, copy);
+    if (isImportedNewer) recordsToWrite.push(imported);
+    return { outcome: recordsToWrite.length > 0 ? 'keptBoth' : 'unchanged', recordsToWrite };
   }
   const isChanged =
     isImportedNewer && JSON.stringify(local.value) !== JSON.stringify(imported.value);
@@ -58,6 +59,7 @@ export function planImport(runtime: Runtime, backup: Backup): ImportPlan {
       const counts = plan.counts.get(label) ?? { added: 0, updated: 0, keptBoth: 0, unchanged: 0 };
       plan.counts.set(label, { ...counts, [outcome]: counts[outcome] + 1 });
       for (const { id, updatedAtMs, value } of recordsToWrite) {
+        localRecords.set(id, { id, updatedAtMs, value });
         plan.writes.push([
           `${definition.name}/${id}`,
           serializeRecord(definition.version, updatedAtMs, value),

@@ -26,12 +26,17 @@ export function readDocument<Value>(
   return getCollection(runtime, definition).get(DOCUMENT_ID) ?? definition.defaultValue;
 }
 
-/** Merges `changes` into the document. Returns false when the write failed. */
+/**
+ * Merges `changes` into the document. Returns false when the write failed. An update that changes
+ * nothing is skipped, because its new time would outrank a newer backup.
+ */
 export function updateDocument<Value>(
   runtime: Runtime,
   definition: DocumentDefinition<Value>,
   changes: Partial<Value>,
 ): boolean {
-  const value = { ...readDocument(runtime, definition), ...changes };
+  const previousValue = readDocument(runtime, definition);
+  const value = { ...previousValue, ...changes };
+  if (JSON.stringify(value) === JSON.stringify(previousValue)) return true;
   return getCollection(runtime, definition).put(DOCUMENT_ID, value);
 }

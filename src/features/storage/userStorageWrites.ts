@@ -3,11 +3,7 @@ import { createStorageStatus } from './storageStatus';
 
 export const RECOVERY_KEY_PREFIX = 'recovery/';
 
-/**
- * Writes `text` to user storage, or removes `key` when `text` is null. A failed write is kept for
- * `retryPendingWrites` and shown by `StorageBanner`. Returns whether the write succeeded.
- */
-export function writeUserValue(runtime: Runtime, key: string, text: string | null): boolean {
+function attemptWrite(runtime: Runtime, key: string, text: string | null): boolean {
   const { userStorage } = runtime.services;
   const status = runtime.getSingleton(createStorageStatus);
   const pendingWrites = new Map(status.getState().pendingWrites);
@@ -22,9 +18,19 @@ export function writeUserValue(runtime: Runtime, key: string, text: string | nul
   return true;
 }
 
+/**
+ * Writes `text` to user storage, or removes `key` when `text` is null. A failed write is shown by
+ * `StorageBanner`, and retried after the next successful one. Returns whether the write succeeded.
+ */
+export function writeUserValue(runtime: Runtime, key: string, text: string | null): boolean {
+  const isSaved = attemptWrite(runtime, key, text);
+  if (isSaved) retryPendingWrites(runtime);
+  return isSaved;
+}
+
 export function retryPendingWrites(runtime: Runtime): void {
   for (const [key, text] of runtime.getSingleton(createStorageStatus).getState().pendingWrites) {
-    writeUserValue(runtime, key, text);
+    attemptWrite(runtime, key, text);
   }
 }
 

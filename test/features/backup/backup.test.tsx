@@ -5,6 +5,7 @@ import { importBackup } from '../../../src/features/backup/importBackup';
 import { readBackup } from '../../../src/features/backup/readBackup';
 import { proStatusDocument } from '../../../src/features/entitlement/proStatus';
 import { notesCollection } from '../../../src/features/notes/notesCollection';
+import { settingsDocument } from '../../../src/features/settings/settings';
 import { getCollection } from '../../../src/features/storage/collection';
 import { updateDocument } from '../../../src/features/storage/document';
 import { todosCollection } from '../../../src/features/todos/todoCollections';
@@ -20,6 +21,8 @@ const TODO = {
   order: 0,
   createdAtMs: 1,
 };
+
+const SETTINGS = { ...settingsDocument.defaultValue, defaultPlayer: 'Oak Tree' };
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -99,6 +102,47 @@ describe('an import', () => {
       expect(listValues(phone, notesCollection, 'body')).toEqual(['imported', 'local']);
     },
   );
+
+  test('keeps a second differing version of a note that has the same time', async () => {
+    const phone = createPhone({ noteBody: 'local' });
+
+    await importFile(phone, exportText(createPhone({ noteBody: 'first' })));
+    await importFile(phone, exportText(createPhone({ noteBody: 'second' })));
+
+    expect(listValues(phone, notesCollection, 'body')).toEqual(['first', 'local', 'second']);
+  });
+
+  test.each([
+    ['before', (records) => records.reverse()],
+    ['after', (records) => records],
+  ])('keeps an edited copy of a note, listed %s that note', async (_description, orderRecords) => {
+    const phone = createPhone({ noteBody: 'older' });
+    const tablet = createPhone({ noteBody: 'newer', timeMs: 2000 });
+    await importFile(tablet, exportText(phone));
+    const editedCopy = { title: 'Gear', body: 'edited', createdAtMs: 1 };
+    putAt(tablet, notesCollection, 'n-1000', editedCopy, 3000);
+    const file = JSON.parse(exportText(tablet));
+    orderRecords(file.collections.notes);
+
+    await importFile(phone, JSON.stringify(file));
+
+    expect(listValues(phone, notesCollection, 'body')).toEqual(['edited', 'newer', 'older']);
+  });
+
+  test('takes the settings of a newer backup after an older backup was imported', async () => {
+    const exportSettings = (changes, timeMs) => {
+      const source = createPhone();
+      putAt(source, settingsDocument, 'default', { ...SETTINGS, ...changes }, timeMs);
+      return exportText(source);
+    };
+    const texts = [exportSettings({ theme: 'dark' }, 1), exportSettings({ theme: 'light' }, 2)];
+    jest.restoreAllMocks();
+    const phone = createPhone();
+
+    for (const text of texts) await importFile(phone, text);
+
+    expect(listValues(phone, settingsDocument, 'theme')).toEqual(['light']);
+  });
 
   test('changes nothing when a later write fails', async () => {
     const phone = createPhone();

@@ -74,6 +74,15 @@ describe('a failed write', () => {
     expect(collection.get('a')).toEqual({ text: 'unsaved' });
   });
 
+  test('is saved with the next write that succeeds', () => {
+    const runtime = writeToFullStorage();
+    runtime.services.userStorage.isFull = false;
+
+    getCollection(runtime, memos).put('b', { text: 'later' });
+
+    expect(readAfterRestart(runtime)).toEqual({ a: 'unsaved', b: 'later' });
+  });
+
   test('is saved by a retry', () => {
     const runtime = writeToFullStorage();
     runtime.services.userStorage.isFull = false;
