@@ -57,6 +57,8 @@ test.each([
   ['an older version', { version: 0 }],
   ['an unknown schema', { schemaVersion: 2 }],
   ['no records', { records: null }],
+  ['an empty list of records', { records: [] }],
+  ['a record that is null', { records: [null] }],
 ])('a file with %s leaves the current content in use', async (_description, changes) => {
   const runtime = await publishFile({ ...UPDATE, ...changes });
   await refreshContent(runtime);
@@ -71,12 +73,15 @@ test('a download that differs from its digest leaves the current content in use'
   expectBundledContent(runtime);
 });
 
-test('a stored download that was damaged falls back to the bundled file', async () => {
-  const runtime = await publishFile(UPDATE);
-  await refreshContent(runtime);
-  runtime.services.contentStorage.set(`${NAME}@1@1000`, '{"records": [');
-  expectBundledContent(runtime);
-});
+test.each(['{"records": [', '{}'])(
+  'a stored download that was damaged to %s falls back to the bundled file',
+  async (text) => {
+    const runtime = await publishFile(UPDATE);
+    await refreshContent(runtime);
+    runtime.services.contentStorage.set(`${NAME}@1@1000`, text);
+    expectBundledContent(runtime);
+  },
+);
 
 test('the manifest is requested at most once a day', async () => {
   const runtime = await publishFile(UPDATE);

@@ -9,6 +9,18 @@ export interface ContentFile<ContentRecord> {
   records: ContentRecord[];
 }
 
+/** Throws unless `text` is a JSON file whose `records` is a non-empty array of objects. */
+export function parseContentFile(text: string): ContentFile<unknown> {
+  const file = JSON.parse(text) as ContentFile<unknown>;
+  const { records } = file;
+  const isValid =
+    Array.isArray(records) &&
+    records.length > 0 &&
+    records.every((record) => typeof record === 'object' && record !== null);
+  if (!isValid) throw new TypeError('records must be a non-empty array of objects');
+  return file;
+}
+
 export function hasContent(runtime: Runtime, name: string): boolean {
   return Object.hasOwn(BUNDLED_CONTENT, name) || findDownload(runtime, name) !== null;
 }
@@ -17,7 +29,7 @@ function loadDownload(runtime: Runtime, name: string): unknown {
   const download = findDownload(runtime, name);
   if (download === null) return null;
   try {
-    return JSON.parse(runtime.services.contentStorage.getString(download.storageKey) ?? '');
+    return parseContentFile(runtime.services.contentStorage.getString(download.storageKey) ?? '');
   } catch {
     // The next refresh downloads the damaged file again.
     removeDownloads(runtime, name);

@@ -1,6 +1,6 @@
 import type { ContentManifestEntry } from '../../services/ContentApi';
 import type { Runtime } from '../../services/runtime';
-import type { ContentFile } from './content';
+import { parseContentFile } from './content';
 import { getCurrentVersion, getKnownSchemaVersion, saveDownload } from './contentDownloads';
 
 const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
@@ -13,12 +13,8 @@ async function updateFile(runtime: Runtime, entry: ContentManifestEntry): Promis
     throw new Error(`SHA-256 of content file "${entry.name}" differs from the manifest`);
   }
   const text = new TextDecoder().decode(bytes);
-  const { schemaVersion, version, records } = JSON.parse(text) as ContentFile<unknown>;
-  if (
-    schemaVersion !== entry.schemaVersion ||
-    version !== entry.version ||
-    !Array.isArray(records)
-  ) {
+  const { schemaVersion, version } = parseContentFile(text);
+  if (schemaVersion !== entry.schemaVersion || version !== entry.version) {
     throw new Error(`Header of content file "${entry.name}" differs from the manifest`);
   }
   saveDownload(runtime, entry, text);
