@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ToolHostContext, type ToolHost } from '../host/ToolHost';
 import type { DisplayArea } from '../services/OverlayService';
 import { useRuntime } from '../services/runtime';
@@ -36,10 +37,11 @@ export function WindowHost({ floatingWindow, displayArea }: WindowHostProps): Re
     [actions, width, height],
   );
 
+  const hasDialog = useStore(dialogStore, ({ dialog }) => dialog !== null);
   // Key input returns to the game when the focused field is hidden.
   useEffect(() => {
     void runtime.services.overlay.setWindowFocusable(id, false);
-  }, [runtime, id, isCollapsed, isSwitcherOpen]);
+  }, [runtime, id, isCollapsed, isSwitcherOpen, hasDialog]);
 
   return (
     <ToolHostContext value={host}>

@@ -2,7 +2,7 @@ import type { NotificationLabels } from '../services/OverlayService';
 import type { Runtime } from '../services/runtime';
 import { getOverlayStore } from './overlayStore';
 import { stopOverlay } from './windowActions';
-import { getWindowSpec } from './windowSpecs';
+import { getWindowSpecs } from './windowSpecs';
 
 const NOTIFICATION_LABELS: NotificationLabels = {
   channelName: 'Floating windows',
@@ -26,7 +26,7 @@ export function createNativeWindows(runtime: Runtime): NativeWindows {
     const hasWindows = windows.length > 0 || previousState.windows.length > 0;
     if (!hasChanged || !hasWindows || displayArea === null) return;
 
-    const specs = windows.map((floatingWindow) => getWindowSpec(floatingWindow, displayArea));
+    const specs = getWindowSpecs(windows, displayArea);
     latestResult = runtime.services.overlay.setWindows(specs, NOTIFICATION_LABELS).then(
       () => true,
       () => {

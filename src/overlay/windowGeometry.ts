@@ -7,6 +7,7 @@ export const RESIZE_HANDLE_SIZE = 24;
 export const BUBBLE_SIZE = 48;
 
 const EDGE_MARGIN = 8;
+const BUBBLE_STEP = BUBBLE_SIZE + EDGE_MARGIN;
 /** A step of one title bar keeps every title of a cascade visible. */
 const CASCADE_STEP = { x: 16, y: TITLE_BAR_HEIGHT };
 const CASCADE_LENGTH = 4;
@@ -35,7 +36,7 @@ export function getDefaultPlacement(size: Size, slotIndex: number, area: Display
       x: BUBBLE_SIZE + EDGE_MARGIN + cascadeIndex * CASCADE_STEP.x,
       y: top + cascadeIndex * CASCADE_STEP.y,
     },
-    bubble: { edge: 'left', y: top + slotIndex * (BUBBLE_SIZE + EDGE_MARGIN) },
+    bubble: { edge: 'left', y: top + slotIndex * BUBBLE_STEP },
   };
 }
 
@@ -50,13 +51,32 @@ export function clampBounds(bounds: WindowBounds, minSize: Size, area: DisplayAr
   };
 }
 
-export function getBubbleBounds({ edge, y }: BubblePosition, area: DisplayArea): WindowBounds {
+function getBubbleBounds({ edge, y }: BubblePosition, area: DisplayArea): WindowBounds {
   return {
     x: edge === 'left' ? 0 : area.width - BUBBLE_SIZE,
     y: clamp(y, 0, area.height - BUBBLE_SIZE),
     width: BUBBLE_SIZE,
     height: BUBBLE_SIZE,
   };
+}
+
+/** The bounds nearest to `position` that overlap none of `otherBubbles`, on its own edge if possible. */
+export function findFreeBubbleBounds(
+  position: BubblePosition,
+  otherBubbles: readonly WindowBounds[],
+  area: DisplayArea,
+): WindowBounds {
+  const yValues = [
+    position.y,
+    ...otherBubbles.flatMap(({ y }) => [y + BUBBLE_STEP, y - BUBBLE_STEP]),
+  ].sort((first, second) => Math.abs(first - position.y) - Math.abs(second - position.y));
+  const edges = [position.edge, position.edge === 'left' ? 'right' : 'left'] as const;
+  const freeBounds = edges
+    .flatMap((edge) => yValues.map((y) => getBubbleBounds({ edge, y }, area)))
+    .find(({ x, y }) =>
+      otherBubbles.every((other) => other.x !== x || Math.abs(other.y - y) >= BUBBLE_SIZE),
+    );
+  return freeBounds ?? getBubbleBounds(position, area);
 }
 
 /** Docks a dragged bubble at the nearer edge. */

@@ -59,11 +59,14 @@ export function popToToolRoot(runtime: Runtime, toolId: ToolId, targetToolId: To
   });
 }
 
-/** Puts `route` directly above its tool's first screen. A route without parameters resumes the tool. */
+/**
+ * Puts `route` directly above its tool's first screen. A route without parameters resumes the tool
+ * at its own last screen, without the screens of other tools that covered it.
+ */
 export function showRoute(runtime: Runtime, route: ToolRoute): void {
-  if (isRootRoute(route)) return;
-  updateStack(runtime, route.toolId, (stack) => [
-    ...stack.slice(0, 1),
-    createEntry(runtime, route),
-  ]);
+  updateStack(runtime, route.toolId, (stack) => {
+    if (!isRootRoute(route)) return [...stack.slice(0, 1), createEntry(runtime, route)];
+    const lastOwnIndex = stack.findLastIndex((entry) => entry.route.toolId === route.toolId);
+    return stack.slice(0, lastOwnIndex + 1);
+  });
 }

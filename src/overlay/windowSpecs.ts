@@ -6,7 +6,7 @@ import type { FloatingWindow, SavedWindow } from './overlayStore';
 import {
   BUBBLE_SIZE,
   clampBounds,
-  getBubbleBounds,
+  findFreeBubbleBounds,
   getDefaultPlacement,
   RESIZE_HANDLE_SIZE,
   TITLE_BAR_HEIGHT,
@@ -41,22 +41,22 @@ export function getExpandedBounds(floatingWindow: FloatingWindow, area: DisplayA
   return clampBounds(bounds, getMinSize(floatingWindow), area);
 }
 
-export function getWindowSpec(floatingWindow: FloatingWindow, area: DisplayArea): WindowSpec {
-  const { id, isCollapsed, hasCountdown } = floatingWindow;
-  if (isCollapsed) {
-    return {
-      id,
-      ...getBubbleBounds(getPlacement(floatingWindow, area).bubble, area),
-      minWidth: BUBBLE_SIZE,
-      minHeight: BUBBLE_SIZE,
-      dragHandleHeight: BUBBLE_SIZE,
-      resizeHandleSize: 0,
-      isIdle: !hasCountdown,
-    };
-  }
-  const minSize = getMinSize(floatingWindow);
+function getBubbleSpec({ id, hasCountdown }: FloatingWindow, bounds: WindowBounds): WindowSpec {
   return {
     id,
+    ...bounds,
+    minWidth: BUBBLE_SIZE,
+    minHeight: BUBBLE_SIZE,
+    dragHandleHeight: BUBBLE_SIZE,
+    resizeHandleSize: 0,
+    isIdle: !hasCountdown,
+  };
+}
+
+function getExpandedSpec(floatingWindow: FloatingWindow, area: DisplayArea): WindowSpec {
+  const minSize = getMinSize(floatingWindow);
+  return {
+    id: floatingWindow.id,
     ...getExpandedBounds(floatingWindow, area),
     minWidth: minSize.width,
     minHeight: minSize.height,
@@ -64,4 +64,18 @@ export function getWindowSpec(floatingWindow: FloatingWindow, area: DisplayArea)
     resizeHandleSize: RESIZE_HANDLE_SIZE,
     isIdle: false,
   };
+}
+
+/** A bubble that would cover an earlier one is displayed beside it; its placement stays as it is. */
+export function getWindowSpecs(
+  windows: readonly FloatingWindow[],
+  area: DisplayArea,
+): WindowSpec[] {
+  const bubbles: WindowBounds[] = [];
+  return windows.map((floatingWindow) => {
+    if (!floatingWindow.isCollapsed) return getExpandedSpec(floatingWindow, area);
+    const bounds = findFreeBubbleBounds(getPlacement(floatingWindow, area).bubble, bubbles, area);
+    bubbles.push(bounds);
+    return getBubbleSpec(floatingWindow, bounds);
+  });
 }

@@ -136,3 +136,36 @@ test('the notification permission is requested before the first window', async (
 
   expect(services.system.notificationPermission).toBe('granted');
 });
+
+function listBubblePositions({ overlay }) {
+  return overlay.store.getState().windows.map(({ x, y }) => ({ x, y }));
+}
+
+async function openBubble(runtime, toolId) {
+  await openWindows(runtime, { toolId });
+  setWindowCollapsed(runtime, runtime.services.overlay.store.getState().windows.at(-1).id, true);
+}
+
+test('the bubble of a reopened tool does not cover the bubble that took its slot', async () => {
+  const { runtime, services, getSpec, dragTo } = await openCalculator();
+  dragTo(DRAGGED_BOUNDS);
+  closeWindow(runtime, getSpec().id);
+
+  await openBubble(runtime, 'notepad');
+  await openBubble(runtime, 'calculator');
+
+  expect(listBubblePositions(services)).toEqual([
+    { x: 0, y: 215 },
+    { x: 0, y: 271 },
+  ]);
+});
+
+test('bubbles that fill one edge continue on the other', async () => {
+  const services = createTestServices();
+  services.overlay.setDisplaySize(800, 120);
+  const runtime = startRuntime(services);
+
+  for (const toolId of ['calculator', 'notepad', 'todo']) await openBubble(runtime, toolId);
+
+  expect(listBubblePositions(services).map(({ x }) => x)).toEqual([0, 0, 752]);
+});
