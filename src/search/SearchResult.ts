@@ -21,4 +21,6 @@ export interface SearchSource {
   findResults: (query: string) => SearchResult[];
   /** Builds the index in chunks. */
   warmUp?: () => Promise<void>;
+  /** For a source of user data: calls `listener` when its results may have changed. */
+  subscribe?: (listener: () => void) => () => void;
 }

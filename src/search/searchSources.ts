@@ -6,9 +6,11 @@ import { describePlace, type MapPlace } from '../features/map/mapPlaces';
 import { createMapPlaceSearch } from '../features/map/mapPlaceSearch';
 import { getMapRoute } from '../features/map/mapRoute';
 import { createNoteSearch, summarizeNote } from '../features/notes/noteSearch';
+import { notesCollection } from '../features/notes/notesCollection';
 import { createQuestSearch, QUEST_DIFFICULTY_NAMES } from '../features/quests/quests';
 import { createTextSearch } from '../features/search/textSearch';
 import { createSkillActionSearch } from '../features/skills/skillActions';
+import { getCollection } from '../features/storage/collection';
 import { createTimerPresetSearch } from '../features/timers/timerPresets';
 import { formatDuration } from '../game/duration';
 import { formatCount, formatNumber } from '../game/quantity';
@@ -87,7 +89,7 @@ function createDiarySource(runtime: Runtime): SearchSource {
 }
 
 function createNoteSource(runtime: Runtime): SearchSource {
-  return createSource(runtime.getSingleton(createNoteSearch), ({ id, value }, query) => {
+  const source = createSource(runtime.getSingleton(createNoteSearch), ({ id, value }, query) => {
     const { heading, excerpt } = summarizeNote(value, query);
     // A recent result would outlive the note's deletion.
     return {
@@ -97,6 +99,7 @@ function createNoteSource(runtime: Runtime): SearchSource {
       isTransient: true,
     };
   });
+  return { ...source, subscribe: getCollection(runtime, notesCollection).subscribe };
 }
 
 function createPlaceSource(runtime: Runtime): SearchSource {

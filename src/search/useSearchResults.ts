@@ -1,12 +1,13 @@
-import { useEffect, useMemo } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { formatAge } from '../features/clock/formatAge';
 import { useNow } from '../features/clock/useNow';
 import { getLastTradeTimeMs } from '../features/market/priceFigures';
 import { useQuotedItems, type QuotedItem } from '../features/market/useQuotedItems';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from '../features/search/normalizeSearchText';
 import { formatNumber } from '../game/quantity';
-import { useRuntime, type Runtime } from '../services/runtime';
+import { useToolHost } from '../host/ToolHost';
+import { useRuntime, useSingleton, type Runtime } from '../services/runtime';
 import { rankResults } from './rankResults';
 import type { SearchResult, SearchSource } from './SearchResult';
 import { MAX_RESULTS_PER_SOURCE, SEARCH_SOURCE_FACTORIES } from './searchSources';
@@ -29,7 +30,19 @@ export async function indexSearchSources(runtime: Runtime): Promise<void> {
     const source = createSource(runtime);
     await source.warmUp?.();
     indexedSources.setState((sources) => [...sources, source], true);
+    source.subscribe?.(() => indexedSources.setState((sources) => [...sources], true));
   }
+}
+
+/** The sources indexed so far. A covered list does not search again for each edit of a note. */
+function useIndexedSources(): SearchSource[] {
+  const store = useSingleton(createIndexedSources);
+  const { isVisible } = useToolHost();
+  return useSyncExternalStore(isVisible ? store.subscribe : skipSubscription, store.getState);
+}
+
+function skipSubscription(): () => void {
+  return () => undefined;
 }
 
 function toItemResult({ item, price }: QuotedItem, nowMs: number): SearchResult {
@@ -50,7 +63,7 @@ function toItemResult({ item, price }: QuotedItem, nowMs: number): SearchResult 
 export function useSearchResults(text: string): SearchResult[] {
   const runtime = useRuntime();
   const nowMs = useNow();
-  const sources = useStore(runtime.getSingleton(createIndexedSources));
+  const sources = useIndexedSources();
   const quotedItems = useQuotedItems(text, MAX_RESULTS_PER_SOURCE);
   useEffect(() => void runtime.getSingleton(indexSearchSources), [runtime]);
 

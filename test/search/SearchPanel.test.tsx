@@ -83,3 +83,15 @@ test('a paste of 100,000 characters still offers the wiki', async () => {
 
   expect(await screen.findByText('Search the wiki')).toBeOnTheScreen();
 });
+
+test('a deleted note leaves the results', async () => {
+  const note = { title: 'Gear', body: 'Bring a xyzzy', createdAtMs: 1 };
+  const { runtime } = await searchFor('xyzzy', {
+    arrange: (runtime) => getCollection(runtime, notesCollection).put('a', note),
+  });
+  await screen.findByText('Bring a xyzzy');
+
+  await act(async () => getCollection(runtime, notesCollection).remove('a'));
+
+  expect(screen.queryByText('Bring a xyzzy')).toBeNull();
+});
