@@ -1,7 +1,9 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRouter } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 
-/** An unknown deep link opens Home. */
+/** An unknown deep link returns to Home. `Redirect` would put a second Home on the stack. */
 export function NotFoundScreen(): ReactNode {
-  return <Redirect href="/" />;
+  const router = useRouter();
+  useEffect(() => router.dismissTo('/'), [router]);
+  return null;
 }

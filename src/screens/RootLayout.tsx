@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -12,14 +12,16 @@ import { getHref } from './host/appRoutes';
 
 /** Navigates to the screen that a floating window asked for. */
 function usePendingDestination(): void {
+  // The imported `router` throws during the first mount, which a window can cause; this one queues.
+  const router = useRouter();
   const store = getOverlayStore(useRuntime());
   const destination = useStore(store, ({ pendingDestination }) => pendingDestination);
   useEffect(() => {
     if (destination === null) return;
     store.setState({ pendingDestination: null });
-    if (router.canDismiss()) router.dismissAll();
+    router.dismissTo('/');
     if (destination !== 'home') router.push(getHref(destination));
-  }, [store, destination]);
+  }, [router, store, destination]);
 }
 
 export function RootLayout(): ReactNode {

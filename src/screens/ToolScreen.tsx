@@ -1,5 +1,5 @@
 import pictureInPictureIcon from '@iconify-icons/lucide/picture-in-picture-2';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import type { ToolRoute } from '../host/toolRoutes';
 import { useIsOverlaySupported, useOpenWindows } from '../overlay/useOpenWindows';
@@ -7,6 +7,7 @@ import { getTool, isToolId } from '../tools/toolRegistry';
 import { ToolView } from '../tools/ToolView';
 import { IconButton } from '../ui/IconButton';
 import { FullScreenHost } from './host/FullScreenHost';
+import { NotFoundScreen } from './NotFoundScreen';
 
 function OpenAsWindowButton({ route }: { route: ToolRoute }): ReactNode {
   const openWindows = useOpenWindows();
@@ -21,8 +22,8 @@ function OpenAsWindowButton({ route }: { route: ToolRoute }): ReactNode {
 }
 
 /** Keeps the string parameters: a repeated one arrives as an array. Returns null for an unknown tool. */
-function parseRoute(searchParamsJson: string): ToolRoute | null {
-  const { toolId, ...params } = JSON.parse(searchParamsJson) as Record<string, unknown>;
+function parseRoute(routerParams: object = {}): ToolRoute | null {
+  const { toolId, ...params } = routerParams as Record<string, unknown>;
   if (!isToolId(toolId)) return null;
   const stringEntries = Object.entries(params).filter(([, value]) => typeof value === 'string');
   return { toolId, params: Object.fromEntries(stringEntries) };
@@ -30,10 +31,10 @@ function parseRoute(searchParamsJson: string): ToolRoute | null {
 
 /** The route `/tools/<toolId>` of every tool. */
 export function ToolScreen(): ReactNode {
-  // The router returns a new object on every render; its JSON text is a stable dependency.
-  const searchParamsJson = JSON.stringify(useLocalSearchParams());
-  const route = useMemo(() => parseRoute(searchParamsJson), [searchParamsJson]);
-  if (route === null) return <Redirect href="/" />;
+  // `useLocalSearchParams` decodes each value a second time, which corrupts a URL parameter.
+  const { params } = useRoute();
+  const route = useMemo(() => parseRoute(params), [params]);
+  if (route === null) return <NotFoundScreen />;
 
   return (
     <FullScreenHost

@@ -3,6 +3,7 @@ import { Fragment, useMemo, type ReactNode } from 'react';
 import { planImport, type MergeOutcome } from '../../features/backup/planImport';
 import type { Backup } from '../../features/backup/readBackup';
 import { formatNumber } from '../../game/quantity';
+import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -35,6 +36,7 @@ export function ImportPreview({ backup, onImport, onCancel }: ImportPreviewProps
   const runtime = useRuntime();
   const { counts, writes } = useMemo(() => planImport(runtime, backup), [runtime, backup]);
   const exportTime = DateTime.fromMillis(backup.exportedAtMs);
+  useToolHeader({ onBack: onCancel });
 
   const footer = (
     <Row>

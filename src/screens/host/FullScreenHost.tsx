@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { StorageBanner } from '../../features/storage/StorageBanner';
 import { ToolHostContext, type Size, type ToolHeader } from '../../host/ToolHost';
 import { DialogLayer } from '../../ui/dialogs/DialogLayer';
@@ -9,6 +10,7 @@ import { ErrorBoundary } from '../../ui/ErrorBoundary';
 import { Fill } from '../../ui/layout';
 import { MAX_CONTENT_WIDTH, useTheme } from '../../ui/theme';
 import { HEADER_HEIGHT, ScreenHeader } from './ScreenHeader';
+import { useBackButton } from './useBackButton';
 import { useFullScreenHost } from './useFullScreenHost';
 
 interface FullScreenHostProps {
@@ -39,16 +41,14 @@ export function FullScreenHost({
   const contentSize = useMemo<Size>(() => ({ width, height }), [width, height]);
   const host = useFullScreenHost(dialogStore.dialogs, contentSize, setHeader);
 
+  const dialog = useStore(dialogStore, (state) => state.dialog);
+  const handleBack = dialog ? () => dialog.close(null) : header.onBack;
+  useBackButton(host.isVisible ? handleBack : undefined);
+
+  // Typing must not continue in a field that a dialog covers.
   useEffect(() => {
-    if (!host.isVisible) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const { dialog } = dialogStore.getState();
-      if (dialog) dialog.close(null);
-      else header.onBack?.();
-      return dialog !== null || header.onBack !== undefined;
-    });
-    return () => subscription.remove();
-  }, [host.isVisible, dialogStore, header]);
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
 
   const insetPadding = {
     paddingTop: insets.top,
@@ -73,7 +73,7 @@ export function FullScreenHost({
               title={header.title ?? title}
               isRoot={isRoot}
               action={header.action}
-              onBack={header.onBack}
+              onBack={header.onBack ?? host.navigateBack}
             >
               {headerControls}
             </ScreenHeader>

@@ -6,13 +6,13 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
-import { navigateBack } from './useFullScreenHost';
 
 export const HEADER_HEIGHT = 56;
 
-interface ScreenHeaderProps extends Pick<ToolHeader, 'action' | 'onBack'> {
+interface ScreenHeaderProps extends Pick<ToolHeader, 'action'> {
   title: string;
   isRoot: boolean;
+  onBack: () => void;
   children: ReactNode;
 }
 
@@ -25,14 +25,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   return (
     <Row gap={0} style={[styles.header, isRoot && styles.rootHeader]}>
-      {!isRoot && (
-        <IconButton
-          icon={arrowLeftIcon}
-          label="Back"
-          color="text"
-          onPress={onBack ?? navigateBack}
-        />
-      )}
+      {!isRoot && <IconButton icon={arrowLeftIcon} label="Back" color="text" onPress={onBack} />}
       <Text
         role="heading"
         variant="title"

@@ -5,11 +5,6 @@ import { useServices } from '../../services/runtime';
 import { isToolId } from '../../tools/toolRegistry';
 import { getHref } from './appRoutes';
 
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 /** Whether `params` of a router entry are those of the first screen of `toolId`. */
 function isToolRootEntry(params: object | undefined, toolId: string): boolean {
   const entries = Object.entries(params ?? {}).filter(
@@ -33,8 +28,15 @@ export function useFullScreenHost(
     () => ({
       ...dialogs,
       setHeader,
-      navigateBack,
-      navigateToTool: (route, mode = 'push') => router[mode](getHref(route)),
+      // A screen that is leaving still receives the second tap of a double tap, and must ignore it.
+      navigateBack() {
+        if (!navigation.isFocused()) return;
+        if (router.canGoBack()) router.back();
+        else router.replace('/');
+      },
+      navigateToTool(route, mode = 'push') {
+        if (navigation.isFocused()) router[mode](getHref(route));
+      },
       navigateToToolRoot() {
         if (!isToolId(toolId)) return;
         const routes = navigation.getState()?.routes ?? [];
@@ -47,7 +49,9 @@ export function useFullScreenHost(
           .openUrl(url)
           .catch(() => dialogs.showToast({ message: 'No browser could open the page.' }));
       },
-      openApp: (destination) => router.push(getHref(destination)),
+      openApp(destination) {
+        if (navigation.isFocused()) router.push(getHref(destination));
+      },
       // The Activity always has key focus.
       setKeyboardFocus: () => undefined,
     }),

@@ -1,6 +1,5 @@
 import pictureInPictureIcon from '@iconify-icons/lucide/picture-in-picture-2';
 import plusIcon from '@iconify-icons/lucide/plus';
-import { Redirect } from 'expo-router';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { proStatusDocument } from '../../features/entitlement/proStatus';
@@ -27,6 +26,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Card, SectionHeading } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { FullScreenHost } from '../host/FullScreenHost';
+import { NotFoundScreen } from '../NotFoundScreen';
 import { OpacitySetting } from '../settings/OpacitySetting';
 import { WindowList } from './WindowList';
 
@@ -115,7 +115,7 @@ function OverlayControl(): ReactNode {
 }
 
 export function OverlayControlScreen(): ReactNode {
-  if (!useIsOverlaySupported()) return <Redirect href="/" />;
+  if (!useIsOverlaySupported()) return <NotFoundScreen />;
   return (
     <FullScreenHost title="Overlay control">
       <OverlayControl />
