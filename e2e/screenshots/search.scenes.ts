@@ -25,7 +25,26 @@ async function searchFor(surface, app, text) {
   await app.page.waitForTimeout(2500);
 }
 
+const RECENT_RESULTS = [
+  { title: 'Abyssal whip', route: { toolId: 'prices', params: { itemId: '4151' } } },
+  { title: 'Zul-Andra', route: { toolId: 'fairy-rings', params: { code: 'BJS' } } },
+  { title: 'Oak Tree', route: { toolId: 'hiscores', params: { name: 'Oak Tree' } } },
+  { title: 'Desert Treasure II - The Fallen Empire', route: { toolId: 'quests' } },
+];
+
+function seedRecentResults(app) {
+  return app.seedRecord('recent-search-results/default', { results: RECENT_RESULTS });
+}
+
 defineScenes('search', [
+  { name: 'recent-home', destination: 'home', arrange: seedRecentResults },
+  {
+    name: 'recent-window',
+    destination: { toolId: 'calculator' },
+    isWindowOnly: true,
+    arrange: seedRecentResults,
+    act: (surface) => surface.getByRole('button', { name: /switch tool/ }).click(),
+  },
   ...createSearchScene('mixed', 'zul'),
   ...createSearchScene('clue', 'search the crates in'),
   ...createSearchScene('sum', '2.5m/840'),
