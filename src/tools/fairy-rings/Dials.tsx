@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
@@ -79,16 +79,13 @@ function Dial({ name, size, letters, selectedLetter, onPressLetter }: DialProps)
 }
 
 /** The game's three dials. Each chosen letter narrows the list of rings. */
-export function Dials(): ReactNode {
+export const Dials = memo(function Dials({ width }: { width: number }): ReactNode {
   const { device } = useServices();
   const { contentSize } = useToolHost();
   const { gutter, touchSize } = useTheme();
   const styles = useStyles();
   const [{ dials }, setFilter] = useToolState(ringFilterState);
-  const fittingSize = Math.min(
-    (contentSize.width - 2 * gutter - 2 * SPACING.sm) / 3,
-    contentSize.height / 3,
-  );
+  const fittingSize = Math.min((width - 2 * gutter - 2 * SPACING.sm) / 3, contentSize.height / 3);
   const size = clamp(fittingSize, 2 * touchSize, MAX_DIAL_SIZE);
 
   return (
@@ -112,7 +109,7 @@ export function Dials(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, isCompact }) => ({
   dials: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: SPACING.xs },

@@ -10,7 +10,7 @@ import { Card, Fill, Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { describeRequirements, NETWORK_REQUIREMENTS_TEXT } from './ringText';
+import { describeRequirements, describeTags, NETWORK_REQUIREMENTS_TEXT } from './ringText';
 import { useFavouriteRing } from './useFavouriteRing';
 
 export function RingDetail({ ring }: { ring: FairyRing }): ReactNode {
@@ -18,6 +18,7 @@ export function RingDetail({ ring }: { ring: FairyRing }): ReactNode {
   const { isCompact } = useTheme();
   const favouriteAction = useFavouriteRing(ring.code);
   const { code, name, point } = ring;
+  const tagsText = describeTags(ring);
   const requirementsText = describeRequirements(ring);
 
   return (
@@ -32,6 +33,7 @@ export function RingDetail({ ring }: { ring: FairyRing }): ReactNode {
               <Text role="heading" variant="title">
                 {name}
               </Text>
+              {tagsText !== '' && <Text>{tagsText}</Text>}
               {requirementsText !== '' && <Text color="textMuted">{requirementsText}</Text>}
             </Fill>
             <IconButton {...favouriteAction} />

@@ -1,16 +1,16 @@
 import mushroomsIcon from '@iconify-icons/game-icons/mushrooms';
 import dialIcon from '@iconify-icons/lucide/circle-dot';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { normalizeRingCode } from '../../features/fairyRings/fairyRingSearch';
 import { useToolState } from '../../features/storage/toolState';
+import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fill, Row, SectionHeading } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
-import { Screen } from '../../ui/Screen';
+import { Screen, ScrollBody } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
@@ -20,6 +20,12 @@ import { EMPTY_RING_FILTER, isFiltering, ringFilterState, type RingFilter } from
 import { RingRow, SequenceRow } from './RingRow';
 import { NETWORK_REQUIREMENTS_TEXT } from './ringText';
 import { useRingEntries, type RingEntry } from './useRingEntries';
+
+/** From this width, the search field and the dials lie beside the list. */
+const MIN_WIDE_LAYOUT_WIDTH = 640;
+const SIDE_COLUMN_WIDTH = 340;
+/** About two rows. FlashList's default would more than double the rows that a window mounts. */
+const DRAW_DISTANCE_DP = 100;
 
 function NoRings({ filter: { query, dials } }: { filter: RingFilter }): ReactNode {
   const code = normalizeRingCode(query) || dials.join('');
@@ -39,16 +45,17 @@ function NoRings({ filter: { query, dials } }: { filter: RingFilter }): ReactNod
 }
 
 export function RingList(): ReactNode {
+  const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();
   const [filter, setFilter] = useToolState(ringFilterState);
   const { query } = filter;
   const entries = useRingEntries(filter, !isCompact);
-  const listRef = useRef<FlashListRef<RingEntry>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   // A window has room for the search field or the dials, not for both.
   const showsDialsOnly = isCompact && filter.isDialling;
+  const isWide = !isCompact && contentSize.width >= MIN_WIDE_LAYOUT_WIDTH;
+  const dials = <Dials width={isWide ? SIDE_COLUMN_WIDTH : contentSize.width} />;
   const isDialled = filter.dials.some((letter) => letter !== null);
   const clearFilter = (): void => setFilter(EMPTY_RING_FILTER);
   useToolHeader({ onBack: showsDialsOnly ? clearFilter : undefined });
@@ -83,40 +90,57 @@ export function RingList(): ReactNode {
     </Row>
   );
 
+  const list = (
+    <ListBody
+      scrollResetKey={query + filter.dials.join()}
+      drawDistance={DRAW_DISTANCE_DP}
+      data={entries}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderEntry}
+      ListHeaderComponent={!isCompact && !isWide && query === '' ? dials : null}
+      ListEmptyComponent={<NoRings filter={filter} />}
+      ListFooterComponent={
+        <>
+          {isDialled && (
+            <Button
+              variant="text"
+              label="Clear dials"
+              onPress={() => setFilter({ dials: EMPTY_DIAL_SELECTION })}
+              style={styles.clearButton}
+            />
+          )}
+          {!isFiltering(filter) && (
+            <Text variant="small" color="textMuted" style={styles.footnote}>
+              {NETWORK_REQUIREMENTS_TEXT}
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+
+  if (!isWide) return <Screen header={showsDialsOnly ? dials : searchRow}>{list}</Screen>;
   return (
-    <Screen header={showsDialsOnly ? <Dials /> : searchRow}>
-      <ListBody
-        ref={listRef}
-        data={entries}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={renderEntry}
-        ListHeaderComponent={!isCompact && query === '' ? <Dials /> : null}
-        ListEmptyComponent={<NoRings filter={filter} />}
-        ListFooterComponent={
-          <>
-            {isDialled && (
-              <Button
-                variant="text"
-                label="Clear dials"
-                onPress={() => setFilter({ dials: EMPTY_DIAL_SELECTION })}
-                style={styles.clearButton}
-              />
-            )}
-            {!isFiltering(filter) && (
-              <Text variant="small" color="textMuted" style={styles.footnote}>
-                {NETWORK_REQUIREMENTS_TEXT}
-              </Text>
-            )}
-          </>
-        }
-      />
+    <Screen>
+      <View style={styles.columns}>
+        <View style={styles.sideColumn}>
+          <ScrollBody>
+            {searchRow}
+            <View style={styles.sideDials}>{dials}</View>
+          </ScrollBody>
+        </View>
+        <Fill>{list}</Fill>
+      </View>
     </Screen>
   );
 }
 
 const useStyles = createStylesHook(({ gutter }) => ({
   heading: { paddingHorizontal: gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  columns: { flex: 1, flexDirection: 'row' },
+  sideColumn: { width: SIDE_COLUMN_WIDTH },
+  sideDials: { marginHorizontal: -gutter },
   clearButton: { alignSelf: 'center' },
   footnote: { padding: gutter },
 }));

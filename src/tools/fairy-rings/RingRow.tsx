@@ -34,6 +34,7 @@ export const RingRow = memo(function RingRow({
   const subtitle = [describeTags(ring), describeRequirements(ring)].filter(Boolean).join(' · ');
   return (
     <ListRow
+      lineCount={0}
       leading={<CodePlate text={code} />}
       title={<HighlightedText text={name} query={query} />}
       subtitle={subtitle === '' ? undefined : <HighlightedText text={subtitle} query={query} />}
@@ -58,6 +59,7 @@ export function SequenceRow({
   return (
     <ListRow
       leading={<CodePlate text={`×${codes.length}`} />}
+      lineCount={0}
       title={name}
       subtitle={`Dial ${codes.join(', ')} in order`}
       onPress={() => navigateToTool(getMapRoute(point, name))}
