@@ -7,9 +7,12 @@ import { useToolHost } from '../../host/ToolHost';
 import type { MapRelease } from '../../services/MapApi';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { useInstalledRelease } from './download/mapDownload';
-import { fitCamera } from './geometry/camera';
+import { createCameraAt } from './geometry/camera';
+import { fitCamera, type Padding } from './geometry/fitCamera';
+import { LUMBRIDGE } from './geometry/mapBounds';
 import type { MapMarker } from './mapMarker';
 import { getMapRoute } from './mapRoute';
+import { PIN_SIZE } from './viewer/annotationSymbols';
 import { MapButton, MapIconButton, MapTheme, ZoomButtons } from './viewer/mapControls';
 import { MapViewer } from './viewer/MapViewer';
 import { useCameraController } from './viewer/useCameraController';
@@ -30,6 +33,17 @@ interface MapPreviewProps {
   isInteractive?: boolean;
   /** Receives the square that was tapped. */
   onPressPoint?: (point: WorldPoint) => void;
+}
+
+/** Keeps a pin, which rises from its square, inside the frame and clear of the zoom buttons. */
+function getMarkerPadding(controlWidth: number): Padding {
+  const sidePadding = PIN_SIZE.width / 2 + SPACING.sm;
+  return {
+    top: PIN_SIZE.height + SPACING.sm,
+    right: sidePadding + controlWidth,
+    bottom: SPACING.xl,
+    left: sidePadding,
+  };
 }
 
 function OpenMapButton({ marker }: { marker: MapMarker | undefined }): ReactNode {
@@ -56,17 +70,22 @@ function InstalledMapPreview({
   isInteractive = false,
   onPressPoint,
 }: MapPreviewProps & { release: MapRelease }): ReactNode {
+  const { touchSize } = useTheme();
   const styles = useStyles();
   const points = markers.filter(({ kind }) => kind !== 'player').map(({ point }) => point);
   const controller = useCameraController(
-    () => fitCamera(points, UNMEASURED_VIEWPORT),
+    () => createCameraAt(points[0] ?? LUMBRIDGE),
     UNMEASURED_VIEWPORT,
   );
   const viewport = useStore(controller.store, (state) => state.viewport);
 
   // The key compares by value, so a caller need not memoise `markers`.
   const pointsKey = points.map(({ x, y }) => `${x},${y}`).join(' ');
-  const fitMarkers = useEffectEvent(() => controller.setCamera(fitCamera(points, viewport)));
+  const fitMarkers = useEffectEvent(() => {
+    if (viewport === UNMEASURED_VIEWPORT) return;
+    const padding = getMarkerPadding(isInteractive ? touchSize : 0);
+    controller.setCamera(fitCamera(points, viewport, padding));
+  });
   useLayoutEffect(() => fitMarkers(), [pointsKey, viewport.width, viewport.height]);
 
   return (

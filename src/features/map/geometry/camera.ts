@@ -9,10 +9,11 @@ import {
   type Position,
 } from './mapBounds';
 
-const TARGET_SCALE = 4;
+export const TARGET_SCALE = 4;
 export const MAX_SCALE = 8;
-const SMALLEST_SCALE = 1 / 16;
-const FIT_PADDING_DP = 28;
+const SMALLEST_SCALE = 1 / 32;
+/** Surrounds the whole surface, so that pins and labels at its edge are not clipped. */
+const EDGE_MARGIN_DP = 28;
 /** The map's edge can be dragged this share of the viewport inward, clear of the controls. */
 const OVERSCROLL_RATIO = 0.25;
 
@@ -24,13 +25,21 @@ export interface Camera {
   isOnSurface: boolean;
 }
 
-function getFittingScale({ minX, maxX, minY, maxY }: MapBounds, { width, height }: Size): number {
+export function getFittingScale(
+  { minX, maxX, minY, maxY }: MapBounds,
+  { width, height }: Size,
+): number {
   return Math.min(width / (maxX - minX), height / (maxY - minY));
+}
+
+function subtractEdgeMargin({ width, height }: Size): Size {
+  const subtractMargin = (length: number): number => Math.max(length - 2 * EDGE_MARGIN_DP, 0);
+  return { width: subtractMargin(width), height: subtractMargin(height) };
 }
 
 /** The scale at which the whole surface is visible. */
 export function getMinScale(viewport: Size): number {
-  return Math.max(getFittingScale(SURFACE_BOUNDS, viewport), SMALLEST_SCALE);
+  return Math.max(getFittingScale(SURFACE_BOUNDS, subtractEdgeMargin(viewport)), SMALLEST_SCALE);
 }
 
 function clampScale(scale: number, viewport: Size): number {
@@ -47,8 +56,9 @@ function clampAxis(center: number, min: number, max: number, visibleSpan: number
 export function clampCamera(camera: Camera, viewport: Size): Camera {
   const scale = clampScale(camera.scale, viewport);
   const { minX, maxX, minY, maxY } = camera.isOnSurface ? SURFACE_BOUNDS : WORLD_BOUNDS;
-  const x = clampAxis(camera.center.x, minX, maxX, viewport.width / scale);
-  const y = clampAxis(camera.center.y, minY, maxY, viewport.height / scale);
+  const { width, height } = subtractEdgeMargin(viewport);
+  const x = clampAxis(camera.center.x, minX, maxX, width / scale);
+  const y = clampAxis(camera.center.y, minY, maxY, height / scale);
   return { ...camera, center: { x, y }, scale };
 }
 
@@ -103,32 +113,4 @@ export function interpolateCamera(start: Camera, end: Camera, fraction: number):
 
 export function createCameraAt(square: Position, scale = TARGET_SCALE): Camera {
   return { center: getSquareCenter(square), scale, isOnSurface: isOnSurface(square) };
-}
-
-function getEnclosingBounds(squares: readonly Position[]): MapBounds {
-  const xs = squares.map(({ x }) => x);
-  const ys = squares.map(({ y }) => y);
-  return {
-    minX: Math.min(...xs),
-    maxX: Math.max(...xs) + 1,
-    minY: Math.min(...ys),
-    maxY: Math.max(...ys) + 1,
-  };
-}
-
-/** Fits the squares that are on the same side of the ground as the first; the surface for none. */
-export function fitCamera(squares: readonly Position[], viewport: Size): Camera {
-  const [firstSquare] = squares;
-  const showsSurface = firstSquare === undefined || isOnSurface(firstSquare);
-  const fittedSquares = squares.filter((square) => isOnSurface(square) === showsSurface);
-  const bounds = firstSquare ? getEnclosingBounds(fittedSquares) : SURFACE_BOUNDS;
-  const paddedViewport = {
-    width: Math.max(viewport.width - 2 * FIT_PADDING_DP, FIT_PADDING_DP),
-    height: Math.max(viewport.height - 2 * FIT_PADDING_DP, FIT_PADDING_DP),
-  };
-  return {
-    center: { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 },
-    scale: Math.min(getFittingScale(bounds, paddedViewport), TARGET_SCALE),
-    isOnSurface: showsSurface,
-  };
 }

@@ -14,7 +14,7 @@ export interface VisibleRegion {
   zoom: number;
   /** The camera's scale, rounded down to a power of √2. */
   scaleStep: number;
-  /** Aligned to the tiles of `zoom`, but without the realms north of the surface while on it. */
+  /** Aligned to the tiles of `zoom`, but without the realms north and south of the surface while on it. */
   bounds: MapBounds;
 }
 
@@ -30,6 +30,7 @@ export function getVisibleRegion(
   const halfWidth = (viewport.width / 2 + PRELOAD_MARGIN_DP) / scale;
   const halfHeight = (viewport.height / 2 + PRELOAD_MARGIN_DP) / scale;
   const northLimit = isOnSurface ? SURFACE_BOUNDS.maxY : Infinity;
+  const southLimit = isOnSurface ? SURFACE_BOUNDS.minY : -Infinity;
   const roundDown = (value: number): number => Math.floor(value / squaresPerTile) * squaresPerTile;
   return {
     zoom,
@@ -37,7 +38,7 @@ export function getVisibleRegion(
     bounds: {
       minX: roundDown(center.x - halfWidth),
       maxX: roundDown(center.x + halfWidth) + squaresPerTile,
-      minY: roundDown(center.y - halfHeight),
+      minY: roundDown(Math.max(center.y - halfHeight, southLimit)),
       maxY: Math.min(roundDown(center.y + halfHeight) + squaresPerTile, northLimit),
     },
   };

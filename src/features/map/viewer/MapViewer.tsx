@@ -54,8 +54,10 @@ export function MapViewer({
   const metadata = useMetadata(reader);
   const panHandlers = useMapGestures(controller, gestureOptions);
   const worldStyle = useMemo(() => {
-    const { offsetX, offsetY } = controller.values;
-    return [styles.world, { transform: [{ translateX: offsetX }, { translateY: offsetY }] }];
+    const { offsetX, offsetY, scale } = controller.values;
+    const translateX = Animated.multiply(offsetX, scale);
+    const translateY = Animated.multiply(offsetY, scale);
+    return [styles.world, { transform: [{ translateX }, { translateY }] }];
   }, [controller]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

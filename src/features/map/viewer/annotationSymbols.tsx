@@ -17,7 +17,7 @@ import {
 
 // Each symbol positions itself around the origin of its parent. The map is dark in both themes.
 const { accent, background, info, text } = COLORS.dark;
-const PIN_SIZE = { width: 28, height: 36 };
+export const PIN_SIZE = { width: 28, height: 36 };
 const CAPTION_WIDTH = 220;
 
 function centerBox(width: number, height: number): ViewStyle {

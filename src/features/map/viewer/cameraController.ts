@@ -32,7 +32,11 @@ interface ViewState {
 
 export interface CameraController {
   store: StoreApi<ViewState>;
-  /** The offset of the world's origin from the viewport's centre, in dp, and the scale. */
+  /**
+   * The offset of the world's origin from the viewport's centre, in squares, and the scale. The
+   * native driver receives each value in its own batch, so a frame can mix old and new values. An
+   * offset in dp would then move the map by hundreds of dp during a pinch.
+   */
   values: Record<'offsetX' | 'offsetY' | 'scale', Animated.Value>;
   getCamera: () => Camera;
   /** Stops any animation. */
@@ -67,7 +71,7 @@ export function createCameraController(
   const values = {
     offsetX: new Animated.Value(0, { useNativeDriver }),
     offsetY: new Animated.Value(0, { useNativeDriver }),
-    scale: new Animated.Value(1, { useNativeDriver }),
+    scale: new Animated.Value(initialCamera.scale, { useNativeDriver }),
   };
   let camera = initialCamera;
   let frameRequest = 0;
@@ -75,11 +79,13 @@ export function createCameraController(
   let zoomTarget: Camera | null = null;
 
   function applyCamera(nextCamera: Camera, viewport = store.getState().viewport): void {
+    const previousScale = camera.scale;
     camera = clampCamera(nextCamera, viewport);
-    const center = projectPosition(camera.center, camera.scale);
+    const center = projectPosition(camera.center, 1);
     values.offsetX.setValue(-center.x);
     values.offsetY.setValue(-center.y);
-    values.scale.setValue(camera.scale);
+    // Setting the scale, even to its current value, updates the view of every annotation.
+    if (camera.scale !== previousScale) values.scale.setValue(camera.scale);
     store.setState((state) => getViewState(camera, viewport, state));
   }
 

@@ -9,10 +9,17 @@ import { IconButton } from '../../../ui/IconButton';
 import { RADIUS, ThemeContext, THEMES, useTheme } from '../../../ui/theme';
 import type { CameraController } from './cameraController';
 
+interface MapThemeProps {
+  /** False restores the surrounding theme without remounting `children`. */
+  isEnabled?: boolean;
+  children: ReactNode;
+}
+
 /** Whatever lies over the map is dark, also in the light theme. */
-export function MapTheme({ children }: { children: ReactNode }): ReactNode {
-  const { isCompact } = useTheme();
-  return <ThemeContext value={isCompact ? THEMES.window : THEMES.dark}>{children}</ThemeContext>;
+export function MapTheme({ isEnabled = true, children }: MapThemeProps): ReactNode {
+  const theme = useTheme();
+  const mapTheme = theme.isCompact ? THEMES.window : THEMES.dark;
+  return <ThemeContext value={isEnabled ? mapTheme : theme}>{children}</ThemeContext>;
 }
 
 export function MapIconButton({ style, ...props }: ComponentProps<typeof IconButton>): ReactNode {
