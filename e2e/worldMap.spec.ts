@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getMapRoute } from '../src/features/map/mapRoute';
 import { expect } from './support/fixtures';
 import { testWithMapBackend as test } from './support/mapBackend';
+import { publishNewerMap } from './support/publishNewerMap';
 import { seedMap } from './support/seedMap';
 
 const LUMBRIDGE_ROUTE = getMapRoute({ x: 3222, y: 3218, plane: 0 }, 'Courtyard');
@@ -21,7 +22,7 @@ test('acceptance 11: the download needs free space, and the map then zooms offli
   await app.open({ toolId: 'world-map' });
 
   await setCapacity(100_000);
-  await app.screen.getByRole('button', { name: /^Download · [\d.]+ MB/ }).click();
+  await app.screen.getByRole('button', { name: /^Download · [\d.]+\sMB/ }).click();
   await expect(app.screen.getByText('Not enough storage')).toBeVisible();
 
   await setCapacity(100_000_000);
@@ -71,4 +72,37 @@ test('tapping a ring’s badge names the ring', async ({ app }) => {
   await app.page.mouse.click(badge.x + badge.width / 2, badge.y + badge.height / 2);
 
   await expect(app.screen.getByText(/^Fairy ring DIS/)).toBeVisible();
+});
+
+test('a tap on a badge never selects a ring that is left out beneath it', async ({ app }) => {
+  await seedMap(app);
+  await app.open({ toolId: 'world-map' });
+  const zoomOutButton = app.screen.getByRole('button', { name: 'Zoom out' });
+  for (let step = 0; step < 5; step += 1) await zoomOutButton.click({ force: true });
+  await expect(zoomOutButton).toBeDisabled();
+  const badge = await getBox(app.screen.getByText('AJR', { exact: true }));
+
+  // DKS lies under the upper half of this badge.
+  await app.page.mouse.click(badge.x + badge.width / 2 - 3, badge.y - 2);
+
+  await expect(app.screen.getByText(/^Fairy ring AJR/)).toBeVisible();
+});
+
+test('the place card leads to the nearest fairy ring', async ({ app }) => {
+  await seedMap(app);
+  await app.open(getMapRoute({ x: 3164, y: 3487, plane: 0 }, 'Booth'));
+
+  await app.screen.getByRole('button', { name: /^Nearest fairy ring: DKR/ }).click();
+
+  await expect(app.screen.getByText(/^Fairy ring DKR/)).toBeVisible();
+});
+
+test('the update notice can be dismissed', async ({ app }) => {
+  await publishNewerMap(app);
+  await seedMap(app);
+  await app.open({ toolId: 'world-map' });
+
+  await app.screen.getByRole('button', { name: 'Dismiss' }).click();
+
+  await expect(app.screen.getByText('Newer map available')).toBeHidden();
 });

@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getMapRoute } from '../../src/features/map/mapRoute';
 import { testWithMapBackend } from '../support/mapBackend';
 import type { PreviewApp } from '../support/PreviewApp';
+import { publishNewerMap } from '../support/publishNewerMap';
 import { seedMap } from '../support/seedMap';
 import { defineScenes } from './defineScenes';
 
@@ -11,16 +12,6 @@ const ALL_LAYERS = ['fairyRing', 'teleport', 'dungeon', 'farmingPatch'];
 async function pressDownload(surface: Locator, expectedText: string) {
   await surface.getByRole('button', { name: /^Download ·/ }).click();
   await surface.getByText(expectedText).waitFor();
-}
-
-async function publishNewerMap(app: PreviewApp) {
-  const manifest = {
-    version: '2030-01-01',
-    totalBytes: 18_200_000,
-    sha256: '0'.repeat(64),
-    url: '/map/next.pmtiles',
-  };
-  await app.page.route('**/map/manifest.json', (route) => route.fulfill({ json: manifest }));
 }
 
 /** Answers the first range; later ones fail or never answer. */
@@ -82,6 +73,42 @@ defineScenes(
         await seedMap(app);
       },
     },
+    {
+      name: 'update-failed',
+      destination,
+      async arrange(app) {
+        await interruptAfterFirstChunk(app, 'abort');
+        await seedMap(app);
+      },
+      async act(surface, _app, isWindow) {
+        // A window shows no update notice.
+        if (isWindow) return;
+        await surface.getByRole('button', { name: 'Update' }).click();
+        await surface.getByText('Download failed').waitFor();
+      },
+    },
+    {
+      name: 'unreachable',
+      destination,
+      arrange: async (app) =>
+        void (await app.page.route('**/map/manifest.json', (route) => route.abort())),
+      act: (surface) => surface.getByText(/^Couldn’t connect/).waitFor(),
+    },
+    {
+      name: 'settings',
+      destination: 'settings',
+      async arrange(app) {
+        await interruptAfterFirstChunk(app, 'stall');
+        await seedMap(app);
+      },
+      async act(surface) {
+        await surface.getByRole('button', { name: /^Update map/ }).click();
+        await surface.getByText('1 MB of').waitFor();
+        await surface
+          .getByText('Delete map')
+          .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+      },
+    },
     { name: 'whole-surface', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 4) },
     { name: 'overview', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 2) },
     {
@@ -110,6 +137,12 @@ defineScenes(
       destination,
       arrange: seedMap,
       act: (surface, _app, isWindow) => searchMap(surface, isWindow, 'cath'),
+    },
+    {
+      name: 'no-result',
+      destination,
+      arrange: seedMap,
+      act: (surface, _app, isWindow) => searchMap(surface, isWindow, 'zzzz'),
     },
     {
       name: 'selected',

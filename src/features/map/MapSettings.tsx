@@ -73,10 +73,17 @@ function DownloadRows(): ReactNode {
       </>
     );
   }
-  if (installedRelease && !hasUpdate) {
-    return <ActionRow icon={refreshIcon} title="Redownload map" onPress={startDownload} />;
-  }
   const size = publishedRelease && formatMegabytes(publishedRelease.totalBytes);
+  if (installedRelease && !hasUpdate) {
+    return (
+      <ActionRow
+        icon={refreshIcon}
+        title="Redownload map"
+        subtitle={size}
+        onPress={startDownload}
+      />
+    );
+  }
   return (
     <ActionRow
       icon={downloadIcon}
@@ -105,12 +112,12 @@ export function MapSettings(): ReactNode {
   }
 
   const status = installedRelease
-    ? `Downloaded · ${formatMegabytes(installedRelease.totalBytes)} · Version ${installedRelease.version}`
-    : 'Not downloaded';
+    ? `${formatMegabytes(installedRelease.totalBytes)} · Version ${installedRelease.version}`
+    : 'Adds pins to clues, quests and fairy rings';
   return (
     <Card isPadded={false}>
       <ListRow
-        title="World map"
+        title={installedRelease ? 'Downloaded' : 'Not downloaded'}
         subtitle={status}
         lineCount={0}
         leading={<Icon icon={mapIcon} color={installedRelease ? 'positive' : 'textMuted'} />}

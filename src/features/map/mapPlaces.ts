@@ -104,7 +104,8 @@ function describeSurroundings(runtime: Runtime, { name, point }: MapPlace): stri
   const landmarks = runtime.getSingleton(createLandmarks);
   const landmark = findNearest(landmarks, surfacePosition, MAX_LANDMARK_DISTANCE);
   if (isUnderground(point)) return landmark ? `Underground near ${landmark.name}` : 'Underground';
-  return landmark && !name.includes(landmark.name) ? `Near ${landmark.name}` : '';
+  if (landmark === null || name.includes(landmark.name) || landmark.name.includes(name)) return '';
+  return `Near ${landmark.name}`;
 }
 
 /** A subtitle for `place`. It searches for the nearest town, so call it for visible rows only. */

@@ -7,6 +7,7 @@ import { createCameraAt } from '../../features/map/geometry/camera';
 import { findSurfacePosition, LUMBRIDGE } from '../../features/map/geometry/mapBounds';
 import { MapButton, MapIconButton, ZoomButtons } from '../../features/map/viewer/mapControls';
 import { useToolHost } from '../../host/ToolHost';
+import { Row } from '../../ui/layout';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { PlaceCard } from './PlaceCard';
 import { UpdateNotice } from './UpdateNotice';
@@ -14,11 +15,11 @@ import type { MapSession } from './useMapSession';
 
 /** From this width, cards lie beside the zoom buttons instead of below them. */
 const MIN_WIDE_LAYOUT_WIDTH = 560;
-const WIDE_CARD_WIDTH = 320;
+const WIDE_CARD_WIDTH = 340;
 
 /** The zoom buttons, the way back to the surface, and the selected place. */
 export function MapBottomBar({
-  session: { controller, selectedPlace },
+  session: { controller, selectedPlace, showPlace },
 }: {
   session: MapSession;
 }): ReactNode {
@@ -30,10 +31,6 @@ export function MapBottomBar({
   function returnToSurface(): void {
     const { center, scale } = controller.getCamera();
     controller.setCamera(createCameraAt(findSurfacePosition(center) ?? LUMBRIDGE, scale));
-  }
-
-  function centerOnPin(): void {
-    if (selectedPlace) controller.setCamera(createCameraAt(selectedPlace.point));
   }
 
   const surfaceButton = !isOnSurface && (
@@ -51,7 +48,11 @@ export function MapBottomBar({
         <ZoomButtons controller={controller} style={styles.compactZoomButtons} />
         <View style={styles.compactButtons}>
           {selectedPlace && (
-            <MapIconButton icon={locateIcon} label="Centre on the pin" onPress={centerOnPin} />
+            <MapIconButton
+              icon={locateIcon}
+              label="Centre on the pin"
+              onPress={() => showPlace(selectedPlace)}
+            />
           )}
           {!isOnSurface && (
             <MapIconButton icon={arrowUpIcon} label="Back to surface" onPress={returnToSurface} />
@@ -61,18 +62,31 @@ export function MapBottomBar({
     );
   }
 
-  const isWide = contentSize.width >= MIN_WIDE_LAYOUT_WIDTH;
-  return (
-    <View style={[styles.layer, styles.stack, isWide && styles.wideStack]}>
-      <ZoomButtons controller={controller} style={styles.zoomButtons} />
-      <View style={[styles.cards, isWide && styles.wideCards]}>
-        {surfaceButton}
-        {selectedPlace ? (
-          <PlaceCard place={selectedPlace} onCenter={centerOnPin} />
-        ) : (
-          <UpdateNotice />
-        )}
+  const zoomButtons = <ZoomButtons controller={controller} />;
+  const card = selectedPlace ? (
+    <PlaceCard place={selectedPlace} onShowPlace={showPlace} />
+  ) : (
+    <UpdateNotice />
+  );
+
+  if (contentSize.width >= MIN_WIDE_LAYOUT_WIDTH) {
+    return (
+      <View style={[styles.layer, styles.stack, styles.buttonRow]}>
+        {zoomButtons}
+        <View style={styles.wideCards}>
+          {surfaceButton && <Row style={styles.touchThrough}>{surfaceButton}</Row>}
+          {card}
+        </View>
       </View>
+    );
+  }
+  return (
+    <View style={[styles.layer, styles.stack]}>
+      <View style={styles.buttonRow}>
+        {zoomButtons}
+        {surfaceButton}
+      </View>
+      {card}
     </View>
   );
 }
@@ -86,15 +100,16 @@ const useStyles = createStylesHook(({ gutter }) =>
       paddingBottom: SPACING.xl,
       gap: SPACING.sm,
     },
-    wideStack: {
+    buttonRow: {
       flexDirection: 'row-reverse',
       justifyContent: 'space-between',
       alignItems: 'flex-end',
+      gap: SPACING.sm,
+      pointerEvents: 'box-none',
     },
-    zoomButtons: { alignSelf: 'flex-end' },
-    cards: { gap: SPACING.sm, pointerEvents: 'box-none' },
-    wideCards: { width: WIDE_CARD_WIDTH },
-    surfaceButton: { alignSelf: 'flex-start' },
+    wideCards: { width: WIDE_CARD_WIDTH, gap: SPACING.sm, pointerEvents: 'box-none' },
+    touchThrough: { pointerEvents: 'box-none' },
+    surfaceButton: { flexShrink: 1 },
     // The window's resize handle takes the bottom-right corner.
     compactZoomButtons: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
     compactButtons: {

@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { createCameraAt } from '../../features/map/geometry/camera';
+import { useMemo, useState, type ReactNode } from 'react';
 import { findNearest } from '../../features/map/geometry/mapBounds';
 import type { MapMarker } from '../../features/map/mapMarker';
 import { createMapPlaces, type MapPlace } from '../../features/map/mapPlaces';
 import { MapTheme } from '../../features/map/viewer/mapControls';
 import { MapViewer } from '../../features/map/viewer/MapViewer';
+import { placeAnnotations } from '../../features/map/viewer/placeAnnotations';
 import { useDocument } from '../../features/storage/storageHooks';
 import type { WorldPoint } from '../../game/worldPoint';
 import type { MapRelease } from '../../services/MapApi';
@@ -32,7 +32,7 @@ function createMarker({ point, name, detail }: MapPlace, isCompact: boolean): Ma
 export function MapScreen({ release, target }: MapScreenProps): ReactNode {
   const { isCompact, touchSize } = useTheme();
   const session = useMapSession(target);
-  const { controller, selectedPlace, selectPlace } = session;
+  const { controller, selectedPlace, selectPlace, showPlace } = session;
   const searchText = useSingleton(searchTextState);
   // An unfinished search continues on the tool's first screen, but must not cover a route's pin.
   const [isSearching, setIsSearching] = useState(
@@ -52,16 +52,12 @@ export function MapScreen({ release, target }: MapScreenProps): ReactNode {
   );
 
   function selectNearestBadge(point: WorldPoint): void {
-    selectPlace(findNearest(layerPlaces, point, touchSize / 2 / controller.getCamera().scale));
+    const { region } = controller.store.getState();
+    // A badge that was left out for lack of room must not take the tap from a drawn one.
+    const drawnBadges = placeAnnotations({ badges, labels: [] }, markers, region).badges;
+    const badge = findNearest(drawnBadges, point, touchSize / 2 / controller.getCamera().scale);
+    selectPlace(layerPlaces.find(({ id }) => id === badge?.id) ?? null);
   }
-
-  const showPlace = useCallback(
-    (place: MapPlace) => {
-      selectPlace(place);
-      controller.setCamera(createCameraAt(place.point));
-    },
-    [controller, selectPlace],
-  );
 
   return (
     <Fill>

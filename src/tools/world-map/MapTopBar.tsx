@@ -3,6 +3,7 @@ import searchIcon from '@iconify-icons/lucide/search';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { MapPlace } from '../../features/map/mapPlaces';
+import { createMapPlaceSearch } from '../../features/map/mapPlaceSearch';
 import { MapIconButton, MapTheme } from '../../features/map/viewer/mapControls';
 import { readDocument, updateDocument } from '../../features/storage/document';
 import { useToolState } from '../../features/storage/toolState';
@@ -66,36 +67,42 @@ export function MapTopBar({
     [runtime, closeSearch, onSelectPlace],
   );
 
+  function selectBestResult(): void {
+    const [bestPlace] = runtime.getSingleton(createMapPlaceSearch)(query);
+    if (bestPlace) selectResult(bestPlace);
+  }
+
   return (
     <View style={[styles.layer, isSearching && styles.searchBackdrop]}>
       <View style={[styles.column, isSearching ? styles.searchColumn : styles.controlColumn]}>
-        <View style={styles.bar}>
-          <Row gap={isCompact ? SPACING.xs : SPACING.sm} style={styles.touchThrough}>
-            {isCompact && !isSearching ? (
-              <MapIconButton
-                icon={searchIcon}
-                label="Search the map"
-                onPress={() => onSearchingChange(true)}
-              />
-            ) : (
-              <Fill>
-                <SearchField
-                  ref={fieldRef}
+        <MapTheme isEnabled={!isSearching}>
+          <View style={styles.bar}>
+            <Row gap={isCompact ? SPACING.xs : SPACING.sm} style={styles.touchThrough}>
+              {isCompact && !isSearching ? (
+                <MapIconButton
+                  icon={searchIcon}
                   label="Search the map"
-                  value={isSearching ? query : ''}
-                  onFocus={() => onSearchingChange(true)}
-                  onChangeText={(text) => {
-                    setSearchText({ query: text });
-                    onSearchingChange(true);
-                  }}
+                  onPress={() => onSearchingChange(true)}
                 />
-              </Fill>
-            )}
-            {isSearching && !isCompact && (
-              <Button variant="text" label="Cancel" onPress={closeSearch} />
-            )}
-            {!isSearching && !hasRoomForChips && (
-              <MapTheme>
+              ) : (
+                <Fill>
+                  <SearchField
+                    ref={fieldRef}
+                    label="Search the map"
+                    value={isSearching ? query : ''}
+                    onFocus={() => onSearchingChange(true)}
+                    onSubmitEditing={selectBestResult}
+                    onChangeText={(text) => {
+                      setSearchText({ query: text });
+                      onSearchingChange(true);
+                    }}
+                  />
+                </Fill>
+              )}
+              {isSearching && !isCompact && (
+                <Button variant="text" label="Cancel" onPress={closeSearch} />
+              )}
+              {!isSearching && !hasRoomForChips && (
                 <MapIconButton
                   icon={layersIcon}
                   label="Layers"
@@ -103,11 +110,11 @@ export function MapTopBar({
                   color={areLayersOpen ? 'accent' : 'text'}
                   onPress={() => setAreLayersOpen(!areLayersOpen)}
                 />
-              </MapTheme>
-            )}
-          </Row>
-          {!isSearching && (hasRoomForChips || areLayersOpen) && <LayerChips />}
-        </View>
+              )}
+            </Row>
+            {!isSearching && (hasRoomForChips || areLayersOpen) && <LayerChips />}
+          </View>
+        </MapTheme>
         {isSearching && (
           <Fill>
             <PlaceResults query={query} onSelect={selectResult} />

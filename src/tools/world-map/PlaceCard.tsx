@@ -1,35 +1,62 @@
 import locateIcon from '@iconify-icons/lucide/locate-fixed';
 import type { ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
 import { getFloorName } from '../../features/map/mapMarker';
-import { describePlace, type MapPlace } from '../../features/map/mapPlaces';
-import { useRuntime } from '../../services/runtime';
-import { Icon } from '../../ui/Icon';
+import { createMapPlaces, describePlace, type MapPlace } from '../../features/map/mapPlaces';
+import { formatCount } from '../../game/quantity';
+import { useToolHost } from '../../host/ToolHost';
+import { useRuntime, useSingleton } from '../../services/runtime';
 import { IconButton } from '../../ui/IconButton';
-import { IconPlate } from '../../ui/IconPlate';
-import { Card } from '../../ui/layout';
+import { Card, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { PLACE_STYLES } from './placeStyles';
+import { findNearestRing } from './findNearestRing';
+import { PlaceIcon } from './PlaceIcon';
 
-export function PlaceCard({
-  place,
-  onCenter,
-}: {
+/** On a lower screen, a second row would cover the pin. */
+const MIN_HEIGHT_FOR_RING_ROW = 520;
+
+interface PlaceCardProps {
   place: MapPlace;
-  onCenter: () => void;
-}): ReactNode {
+  onShowPlace: (place: MapPlace) => void;
+}
+
+function NearestRingRow({ place, onShowPlace }: PlaceCardProps): ReactNode {
+  const nearestRing = findNearestRing(useSingleton(createMapPlaces), place);
+  if (nearestRing === null) return null;
+  const { ring, distance } = nearestRing;
+  return (
+    <>
+      <Divider />
+      <ListRow
+        leading={<PlaceIcon place={ring} />}
+        title={`Nearest fairy ring: ${ring.id}`}
+        subtitle={`${formatCount(distance, 'square')} in a straight line`}
+        onPress={() => onShowPlace(ring)}
+      />
+    </>
+  );
+}
+
+export function PlaceCard({ place, onShowPlace }: PlaceCardProps): ReactNode {
+  const { contentSize } = useToolHost();
   const description = describePlace(useRuntime(), place);
   return (
     <Card isPadded={false} aria-live="polite">
       <ListRow
-        leading={
-          <IconPlate>
-            <Icon {...PLACE_STYLES[place.category]} />
-          </IconPlate>
-        }
+        leading={<PlaceIcon place={place} />}
         title={place.name}
         subtitle={[getFloorName(place.point), description].filter(Boolean).join(' · ')}
-        accessory={<IconButton icon={locateIcon} label="Centre on the pin" onPress={onCenter} />}
+        accessory={
+          <IconButton
+            icon={locateIcon}
+            label="Centre on the pin"
+            onPress={() => onShowPlace(place)}
+          />
+        }
       />
+      {contentSize.height >= MIN_HEIGHT_FOR_RING_ROW * PixelRatio.getFontScale() && (
+        <NearestRingRow place={place} onShowPlace={onShowPlace} />
+      )}
     </Card>
   );
 }

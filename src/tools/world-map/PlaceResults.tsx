@@ -7,14 +7,12 @@ import { useDocument } from '../../features/storage/storageHooks';
 import { useRuntime, type Runtime } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
 import { HighlightedText } from '../../ui/HighlightedText';
-import { Icon } from '../../ui/Icon';
-import { IconPlate } from '../../ui/IconPlate';
 import { SectionHeading } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { ListBody } from '../../ui/ListBody';
+import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme';
 import { mapPreferencesDocument } from './mapPreferences';
-import { PLACE_STYLES } from './placeStyles';
+import { PlaceIcon } from './PlaceIcon';
 
 const SUGGESTED_PLACE_NAMES = [
   'Grand Exchange',
@@ -36,11 +34,7 @@ const PlaceRow = memo(function PlaceRow({ place, query, onSelect }: PlaceRowProp
   const subtitle = useMemo(() => describePlace(runtime, place), [runtime, place]);
   return (
     <ListRow
-      leading={
-        <IconPlate>
-          <Icon {...PLACE_STYLES[place.category]} />
-        </IconPlate>
-      }
+      leading={<PlaceIcon place={place} />}
       title={<HighlightedText text={place.name} query={query} />}
       subtitle={<HighlightedText text={subtitle} query={query} />}
       onPress={() => onSelect(place)}
@@ -86,6 +80,7 @@ export function PlaceResults({ query, onSelect }: Omit<PlaceRowProps, 'place'>):
   return (
     <ListBody
       data={places}
+      scrollResetKey={query}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PlaceRow place={item} query={query} onSelect={onSelect} />}
       ListHeaderComponent={

@@ -1,50 +1,88 @@
+import xIcon from '@iconify-icons/lucide/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import {
   describeFailure,
   describeProgress,
   formatMegabytes,
 } from '../../features/map/download/describeTransfer';
 import { useMapDownload } from '../../features/map/download/useMapDownload';
-import { Banner } from '../../ui/Banner';
-import { COLORS } from '../../ui/colors';
-import { RADIUS } from '../../ui/theme';
+import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Card, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 
-function UpdateBanner(): ReactNode {
+const MIN_TEXT_WIDTH = 120;
+
+/** Settings offers the update also after a dismissal. */
+const updateNoticeState = defineToolState({ isDismissed: false });
+
+interface Notice {
+  title: string;
+  message: string;
+  action: { label: string; onPress: () => void };
+}
+
+function useNotice(): Notice | null {
   const { transfer, publishedRelease, hasUpdate, startDownload, cancelDownload } = useMapDownload();
   if (transfer?.status === 'downloading') {
-    return (
-      <Banner
-        message={`Updating: ${describeProgress(transfer)}`}
-        action={{ label: 'Cancel', onPress: cancelDownload }}
-      />
-    );
+    return {
+      title: 'Updating the map',
+      message: describeProgress(transfer),
+      action: { label: 'Cancel', onPress: cancelDownload },
+    };
   }
   if (transfer) {
-    const message = `${describeFailure(transfer).title}. Your current map still works.`;
-    return (
-      <Banner
-        tone="warning"
-        message={message}
-        action={{ label: 'Retry', onPress: startDownload }}
-      />
-    );
+    return {
+      title: describeFailure(transfer).title,
+      message: 'Your current map still works.',
+      action: { label: 'Retry', onPress: startDownload },
+    };
   }
   if (!hasUpdate || !publishedRelease) return null;
-  const message = `A newer map is available (${formatMegabytes(publishedRelease.totalBytes)}).`;
-  return <Banner message={message} action={{ label: 'Update', onPress: startDownload }} />;
+  return {
+    title: 'Newer map available',
+    message: formatMegabytes(publishedRelease.totalBytes),
+    action: { label: 'Update', onPress: startDownload },
+  };
 }
 
 /** Offers a newer map over the installed one, and follows that download. */
 export function UpdateNotice(): ReactNode {
-  // A banner is translucent, so it needs a backdrop over the map.
+  const notice = useNotice();
+  const [{ isDismissed }, setNoticeState] = useToolState(updateNoticeState);
+  if (notice === null || isDismissed) return null;
   return (
-    <View style={styles.backdrop}>
-      <UpdateBanner />
-    </View>
+    <Card isPadded={false} style={styles.card}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
+        <Text variant="strong" aria-live="polite">
+          {notice.title}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {notice.message}
+        </Text>
+      </View>
+      <Row gap={0}>
+        <Button variant="text" {...notice.action} />
+        <IconButton
+          icon={xIcon}
+          label="Dismiss"
+          onPress={() => setNoticeState({ isDismissed: true })}
+        />
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { borderRadius: RADIUS.card, backgroundColor: COLORS.dark.surface },
+  // With large text, the buttons wrap below the message.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
 });

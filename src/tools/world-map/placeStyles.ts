@@ -40,7 +40,7 @@ export const MAP_LAYERS: readonly { category: MapPlaceCategory; label: string }[
   { category: 'fairyRing', label: 'Fairy rings' },
   { category: 'teleport', label: 'Teleports' },
   { category: 'dungeon', label: 'Dungeons' },
-  { category: 'farmingPatch', label: 'Farming patches' },
+  { category: 'farmingPatch', label: 'Farming' },
 ];
 
 export function createBadge({ id, category, point }: MapPlace): MapBadge {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { createCameraAt, type Camera } from '../../features/map/geometry/camera';
 import { LUMBRIDGE } from '../../features/map/geometry/mapBounds';
 import type { MapPlace } from '../../features/map/mapPlaces';
@@ -27,6 +27,8 @@ export interface MapSession {
   selectedPlace: MapPlace | null;
   /** Null returns to the route's pin, if there is one. */
   selectPlace: (place: MapPlace | null) => void;
+  /** Selects `place` and centres the camera on it. */
+  showPlace: (place: MapPlace) => void;
 }
 
 export function useMapSession(target: MapPlace | null): MapSession {
@@ -44,5 +46,13 @@ export function useMapSession(target: MapPlace | null): MapSession {
     if (target === null) savedSession.setState({ getCamera: controller.getCamera, selectedPlace });
   }, [savedSession, target, controller, selectedPlace]);
 
-  return { controller, selectedPlace: selectedPlace ?? target, selectPlace };
+  const showPlace = useCallback(
+    (place: MapPlace) => {
+      selectPlace(place);
+      controller.setCamera(createCameraAt(place.point));
+    },
+    [controller],
+  );
+
+  return { controller, selectedPlace: selectedPlace ?? target, selectPlace, showPlace };
 }

@@ -25,7 +25,7 @@ test('shows the size before the download', async () => {
     createTestServices({ mapApi: createTestMapApi(createTestArchive('1', 2_500_000)) }),
   );
 
-  expect(await screen.findByRole('button', { name: /Download map.*2\.5 MB/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Download map.*2\.5\sMB/ })).toBeOnTheScreen();
 });
 
 test('an update replaces the installed version', async () => {

@@ -146,3 +146,13 @@ test('an unreadable archive says how to replace it', async () => {
 
   expect(await screen.findByText(/The map couldn’t be read/)).toBeOnTheScreen();
 });
+
+test('the keyboard’s search key pins the best result', async () => {
+  await renderWindow(ROUTE, { services: await createServicesWithMap() });
+  await pressButton('Search the map');
+  await fireEvent.changeText(screen.getByLabelText('Search the map'), 'cooks guild');
+
+  await fireEvent(screen.getByLabelText('Search the map'), 'submitEditing');
+
+  expect(screen.getByLabelText("Map showing Cooks' Guild")).toBeOnTheScreen();
+});

@@ -6,10 +6,10 @@ import { DigestMismatchError, InsufficientStorageError } from './transferArchive
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-/** A size above zero is never shown as "0 MB". */
+/** A size above zero is never shown as "0 MB". The space before the unit does not break. */
 export function formatMegabytes(bytes: number): string {
   const megabytes = bytes > 0 ? Math.max(bytes / BYTES_PER_MEGABYTE, 0.1) : 0;
-  return `${formatNumber(megabytes, 1)} MB`;
+  return `${formatNumber(megabytes, 1)}\u00A0MB`;
 }
 
 export function getTransferFraction({ bytes, totalBytes }: MapTransfer): number {

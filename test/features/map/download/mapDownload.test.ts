@@ -127,7 +127,7 @@ describe('free space', () => {
 
     expect(getFailure(download)).toEqual({
       title: 'Not enough storage',
-      message: 'Free up 0.1 MB, then try again.',
+      message: 'Free up 0.1\u00A0MB, then try again.',
     });
     expect(services.fileStorage.listFiles()).toEqual([]);
   });
