@@ -28,7 +28,7 @@ defineScenes('home', [
   {
     name: 'long-press',
     destination: 'home',
-    act: (surface) => surface.getByRole('button', { name: 'Calculator' }).click({ delay: 900 }),
+    act: (surface) => surface.getByRole('button', { name: 'Timers' }).click({ delay: 900 }),
   },
   { name: 'first-use', destination: 'home' },
   {

@@ -29,9 +29,9 @@ defineScenes('window', [
         const otherSurface = await app.openWindow({ toolId });
         await otherSurface.getByRole('button', { name: 'Collapse' }).click();
       }
-      for (const name of [/switch tool/, 'New window', 'Notepad']) {
-        await surface.getByRole('button', { name }).click();
-      }
+      await surface.getByRole('button', { name: /switch tool/ }).click();
+      await surface.getByRole('checkbox', { name: 'New window' }).click();
+      await surface.getByRole('button', { name: 'Notepad' }).click();
     },
   },
   {

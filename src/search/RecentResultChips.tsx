@@ -21,9 +21,7 @@ export function RecentResultChips({
       {results.map(({ title, route }, index) => (
         <Chip
           key={index}
-          label={
-            title.length > MAX_LABEL_LENGTH ? `${truncateText(title, MAX_LABEL_LENGTH)}…` : title
-          }
+          label={truncateText(title, MAX_LABEL_LENGTH)}
           leading={<ToolIcon tool={getTool(route.toolId)} size={16} />}
           onPress={() => onOpenRoute(route)}
         />

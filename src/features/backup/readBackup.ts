@@ -1,4 +1,7 @@
+import { ValidationError } from 'yup';
 import type { PickedFile } from '../../services/BackupFiles';
+import type { CollectionDefinition } from '../storage/collection';
+import { DOCUMENT_ID } from '../storage/document';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -36,9 +39,30 @@ function parseJson(text: string): Partial<BackupFile> | null {
   } catch {
     throw new BackupError(
       text.includes(BACKUP_FORMAT)
-        ? 'This backup is incomplete or damaged. Export it again.'
+        ? 'This backup is incomplete or damaged: it isn’t valid JSON. Undo any edits to it, or export it again.'
         : WRONG_FILE_MESSAGE,
     );
+  }
+}
+
+function createFieldError(fieldName: string, location: string): BackupError {
+  return new BackupError(`This backup is damaged: “${fieldName}” in ${location} can’t be read.`);
+}
+
+/** The name of the first invalid field of `record`, or null when it is valid. */
+function findInvalidField(
+  definition: CollectionDefinition<unknown>,
+  record: BackupRecord,
+): string | null {
+  const isDocument = 'defaultValue' in definition;
+  if (typeof record.id !== 'string' || (isDocument && record.id !== DOCUMENT_ID)) return 'id';
+  if (record.version !== definition.version) return 'version';
+  if (!Number.isFinite(record.updatedAtMs)) return 'updatedAtMs';
+  try {
+    definition.schema.validateSync(record.value, { strict: true });
+    return null;
+  } catch (error) {
+    return ValidationError.isError(error) && error.path ? error.path : 'value';
   }
 }
 
@@ -50,18 +74,11 @@ function validateRecords(
     throw new BackupError(`This backup is damaged: “${label}” isn’t a list.`);
   const ids = new Set<string>();
   return (records as (BackupRecord | null)[]).map((record, index) => {
-    if (record !== null && record.version > definition.version)
-      throw new BackupError(NEWER_VERSION_MESSAGE);
-    const isValid =
-      typeof record?.id === 'string' &&
-      !ids.has(record.id) &&
-      record.version === definition.version &&
-      Number.isFinite(record.updatedAtMs) &&
-      definition.schema.isValidSync(record.value, { strict: true });
-    if (!isValid)
-      throw new BackupError(
-        `This backup is damaged: entry ${index + 1} of “${label}” can’t be read.`,
-      );
+    const location = `entry ${index + 1} of “${label}”`;
+    if (record === null || ids.has(record.id)) throw createFieldError('id', location);
+    if (record.version > definition.version) throw new BackupError(NEWER_VERSION_MESSAGE);
+    const invalidField = findInvalidField(definition, record);
+    if (invalidField !== null) throw createFieldError(invalidField, location);
     ids.add(record.id);
     return record;
   });
@@ -82,13 +99,10 @@ export async function readBackup(
   if (format !== BACKUP_FORMAT) throw new BackupError(WRONG_FILE_MESSAGE);
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new BackupError(NEWER_VERSION_MESSAGE);
-  if (
-    version !== BACKUP_VERSION ||
-    typeof exportedAtMs !== 'number' ||
-    typeof collections !== 'object' ||
-    !collections
-  ) {
-    throw new BackupError('This backup is damaged: its header can’t be read.');
+  if (version !== BACKUP_VERSION) throw createFieldError('version', 'its header');
+  if (typeof exportedAtMs !== 'number') throw createFieldError('exportedAtMs', 'its header');
+  if (typeof collections !== 'object' || !collections) {
+    throw createFieldError('collections', 'its header');
   }
 
   return {

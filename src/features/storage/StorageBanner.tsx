@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { formatCount } from '../../game/quantity';
 import { useRuntime } from '../../services/runtime';
 import { Banner } from '../../ui/Banner';
-import { useTheme } from '../../ui/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { createStorageStatus } from './storageStatus';
 import { retryPendingWrites } from './userStorageWrites';
 
@@ -13,24 +13,35 @@ export function StorageBanner(): ReactNode {
   const runtime = useRuntime();
   const status = runtime.getSingleton(createStorageStatus);
   const { pendingWrites, recoveredRecordCount } = useStore(status);
-  const { gutter, gap } = useTheme();
+  const styles = useStyles();
   if (pendingWrites.size === 0 && recoveredRecordCount === 0) return null;
 
   return (
-    <View style={{ paddingHorizontal: gutter, paddingBottom: gap }}>
+    <View style={styles.container}>
       {pendingWrites.size > 0 ? (
         <Banner
           tone="negative"
-          message="Your last change isn’t saved yet. Free up some storage, then try again."
+          message="Your last change isn’t saved yet. Free up storage."
           action={{ label: 'Retry', onPress: () => retryPendingWrites(runtime) }}
         />
       ) : (
         <Banner
           tone="warning"
-          message={`${formatCount(recoveredRecordCount, 'saved entry', 'saved entries')} couldn’t be read. A copy is kept in your backups, and everything else is intact.`}
+          message={`${formatCount(recoveredRecordCount, 'saved entry', 'saved entries')} couldn’t be read. Your next backup keeps a copy.`}
           action={{ label: 'OK', onPress: () => status.setState({ recoveredRecordCount: 0 }) }}
         />
       )}
     </View>
   );
 }
+
+const useStyles = createStylesHook(({ gutter, isCompact }) => ({
+  container: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: isCompact ? 0 : SPACING.xs,
+  },
+}));

@@ -6,7 +6,7 @@ import {
   type CollectionDefinition,
 } from './collection';
 
-const DOCUMENT_ID = 'default';
+export const DOCUMENT_ID = 'default';
 
 /** A collection with exactly one record, such as the settings. */
 export interface DocumentDefinition<Value> extends CollectionDefinition<Value> {

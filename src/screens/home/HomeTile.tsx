@@ -51,11 +51,11 @@ export function HomeTile({
 const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     minHeight: 84,
-    paddingVertical: SPACING.sm,
+    paddingTop: 14,
+    paddingBottom: SPACING.sm,
     paddingHorizontal: 2,
     gap: 6,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
@@ -72,9 +72,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    top: 5,
-    right: 5,
-    paddingHorizontal: 6,
+    top: 3,
+    right: 3,
+    paddingHorizontal: 4,
     paddingVertical: 1,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,

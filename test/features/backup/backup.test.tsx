@@ -197,7 +197,17 @@ describe('a refused file names its cause:', () => {
     [
       'invalid record',
       editBackup((file) => (file.collections.todos[0].value.text = '')),
-      'entry 1 of “To-dos”',
+      '“text” in entry 1 of “To-dos”',
+    ],
+    ['time as text', editBackup((file) => (file.exportedAtMs = '1')), '“exportedAtMs”'],
+    [
+      'settings under another id',
+      editBackup((file) => {
+        file.collections.settings = [
+          { id: 'Default', version: 1, updatedAtMs: 1, value: SETTINGS },
+        ];
+      }),
+      '“id” in entry 1 of “Settings”',
     ],
   ])('%s', async (_description, data, expected) => {
     await expect(readFile(data)).rejects.toThrow(expected);
