@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import type { Item } from '../../services/PricesApi';
 import { useRuntime, type Runtime } from '../../services/runtime';
@@ -36,10 +35,9 @@ export function isItemQuery(text: string): boolean {
 export function useItemSearch(
   text: string,
   isEnabled: boolean,
-): { matches: Item[] | undefined; matchedText: string; itemsQuery: UseQueryResult<Item[]> } {
+): { matches: Item[] | undefined; matchedText: string } {
   const runtime = useRuntime();
-  const itemsQuery = useItems(isEnabled);
-  const items = itemsQuery.data;
+  const items = useItems(isEnabled).data;
   const [{ search }] = useToolState(itemIndexState);
 
   useEffect(() => {
@@ -51,5 +49,5 @@ export function useItemSearch(
     () => (isItemQuery(deferredText) ? search?.(deferredText) : undefined),
     [search, deferredText],
   );
-  return { matches, matchedText: deferredText, itemsQuery };
+  return { matches, matchedText: deferredText };
 }

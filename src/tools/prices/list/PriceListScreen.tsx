@@ -18,7 +18,7 @@ export function PriceListScreen(): ReactNode {
   // Indexing starts at the first focus, so that it is usually done by the second character.
   const [hasHadFocus, setHasHadFocus] = useState(false);
   const hasMarketButton = useHasStackedLayout() || isCompact;
-  const { matches, matchedText, itemsQuery } = useItemSearch(
+  const { matches, matchedText } = useItemSearch(
     searchText,
     hasHadFocus || isItemQuery(searchText),
   );
@@ -38,7 +38,7 @@ export function PriceListScreen(): ReactNode {
   return (
     <Screen header={header}>
       {isItemQuery(matchedText) ? (
-        <SearchResults searchText={matchedText} matches={matches} itemsQuery={itemsQuery} />
+        <SearchResults searchText={matchedText} matches={matches} />
       ) : (
         <Watchlist onSearch={(text) => setSearchState({ searchText: text })} />
       )}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemIcon } from '../../../features/icons/ItemIcon';
 import { useOpenItem, useToggleWatchedItem } from '../../../features/market/itemLists';
@@ -30,6 +30,8 @@ export const PriceRow = memo(function PriceRow({
   const toggleWatchedItem = useToggleWatchedItem();
   const price = useSeenQuote(market, item.id)?.data;
   const margin = price && searchText === undefined ? getMarginAfterTax(item.id, price) : null;
+  // A keystroke changes only the highlighted part of the name.
+  const icon = useMemo(() => <ItemIcon itemId={item.id} />, [item.id]);
 
   function toggleWithToast(): void {
     showToast({
@@ -40,7 +42,7 @@ export const PriceRow = memo(function PriceRow({
 
   return (
     <ListRow
-      leading={<ItemIcon itemId={item.id} />}
+      leading={icon}
       title={<HighlightedText text={item.name} query={searchText ?? ''} />}
       subtitle={
         price ? (

@@ -1,6 +1,6 @@
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useItems } from '../../../features/market/useItems';
 import { useMarket } from '../../../features/market/useMarket';
 import { useIsOnline } from '../../../features/query/useDataAgeLabel';
 import { MAX_QUERY_LENGTH } from '../../../features/search/normalizeSearchText';
@@ -16,10 +16,13 @@ interface SearchResultsProps {
   searchText: string;
   /** Undefined until the items are loaded and indexed. */
   matches: Item[] | undefined;
-  itemsQuery: UseQueryResult<Item[]>;
 }
 
-export function SearchResults({ searchText, matches, itemsQuery }: SearchResultsProps): ReactNode {
+export const SearchResults = memo(function SearchResults({
+  searchText,
+  matches,
+}: SearchResultsProps): ReactNode {
+  const itemsQuery = useItems();
   const { market, query } = useMarket();
   const isOnline = useIsOnline();
   const items = useMemo(
@@ -55,4 +58,4 @@ export function SearchResults({ searchText, matches, itemsQuery }: SearchResults
       <SkeletonRows rowCount={6} />
     </PricesFallback>
   );
-}
+});

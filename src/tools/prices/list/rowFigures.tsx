@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { formatAge } from '../../../features/clock/formatAge';
 import { useNow } from '../../../features/clock/useNow';
 import { getLastTradeTimeMs, isPriceStale } from '../../../features/market/priceFigures';
@@ -32,7 +32,7 @@ interface FigureProps {
 }
 
 /** The margin after tax, or the age of the last trade for a row without one. */
-export function MarginOrAge({ price, margin }: FigureProps): ReactNode {
+export const MarginOrAge = memo(function MarginOrAge({ price, margin }: FigureProps): ReactNode {
   return (
     <Text variant="small" align="right" color={getChangeColor(margin)}>
       {margin === null ? (
@@ -42,9 +42,9 @@ export function MarginOrAge({ price, margin }: FigureProps): ReactNode {
       )}
     </Text>
   );
-}
+});
 
-export function BuyPrice({ price }: { price: ItemPrice }): ReactNode {
+export const BuyPrice = memo(function BuyPrice({ price }: { price: ItemPrice }): ReactNode {
   return (
     <Text variant="strong" align="right">
       <Text variant="small" color="textMuted">
@@ -54,7 +54,7 @@ export function BuyPrice({ price }: { price: ItemPrice }): ReactNode {
       <StaleMark tradedAtMs={price.highTimeMs} />
     </Text>
   );
-}
+});
 
 function SellPrice({ price }: { price: ItemPrice }): ReactNode {
   return (
@@ -66,7 +66,7 @@ function SellPrice({ price }: { price: ItemPrice }): ReactNode {
 }
 
 /** The row's text below the name. With large text, it holds the trailing figures too. */
-export function RowSubtitle({
+export const RowSubtitle = memo(function RowSubtitle({
   price,
   margin,
   isStacked,
@@ -94,4 +94,4 @@ export function RowSubtitle({
       )}
     </>
   );
-}
+});
