@@ -5,6 +5,8 @@ import { Text } from '../../ui/Text';
 import { formatExpression, formatResult } from './calculation';
 
 const MIN_ABBREVIATED_RESULT = 10_000;
+/** Android ellipsizes the head of a single line only, so a wrapped sum is shortened here. */
+const MAX_WRAPPED_LENGTH = 90;
 
 interface CalculatorDisplayProps {
   expression: string;
@@ -23,16 +25,19 @@ export function CalculatorDisplay({
   isTall,
 }: CalculatorDisplayProps): ReactNode {
   const hasShortForm = result !== null && Math.abs(result) >= MIN_ABBREVIATED_RESULT;
+  const fullText = formatExpression(expression) || 'Try 2.5m − 340k';
+  const isShortened = isTall && fullText.length > MAX_WRAPPED_LENGTH;
   return (
     <Fill>
       <Text
         variant={isTall ? 'body' : 'small'}
         color="textMuted"
         align="right"
-        numberOfLines={isTall ? 3 : 1}
+        numberOfLines={isTall ? undefined : 1}
+        maxFontSizeMultiplier={1.3}
         ellipsizeMode="head"
       >
-        {formatExpression(expression) || 'Try 2.5m − 340k'}
+        {isShortened ? `…${fullText.slice(-MAX_WRAPPED_LENGTH)}` : fullText}
       </Text>
       {errorMessage === null ? (
         <Text

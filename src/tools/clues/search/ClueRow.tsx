@@ -8,7 +8,7 @@ import { IconPlate } from '../../../ui/IconPlate';
 import { ListRow } from '../../../ui/ListRow';
 import { useTheme } from '../../../ui/theme';
 import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
-import { hasLargeText } from './hasLargeText';
+import { useHasLargeText } from './useHasLargeText';
 
 interface ClueRowProps {
   clue: Clue;
@@ -23,12 +23,13 @@ export const ClueRow = memo(function ClueRow({
   onSelect,
 }: ClueRowProps): ReactNode {
   const { isCompact } = useTheme();
+  const hasLargeText = useHasLargeText();
   const title = <HighlightedText text={getClueTitle(clue)} query={query} />;
   const onPress = (): void => onSelect(clue);
   if (isCompact) {
     return <ListRow title={title} subtitle={clue.solution} lineCount={1} onPress={onPress} />;
   }
-  if (hasLargeText()) {
+  if (hasLargeText) {
     const subtitle = `${CLUE_TIER_LABELS[clue.tier]} · ${clue.solution}`;
     return <ListRow title={title} subtitle={subtitle} lineCount={3} onPress={onPress} />;
   }

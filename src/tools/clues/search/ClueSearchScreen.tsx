@@ -20,11 +20,12 @@ import { useClueNavigation } from '../useClueNavigation';
 import { ClueResults } from './ClueResults';
 import { ClueStart } from './ClueStart';
 import { CoordinateKeypad } from './CoordinateKeypad';
-import { hasLargeText } from './hasLargeText';
+import { useHasLargeText } from './useHasLargeText';
 import { TypePicker } from './TypePicker';
 
 export function ClueSearchScreen(): ReactNode {
   const { isCompact, gap } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { contentSize } = useToolHost();
   const styles = useStyles();
   const { openClue } = useClueNavigation();
@@ -58,7 +59,7 @@ export function ClueSearchScreen(): ReactNode {
       ref={fieldRef}
       label="Search clues"
       placeholder={
-        isCompact || hasLargeText() ? 'Words or initials' : 'Words, initials or coordinates'
+        isCompact || hasLargeText ? 'Words or initials' : 'Words, initials or coordinates'
       }
       value={query}
       onChangeText={(text) => setSearch({ query: text.slice(0, MAX_QUERY_LENGTH) })}

@@ -5,7 +5,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { clueSearchState } from '../clueToolState';
-import { hasLargeText } from './hasLargeText';
+import { useHasLargeText } from './useHasLargeText';
 
 const TIPS = [
   { title: 'The first words', subtitle: 'Or any part; typos are fine', example: 'ghostly bon' },
@@ -17,6 +17,7 @@ const TIPS = [
 /** The first-use state. A tap on a tip runs its example. */
 export function SearchTips(): ReactNode {
   const { isCompact } = useTheme();
+  const hasLargeText = useHasLargeText();
   const [, setSearch] = useToolState(clueSearchState);
   if (isCompact) {
     return (
@@ -34,10 +35,10 @@ export function SearchTips(): ReactNode {
             {index > 0 && <Divider />}
             <ListRow
               title={title}
-              subtitle={hasLargeText() ? `${subtitle}\nTry “${example}”` : subtitle}
+              subtitle={hasLargeText ? `${subtitle}\nTry “${example}”` : subtitle}
               lineCount={0}
               trailing={
-                !hasLargeText() && (
+                !hasLargeText && (
                   <Text variant="strong" color="accent">
                     {example}
                   </Text>
