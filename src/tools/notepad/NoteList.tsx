@@ -32,6 +32,9 @@ import { SPACING } from '../../ui/theme';
 import { createBlankNote } from './noteActions';
 import { NoteRow } from './NoteRow';
 
+/** In dp. A keystroke highlights every mounted row, so the list mounts few hidden ones. */
+const DRAW_DISTANCE = 100;
+
 const noteListState = defineToolState({ query: '' });
 
 /** A list that the editor covers does not follow the keystrokes, whose cost would grow with it. */
@@ -96,6 +99,7 @@ export function NoteList(): ReactNode {
       {records.length > 0 ? (
         <ListBody
           scrollResetKey={query}
+          drawDistance={DRAW_DISTANCE}
           data={records}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
