@@ -7,6 +7,15 @@ defineScenes('combat', [
   { name: 'filled', destination, arrange: (app) => app.seedDefaultPlayer('Oak Tree') },
   { name: 'withheld', destination, arrange: (app) => app.seedDefaultPlayer('Hidden Elm') },
   {
+    name: 'hiscores-unavailable',
+    destination,
+    async arrange(app) {
+      await app.seedDefaultPlayer('Oak Tree');
+      await app.page.route(/index_lite/, (route) => route.fulfill({ status: 500 }));
+    },
+    act: (surface) => surface.getByRole('button', { name: /unavailable/ }).waitFor(),
+  },
+  {
     name: 'invalid',
     destination,
     async act(surface, _app, isWindow) {

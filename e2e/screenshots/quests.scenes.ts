@@ -75,5 +75,6 @@ defineScenes('quests', [
     arrange: seedMap,
     act: (surface) => surface.getByRole('button', { name: 'Show on map' }).first().click(),
   },
+  { name: 'not-found', destination: getDetail('unknown') },
   { name: 'routes', destination: getSteps('shield-of-arrav') },
 ]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Stat } from '../../ui/figures';
 import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
@@ -16,13 +16,13 @@ interface RateFieldProps {
 
 /** A number field beside the figure that is calculated from it. */
 export function RateField({ input, placeholder, resultLabel, result }: RateFieldProps): ReactNode {
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   return (
-    <Row gap={SPACING.lg} style={[styles.row, isTextCrowded && styles.wrappedRow]}>
+    <Row gap={SPACING.lg} style={[styles.row, hasStackedLayout && styles.wrappedRow]}>
       <NumberField
         input={input}
         placeholder={placeholder}
-        style={isTextCrowded ? styles.fullWidthField : styles.field}
+        style={hasStackedLayout ? styles.fullWidthField : styles.field}
       />
       <Stat label={resultLabel} value={result} color="accent" />
     </Row>

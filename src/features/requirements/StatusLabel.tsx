@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RequirementStatus } from '../../game/evaluateRequirement';
 import type { IconData } from '../../host/ToolHost';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import type { ColorName } from '../../ui/colors';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
@@ -25,7 +25,7 @@ export const STATUS_APPEARANCES: Record<
 
 export function StatusLabel({ status }: { status: RequirementStatus }): ReactNode {
   const { label, color, icon } = STATUS_APPEARANCES[status];
-  if (useIsTextCrowded()) {
+  if (useHasStackedLayout()) {
     return (
       <View role="img" aria-label={label}>
         <Icon icon={icon} color={color} size={28} />

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import type { ColorName } from '../../ui/colors';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -11,13 +11,13 @@ interface FigureRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing'
 
 /** A `ListRow` that ends in a figure. With large text, the figure moves under the subtitle. */
 export function FigureRow({ figure, figureColor = 'accent', ...props }: FigureRowProps): ReactNode {
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const figureText = (
     <Text variant="strong" color={figureColor}>
       {figure}
     </Text>
   );
-  if (!isTextCrowded) return <ListRow {...props} trailing={figureText} />;
+  if (!hasStackedLayout) return <ListRow {...props} trailing={figureText} />;
   const subtitle = (
     <>
       {props.subtitle}

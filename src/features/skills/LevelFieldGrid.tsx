@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
 import type { SkillId } from '../../game/skills';
-import { useToolHost } from '../../host/ToolHost';
+import { useScaledContentSize } from '../../ui/adaptiveLayout';
+import { Grid } from '../../ui/Grid';
 import { useTheme } from '../../ui/theme';
 import { SkillIcon } from '../icons/SkillIcon';
-import { Grid } from '../../ui/Grid';
 import { NumberField } from '../numberEntry/NumberField';
 import type { NumberInput } from '../numberEntry/numberInput';
 
@@ -20,10 +19,8 @@ export interface LevelField {
 /** One field per skill. The fields need a `NumberForm` with their inputs. */
 export function LevelFieldGrid({ fields }: { fields: readonly LevelField[] }): ReactNode {
   const { isCompact, gutter } = useTheme();
-  const { contentSize } = useToolHost();
-  const regularColumnCount = Math.floor(
-    (contentSize.width - gutter * 2) / (MIN_FIELD_WIDTH * PixelRatio.getFontScale()),
-  );
+  const { width } = useScaledContentSize();
+  const regularColumnCount = Math.floor((width - gutter * 2) / MIN_FIELD_WIDTH);
   return (
     <Grid
       columnCount={

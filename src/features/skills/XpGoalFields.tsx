@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToolHost } from '../../host/ToolHost';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Row } from '../../ui/layout';
 import { SPACING, useTheme } from '../../ui/theme';
 import { NumberField } from '../numberEntry/NumberField';
@@ -13,13 +13,13 @@ const ONE_ROW_MIN_WIDTH = 600;
 export function XpGoalFields({ goal }: { goal: XpGoal }): ReactNode {
   const { isCompact } = useTheme();
   const isOneRow = useToolHost().contentSize.width >= ONE_ROW_MIN_WIDTH || isCompact;
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const gap = isCompact ? SPACING.xs : SPACING.sm;
   const points = [
     { ...goal.current, levelLabel: 'Level', xpLabel: 'XP' },
     { ...goal.target, levelLabel: 'Target', xpLabel: 'Target XP' },
   ];
-  if (isTextCrowded) {
+  if (hasStackedLayout) {
     return goal.inputs.map((input) => (
       <NumberField key={input.label} input={input} placeholder="?" />
     ));

@@ -32,7 +32,7 @@ function TaskNeeds({ task, account }: Pick<TaskRowProps, 'task' | 'account'>): R
     <>
       {itemTexts.length > 0 && (
         <Text variant="small" color="textMuted">
-          Bring: {itemTexts.join(', ')}
+          Needs: {itemTexts.join(', ')}
         </Text>
       )}
       {getTaskRequirements(task, account.mode).map((requirement, index) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DIARY_DIFFICULTY_NAMES } from '../../features/diaries/diaries';
 import type { TierEvaluation } from '../../features/diaries/evaluateTier';
 import type { Account } from '../../game/evaluateRequirement';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -17,12 +17,12 @@ export function TierGrid({
   evaluations: readonly TierEvaluation[];
   account: Account;
 }): ReactNode {
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const regionNames = [...new Set(evaluations.map(({ tier }) => tier.regionName))];
   return (
     <View style={styles.grid}>
       <Row aria-hidden gap={SPACING.xs}>
-        {!isTextCrowded && <View style={styles.nameBesideCells} />}
+        {!hasStackedLayout && <View style={styles.nameBesideCells} />}
         {Object.values(DIARY_DIFFICULTY_NAMES).map((name) => (
           <Fill key={name}>
             <Text
@@ -39,8 +39,8 @@ export function TierGrid({
         ))}
       </Row>
       {regionNames.map((regionName) => (
-        <Row key={regionName} gap={SPACING.xs} style={isTextCrowded && styles.wrappedRow}>
-          <View style={isTextCrowded ? styles.nameAboveCells : styles.nameBesideCells}>
+        <Row key={regionName} gap={SPACING.xs} style={hasStackedLayout && styles.wrappedRow}>
+          <View style={hasStackedLayout ? styles.nameAboveCells : styles.nameBesideCells}>
             <Text variant="smallStrong">{regionName}</Text>
           </View>
           {evaluations

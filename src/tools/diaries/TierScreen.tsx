@@ -7,8 +7,8 @@ import { usePlayerTicks } from '../../features/requirements/usePlayerTicks';
 import { useToolState } from '../../features/storage/toolState';
 import { formatNumber } from '../../game/quantity';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
 import { useToolHeader } from '../../host/useToolHeader';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Card, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Screen, ScrollBody } from '../../ui/Screen';
@@ -21,7 +21,7 @@ import { TierTasks } from './TierTasks';
 
 export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
   const isTallScreen = useIsTallScreen();
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const [{ tierTab }, setState] = useToolState(diariesToolState);
   const account = useGameAccount();
   const { tickedIds } = usePlayerTicks(completedDiaryTasksCollection);
@@ -31,7 +31,7 @@ export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
   const { missingXp, completedTaskCount } = evaluation;
   const { headline, color } = summarizeTier(evaluation, account);
   const tabOptions = [
-    { value: 'requirements', label: isTextCrowded ? 'Needs' : 'Requirements' },
+    { value: 'requirements', label: hasStackedLayout ? 'Needs' : 'Requirements' },
     { value: 'tasks', label: `Tasks ${completedTaskCount}/${tier.tasks.length}` },
   ] as const;
   const TabContent = tierTab === 'tasks' ? TierTasks : TierRequirements;

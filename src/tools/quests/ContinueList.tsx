@@ -5,7 +5,7 @@ import { guidePositionsCollection } from '../../features/quests/guidePositions';
 import { questsContent, type Quest } from '../../features/quests/quests';
 import type { Account } from '../../game/evaluateRequirement';
 import { useToolHost } from '../../host/ToolHost';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { ProgressRing } from '../../ui/progress';
@@ -19,7 +19,7 @@ const MAX_ROW_COUNT = 3;
 function ContinueRow({ quest }: { quest: Quest }): ReactNode {
   const { navigateToTool } = useToolHost();
   const { plateSize } = useTheme();
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const progress = useGuideProgress(quest.id);
   if (progress === null) return null;
   const { steps, stepIndex } = progress;
@@ -35,9 +35,9 @@ function ContinueRow({ quest }: { quest: Quest }): ReactNode {
       }
       title={quest.name}
       subtitle={`Step ${stepIndex + 1} of ${steps.length} · ${steps[stepIndex]?.section.title}`}
-      lineCount={isTextCrowded ? 2 : 1}
+      lineCount={hasStackedLayout ? 2 : 1}
       trailing={
-        !isTextCrowded && (
+        !hasStackedLayout && (
           <Text variant="strong" color="accent">
             Continue
           </Text>

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import type { Quest } from '../../features/quests/quests';
 import type { QuestState } from '../../game/Requirement';
 import { useToolHost } from '../../host/ToolHost';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Badge } from '../../ui/figures';
 import { HighlightedText } from '../../ui/HighlightedText';
 import { ListRow } from '../../ui/ListRow';
@@ -29,7 +29,7 @@ export const QuestRow = memo(function QuestRow({
   onChangeState,
 }: QuestRowProps): ReactNode {
   const { navigateToTool } = useToolHost();
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const isFinished = state === 'finished';
   const badge = state === 'started' ? STARTED_BADGE : isDoable && READY_BADGE;
   return (
@@ -39,8 +39,8 @@ export const QuestRow = memo(function QuestRow({
           <HighlightedText text={quest.name} query={query} />
         </Text>
       }
-      subtitle={(badge && isTextCrowded ? `${badge.label} · ` : '') + describeQuest(quest)}
-      trailing={badge && !isTextCrowded && <Badge {...badge} />}
+      subtitle={(badge && hasStackedLayout ? `${badge.label} · ` : '') + describeQuest(quest)}
+      trailing={badge && !hasStackedLayout && <Badge {...badge} />}
       accessory={
         <Checkbox
           label={`${quest.name} complete`}

@@ -4,7 +4,7 @@ import { useToolState } from '../../features/storage/toolState';
 import { clamp } from '../../game/clamp';
 import { getLevelForXp, getXpForLevel, MAX_LEVEL, MAX_VIRTUAL_LEVEL } from '../../game/experience';
 import { formatNumber } from '../../game/quantity';
-import { useIsTextCrowded } from '../../host/useIsTextCrowded';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { applyAlpha } from '../../ui/colors';
 import { Chip } from '../../ui/Chip';
 import { Fill, Row } from '../../ui/layout';
@@ -67,7 +67,7 @@ const LevelRow = memo(function LevelRow(props: {
 
 export function TableTab({ currentXp }: { currentXp: number | null }): ReactNode {
   const [{ areVirtualLevelsShown }, setState] = useToolState(skillsToolState);
-  const isTextCrowded = useIsTextCrowded();
+  const hasStackedLayout = useHasStackedLayout();
   const levels = areVirtualLevelsShown ? VIRTUAL_LEVELS : REAL_LEVELS;
   const currentLevel = currentXp === null ? 0 : Math.min(getLevelForXp(currentXp), levels.length);
   const virtualLevelsChip = (
@@ -83,9 +83,9 @@ export function TableTab({ currentXp }: { currentXp: number | null }): ReactNode
         <Fill>
           <SkillTabs />
         </Fill>
-        {!isTextCrowded && virtualLevelsChip}
+        {!hasStackedLayout && virtualLevelsChip}
       </Row>
-      {isTextCrowded && <Row>{virtualLevelsChip}</Row>}
+      {hasStackedLayout && <Row>{virtualLevelsChip}</Row>}
     </>
   );
   return (
