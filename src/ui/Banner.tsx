@@ -1,7 +1,9 @@
 import infoIcon from '@iconify-icons/lucide/info';
 import triangleAlertIcon from '@iconify-icons/lucide/triangle-alert';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { IconData } from '../host/ToolHost';
+import { useHasStackedLayout } from './adaptiveLayout';
 import { Button } from './Button';
 import { applyAlpha } from './colors';
 import { Icon } from './Icon';
@@ -28,24 +30,29 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   const styles = useStyles();
   const color = TONE_COLORS[tone];
   const isProblem = tone === 'warning' || tone === 'negative';
+  const isActionBelow = useHasStackedLayout();
+  const button = action && (
+    <Button
+      variant="text"
+      label={action.label}
+      onPress={action.onPress}
+      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+    />
+  );
   return (
-    <Row
+    <View
       aria-live="polite"
       style={[styles.banner, { borderColor: applyAlpha(colors[color], 0.45) }]}
     >
-      <Icon icon={icon ?? (isProblem ? triangleAlertIcon : infoIcon)} size={18} color={color} />
-      <Fill style={[styles.message, !action && styles.messageWithoutAction]}>
-        <Text variant="small">{message}</Text>
-      </Fill>
-      {action && (
-        <Button
-          variant="text"
-          label={action.label}
-          onPress={action.onPress}
-          style={styles.action}
-        />
-      )}
-    </Row>
+      <Row>
+        <Icon icon={icon ?? (isProblem ? triangleAlertIcon : infoIcon)} size={18} color={color} />
+        <Fill style={[styles.message, (!action || isActionBelow) && styles.fullWidthMessage]}>
+          <Text variant="small">{message}</Text>
+        </Fill>
+        {!isActionBelow && button}
+      </Row>
+      {isActionBelow && button}
+    </View>
   );
 }
 
@@ -57,6 +64,7 @@ const useStyles = createStylesHook(({ cardColor, isCompact }) => ({
     borderRadius: isCompact ? RADIUS.small : RADIUS.card,
   },
   message: { paddingVertical: isCompact ? SPACING.xs : SPACING.md },
-  messageWithoutAction: { paddingRight: SPACING.md },
-  action: { maxWidth: '45%' },
+  fullWidthMessage: { paddingRight: SPACING.md },
+  actionBeside: { maxWidth: '45%' },
+  actionBelow: { alignSelf: 'flex-end' },
 }));

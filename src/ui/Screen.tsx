@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
 
-export { ListBody } from './ListBody';
-
 interface ScreenProps {
   /** Fixed above the body: search fields, tabs and filters. */
   header?: ReactNode;
