@@ -28,7 +28,7 @@ export function WindowFrame({ floatingWindow, dialogStore }: WindowFrameProps): 
   const { colors } = useTheme();
   const styles = useStyles();
   const [{ overlayOpacity }] = useDocument(settingsDocument);
-  const { id, toolId, isCollapsed, isSwitcherOpen } = floatingWindow;
+  const { id, toolId, isSwitcherOpen } = floatingWindow;
   const stacks = useStore(getOverlayStore(runtime), (state) => state.stacks);
   const stack = useMemo(() => (toolId === null ? [] : getStack(stacks, toolId)), [stacks, toolId]);
   const frontEntry = stack.at(-1);
@@ -70,11 +70,10 @@ export function WindowFrame({ floatingWindow, dialogStore }: WindowFrameProps): 
               route={entry.route}
               isFront={entry === frontEntry}
               isShown={entry === frontEntry && !isSwitcherOpen}
-              isWindowCollapsed={isCollapsed}
               onHeaderChange={setHeader}
             />
           ))}
-          {isSwitcherOpen && !isCollapsed && (
+          {isSwitcherOpen && (
             <ErrorBoundary>
               <ToolSwitcher floatingWindow={floatingWindow} />
             </ErrorBoundary>

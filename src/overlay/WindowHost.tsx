@@ -25,17 +25,18 @@ export function WindowHost({ floatingWindow, displayArea }: WindowHostProps): Re
   const [dialogStore] = useState(createDialogStore);
   const [actions] = useState(() => createWindowHostActions(runtime, id, dialogStore.dialogs));
 
-  // Each screen of the stack overrides `isVisible` and `setHeader`; the bubble and the switcher do not.
+  // Each screen of the stack overrides `isVisible` and `setHeader`; the switcher does not.
   const host = useMemo<ToolHost>(
     () => ({
       ...actions,
       density: 'compact',
       contentSize: { width, height: height - TITLE_BAR_HEIGHT },
-      isVisible: true,
+      isVisible: !isCollapsed,
       setHeader: () => undefined,
     }),
-    [actions, width, height],
+    [actions, width, height, isCollapsed],
   );
+  const bubbleHost = useMemo<ToolHost>(() => ({ ...host, isVisible: true }), [host]);
 
   const hasDialog = useStore(dialogStore, ({ dialog }) => dialog !== null);
   // Key input returns to the game when the focused field is hidden.
@@ -52,7 +53,11 @@ export function WindowHost({ floatingWindow, displayArea }: WindowHostProps): Re
         >
           <WindowFrame floatingWindow={floatingWindow} dialogStore={dialogStore} />
         </View>
-        {isCollapsed && <Bubble floatingWindow={floatingWindow} />}
+        {isCollapsed && (
+          <ToolHostContext value={bubbleHost}>
+            <Bubble floatingWindow={floatingWindow} />
+          </ToolHostContext>
+        )}
       </View>
     </ToolHostContext>
   );

@@ -9,7 +9,6 @@ interface WindowScreenProps {
   /** The top of the stack, which supplies the window's header. */
   isFront: boolean;
   isShown: boolean;
-  isWindowCollapsed: boolean;
   onHeaderChange: (header: ToolHeader) => void;
 }
 
@@ -18,12 +17,11 @@ export function WindowScreen({
   route,
   isFront,
   isShown,
-  isWindowCollapsed,
   onHeaderChange,
 }: WindowScreenProps): ReactNode {
   const windowHost = useToolHost();
   const [header, setHeader] = useState<ToolHeader>({});
-  const isVisible = isShown && !isWindowCollapsed;
+  const isVisible = isShown && windowHost.isVisible;
   const host = useMemo(() => ({ ...windowHost, isVisible, setHeader }), [windowHost, isVisible]);
 
   useLayoutEffect(() => {

@@ -18,6 +18,7 @@ export function NavigationRow({ icon, iconColor, ...props }: NavigationRowProps)
   return (
     <ListRow
       {...props}
+      lineCount={0}
       leading={<Icon icon={icon} color={iconColor} />}
       trailing={<Icon icon={chevronRightIcon} />}
     />

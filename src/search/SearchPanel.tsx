@@ -1,5 +1,5 @@
 import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
-import { createElement, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { useClipboardReader } from '../features/clipboard/useClipboardReader';
 import { useToolHeader } from '../host/useToolHeader';
@@ -12,13 +12,15 @@ import { SearchField } from '../ui/SearchField';
 import { SPACING } from '../ui/theme';
 import type { TextInputHandle } from '../ui/TextField';
 import { RecentResultChips } from './RecentResultChips';
+import type { SearchResultListProps } from './SearchResultList';
 
 const EXAMPLES_MIN_WIDTH = 345;
 
 /** Defers every tool's search code until the first keystroke, to keep it out of start-up. */
-function loadSearchResultList(): typeof import('./SearchResultList').SearchResultList {
+function LazySearchResultList(props: SearchResultListProps): ReactNode {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return (require('./SearchResultList') as typeof import('./SearchResultList')).SearchResultList;
+  const { SearchResultList } = require('./SearchResultList') as typeof import('./SearchResultList');
+  return <SearchResultList {...props} />;
 }
 
 interface SearchPanelProps {
@@ -80,7 +82,7 @@ export function SearchPanel({ onOpenRoute, accessory, children }: SearchPanelPro
           {children}
         </ScrollBody>
       ) : (
-        createElement(loadSearchResultList(), { text: query, onOpenRoute: openRoute })
+        <LazySearchResultList text={query} onOpenRoute={openRoute} />
       )}
     </Screen>
   );

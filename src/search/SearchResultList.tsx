@@ -41,7 +41,7 @@ function ResultAnswer({ text, note }: NonNullable<SearchResult['answer']>): Reac
   );
 }
 
-interface SearchResultListProps {
+export interface SearchResultListProps {
   text: string;
   onOpenRoute: (route: ToolRoute) => void;
 }

@@ -95,3 +95,12 @@ test('a deleted note leaves the results', async () => {
 
   expect(screen.queryByText('Bring a xyzzy')).toBeNull();
 });
+
+test('the search text survives a collapse', async () => {
+  await searchFor('zulrah');
+
+  await pressButton('Collapse');
+  await pressButton('Expand Calculator');
+
+  expect(screen.getByLabelText('Search everything')).toHaveDisplayValue('zulrah');
+});

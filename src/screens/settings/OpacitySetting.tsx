@@ -20,6 +20,7 @@ export function OpacitySetting(): ReactNode {
       <ListRow
         title="Overlay opacity"
         subtitle="Text stays solid while the game shows through"
+        lineCount={0}
         trailing={
           <Text variant="strong" color="accent">
             {overlayOpacity}%
