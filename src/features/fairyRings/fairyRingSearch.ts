@@ -1,4 +1,5 @@
 import type { Runtime } from '../../services/runtime';
+import { searchWithPlaceSlang } from '../map/placeSlang';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from '../search/normalizeSearchText';
 import { createTextSearch, type TextSearch } from '../search/textSearch';
 import { fairyRingsContent, type FairyRing } from './fairyRings';
@@ -20,7 +21,7 @@ export function createFairyRingSearch(runtime: Runtime): TextSearch<FairyRing> {
     const codePrefix = normalizeRingCode(query);
     if (codePrefix === '') return [];
     const codeMatches = rings.filter(({ code }) => code.startsWith(codePrefix));
-    return [...new Set([...codeMatches, ...searchText(query)])];
+    return [...new Set([...codeMatches, ...searchWithPlaceSlang(searchText, query)])];
   }
 
   return Object.assign(searchRings, { warmUp: searchText.warmUp });

@@ -3,6 +3,7 @@ import { MAX_QUERY_LENGTH, normalizeSearchText } from '../search/normalizeSearch
 import { createTextSearch, type TextSearch } from '../search/textSearch';
 import { findNearest, isWithinBounds, WORLD_BOUNDS } from './geometry/mapBounds';
 import { createMapPlaces, type MapPlace } from './mapPlaces';
+import { searchWithPlaceSlang } from './placeSlang';
 
 /** Places with the same text that lie closer than this are one result, such as a row of fishing spots. */
 const MIN_DISTINCT_DISTANCE = 64;
@@ -18,9 +19,9 @@ function omitRepeatedPlaces(places: readonly MapPlace[]): MapPlace[] {
   });
 }
 
-/** Reads world coordinates as the wiki and RuneLite show them: `3222, 3218` or `(3222,3218,1)`. */
+/** Reads world coordinates as the wiki and RuneLite show them: `(3222,3218,1)` or `x=3222 y=3218`. */
 function parseCoordinates(query: string): MapPlace | null {
-  const match = /^(\d{3,4}) (\d{4,5})(?: ([0-3]))?$/.exec(query);
+  const match = /^(?:x ?)?(\d{3,4}) (?:y ?)?(\d{4,5})(?: (?:z ?|plane )?([0-3]))?$/.exec(query);
   if (match === null) return null;
   const point = { x: Number(match[1]), y: Number(match[2]), plane: Number(match[3] ?? 0) };
   if (!isWithinBounds(point, WORLD_BOUNDS)) return null;
@@ -43,7 +44,7 @@ export function createMapPlaceSearch(runtime: Runtime): TextSearch<MapPlace> {
     const coordinatePlace = parseCoordinates(query);
     if (coordinatePlace) return [coordinatePlace];
     // A town comes before the teleports and moorings that share its name.
-    const places = searchText(query);
+    const places = searchWithPlaceSlang(searchText, query);
     const bestName = places[0]?.name;
     const town = places.find(({ category, name }) => category === 'label' && name === bestName);
     return town ? [town, ...places.filter((place) => place !== town)] : places;

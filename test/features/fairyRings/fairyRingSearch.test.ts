@@ -17,6 +17,11 @@ test.each([
   ['mcgrubors', 'ALS'],
   ['vardorvs', 'BLS'],
   ['poh', 'DIQ'],
+  ['ge', 'DKR'],
+  ['kq', 'BIQ'],
+  ['cox', 'BLS'],
+  ['dks', 'DKS'],
+  ['slayer tower', 'CKS'],
 ])('"%s" finds %s first', (query, expectedCode) => {
   expect(searchCodes(query)[0]).toBe(expectedCode);
 });
@@ -28,7 +33,7 @@ test('every ring is first for its own code', () => {
 });
 
 test('a code prefix lists its rings before matching names', () => {
-  expect(searchCodes('al')).toEqual(['ALP', 'ALQ', 'ALR', 'ALS', 'CKQ']);
+  expect(searchCodes('al')).toEqual(['ALP', 'ALQ', 'ALR', 'ALS', 'CKQ', 'CIS']);
 });
 
 test.each(['', '   ', '🍄', 'مرحبا', '(', 'q'.repeat(100_000)])(

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { createMapPlaces, describePlace } from '../../../src/features/map/mapPlaces';
 import { createMapPlaceSearch } from '../../../src/features/map/mapPlaceSearch';
+import { PLACE_NAMES_BY_SLANG } from '../../../src/features/map/placeSlang';
 import { createTestRuntime } from '../../support/createTestRuntime';
 
 const runtime = createTestRuntime();
@@ -18,8 +19,20 @@ test.each([
   ['cooks guild', "Cooks' Guild"],
   ['bjs', 'Island near Zul-Andra'],
   ['glory edge', 'Edgeville'],
+  ['GE', 'Grand Exchange'],
+  ['wc guild', 'Woodcutting Guild'],
+  ['X: 3222, Y: 3218', '3222, 3218'],
+  ['x=3222,y=3218,plane=1', '3222, 3218'],
 ])('"%s" finds %s first', (query, expectedName) => {
   expect(searchPlaces(query)[0]?.name).toBe(expectedName);
+});
+
+test.each([...PLACE_NAMES_BY_SLANG])('the slang "%s" finds "%s" first', (slang, name) => {
+  expect(searchPlaces(slang)[0]?.name.toLowerCase()).toContain(name);
+});
+
+test('a word that is slang still matches as a prefix', () => {
+  expect(searchPlaces('ba').map(({ name }) => name)).toContain('Barrows');
 });
 
 test('neighbouring spots with the same text are one result', () => {

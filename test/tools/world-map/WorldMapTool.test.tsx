@@ -33,7 +33,7 @@ test('acceptance 11: too little free space shows "Not enough storage"', async ()
 });
 
 test('acceptance 11: with space, progress reaches 100% and the map zooms offline', async () => {
-  const services = createTestServices({ mapApi: MAP_API });
+  const services = createTestServices({ mapApi: MAP_API, useNativeDriver: true });
   const digestCheck = Promise.withResolvers<void>();
   const { computeSha256 } = services.fileStorage;
   services.fileStorage.computeSha256 = (name) =>
