@@ -5,6 +5,7 @@ import { putRecentRecord } from '../../features/storage/recentRecords';
 import { useCollection } from '../../features/storage/storageHooks';
 import { WIKI_ORIGIN } from '../../game/wikiUrls';
 import { useToolHost } from '../../host/ToolHost';
+import type { ToolProps } from '../../host/toolRoutes';
 import { useToolHeader } from '../../host/useToolHeader';
 import type { WebViewHandle, WebViewProps } from '../../services/WebView';
 import { Fill } from '../../ui/layout';
@@ -37,10 +38,10 @@ function SearchPanel({
   );
 }
 
-/** `routeUrl` must be allowed by the URL policy. Without it, the browser opens on the main page. */
-export function WikiBrowser({ routeUrl }: { routeUrl: string | undefined }): ReactNode {
+/** `params.url` must be allowed by the URL policy. Without it, the browser opens on the main page. */
+export function WikiBrowser({ params }: ToolProps<'wiki'>): ReactNode {
   const { navigateBack } = useToolHost();
-  const { session, updateSession, endSession } = useWikiSession(routeUrl);
+  const { session, updateSession, endSession } = useWikiSession(params);
   const { url, earlierUrls, query } = session;
   const recentPages = useCollection(recentWikiPagesCollection);
   const openExternalUrl = useOpenExternalUrl();
@@ -77,7 +78,7 @@ export function WikiBrowser({ routeUrl }: { routeUrl: string | undefined }): Rea
 
   useToolHeader({
     title: isWikiPage ? undefined : 'News',
-    onBack: hasHistory || routeUrl !== undefined ? goBack : undefined,
+    onBack: hasHistory || params.url !== undefined ? goBack : undefined,
     action: {
       icon: globeIcon,
       label: 'Open in browser',

@@ -34,10 +34,11 @@ function BlockedLinkNotice(): ReactNode {
   );
 }
 
-export function WikiTool({ params: { url } }: ToolProps<'wiki'>): ReactNode {
-  if (url === undefined) return <WikiBrowser routeUrl={undefined} />;
+export function WikiTool({ params }: ToolProps<'wiki'>): ReactNode {
+  const { url } = params;
+  if (url === undefined) return <WikiBrowser params={params} />;
   const decision = getUrlDecision(url);
-  if (decision === 'embed') return <WikiBrowser key={url} routeUrl={new URL(url).href} />;
+  if (decision === 'embed') return <WikiBrowser key={url} params={params} />;
   return (
     <Screen>
       <ScrollBody>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getWikiArticleUrl, getWikiSearchUrl } from '../../../src/game/wikiUrls';
+import { switchWindowTool } from '../../../src/overlay/windowActions';
 import { createTestServices } from '../../support/createTestRuntime';
 import { renderWindow } from '../../support/renderWindow';
 
@@ -68,6 +69,33 @@ test('failed suggestions leave the full search available', async () => {
   await fireEvent.press(await screen.findByText(/^No suggestions/));
 
   expect(getWebView()).toHaveProp('url', getWikiSearchUrl('zul'));
+});
+
+describe('after following a link from a requested page', () => {
+  const whipUrl = getWikiArticleUrl('Abyssal whip');
+
+  async function followLinkThenShow(routes) {
+    const { runtime, services } = await renderWiki({ url: whipUrl });
+    const [{ id }] = services.overlay.store.getState().windows;
+    await firePageEvent('onFollowLink', ZULRAH_URL);
+    for (const route of routes) await act(async () => switchWindowTool(runtime, id, route));
+  }
+
+  function getFrontUrl() {
+    return screen.getByTestId('web-view').props.url;
+  }
+
+  test('a switch to another tool and back resumes at the link', async () => {
+    await followLinkThenShow([{ toolId: 'calculator' }, { toolId: 'wiki' }]);
+
+    expect(getFrontUrl()).toBe(ZULRAH_URL);
+  });
+
+  test('a new request for that page shows the page', async () => {
+    await followLinkThenShow([{ toolId: 'wiki', params: { url: whipUrl } }]);
+
+    expect(getFrontUrl()).toBe(whipUrl);
+  });
 });
 
 test('Back returns from a followed link', async () => {
