@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../features/query/useDataAgeLabel';
+import { useToolHost } from '../../host/ToolHost';
 import { useServices } from '../../services/runtime';
 import type { WebViewHandle, WebViewProps } from '../../services/WebView';
 import { Fill } from '../../ui/layout';
@@ -29,6 +30,7 @@ function GuardedWebView({
 }: WebPageProps & { onRemount: () => void }): ReactNode {
   const { WebView } = useServices();
   const { colors, colorScheme } = useTheme();
+  const { isVisible } = useToolHost();
   const isOnline = useIsOnline();
   const handleMessage = usePageFocus(url);
   const openExternalUrl = useOpenExternalUrl();
@@ -51,6 +53,8 @@ function GuardedWebView({
     onPageChange(page);
   };
 
+  // A covered or collapsed screen loads nothing until it is shown.
+  if (!isVisible && !hasPage) return null;
   if (!isOnline && !hasPage) return <PageNotice />;
   return (
     <Fill>

@@ -71,6 +71,12 @@ test('failed suggestions leave the full search available', async () => {
   expect(getWebView()).toHaveProp('url', getWikiSearchUrl('zul'));
 });
 
+test('the main page below a requested page is not loaded', async () => {
+  await renderWiki({ url: ZULRAH_URL });
+
+  expect(screen.getAllByTestId('web-view', { includeHiddenElements: true })).toHaveLength(1);
+});
+
 describe('after following a link from a requested page', () => {
   const whipUrl = getWikiArticleUrl('Abyssal whip');
 
@@ -81,20 +87,16 @@ describe('after following a link from a requested page', () => {
     for (const route of routes) await act(async () => switchWindowTool(runtime, id, route));
   }
 
-  function getFrontUrl() {
-    return screen.getByTestId('web-view').props.url;
-  }
-
   test('a switch to another tool and back resumes at the link', async () => {
     await followLinkThenShow([{ toolId: 'calculator' }, { toolId: 'wiki' }]);
 
-    expect(getFrontUrl()).toBe(ZULRAH_URL);
+    expect(getWebView()).toHaveProp('url', ZULRAH_URL);
   });
 
   test('a new request for that page shows the page', async () => {
     await followLinkThenShow([{ toolId: 'wiki', params: { url: whipUrl } }]);
 
-    expect(getFrontUrl()).toBe(whipUrl);
+    expect(getWebView()).toHaveProp('url', whipUrl);
   });
 });
 
