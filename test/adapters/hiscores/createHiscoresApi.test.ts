@@ -39,9 +39,9 @@ test('status 404 means that the player is not in the table', async () => {
   await expect(api.getHiscores('a', 'normal')).rejects.toMatchObject({ kind: 'notFound' });
 });
 
-test('every activity keeps its own name and score, wherever it is inserted', () => {
+test('every activity keeps its own name and score, wherever it is inserted', async () => {
   const rowArbitrary = fc.record({ name: fc.string(), rank: fc.integer(), score: fc.integer() });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(rowArbitrary), (activities) => {
       expect(parseHiscoresResponse({ ...BODY, activities }).activities).toEqual(
         activities.map(({ name, rank, score }) => ({ activity: name, rank, score })),

@@ -51,8 +51,8 @@ test('numeric and named entities are decoded', () => {
   expect(article.summary).toBe("We’re back & '");
 });
 
-test('any escaped title is decoded exactly once', () => {
-  fc.assert(
+test('any escaped title is decoded exactly once', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^([a-z0-9<>&;#'"]|&amp;|&#39;)+$/), (title) => {
       const escapedTitle = title.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
       expect(parseNewsFeed(createFeed({ title: escapedTitle }))[0].title).toBe(title);

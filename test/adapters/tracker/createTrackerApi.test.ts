@@ -47,10 +47,10 @@ describe('parseGainsResponse', () => {
     expect(getTotalGain(parseGainsResponse(body)).xpGained).toBe(500);
   });
 
-  test('no sentinel makes a gain negative', () => {
+  test('no sentinel makes a gain negative', async () => {
     const value = fc.oneof(fc.constant(-1), fc.nat(200_000_000));
     const skill = fc.record({ xp: fc.tuple(value, value), level: fc.tuple(value, value) });
-    fc.assert(
+    await fc.assert(
       fc.property(skill, skill, (overall, magic) => {
         const total = getTotalGain(parseGainsResponse(createGainsBody({ overall, magic })));
         expect(Math.min(total.xpGained, total.levelsGained)).toBeGreaterThanOrEqual(0);
@@ -60,9 +60,9 @@ describe('parseGainsResponse', () => {
   });
 });
 
-test('a timeline is oldest first and has no sentinel values', () => {
+test('a timeline is oldest first and has no sentinel values', async () => {
   const row = fc.record({ value: fc.integer({ min: -1, max: 5 }), timeMs: fc.nat() });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(row), (rows) => {
       const body = rows.map(({ value, timeMs }) => ({ value, date: new Date(timeMs).toJSON() }));
       const expectedTimes = rows.filter(({ value }) => value > 0).map(({ timeMs }) => timeMs);

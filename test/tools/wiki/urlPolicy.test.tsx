@@ -27,8 +27,8 @@ test.each([
   expect(getUrlDecision(url)).toBe(expectedDecision);
 });
 
-test('no path, query or fragment makes another site embeddable', () => {
-  fc.assert(
+test('no path, query or fragment makes another site embeddable', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom('/', '?', '#', '\\'), fc.string(), (separator, text) => {
       const url = `https://example.com${separator}${text}@oldschool.runescape.wiki`;
       expect(getUrlDecision(url)).toBe('external');
@@ -37,8 +37,8 @@ test('no path, query or fragment makes another site embeddable', () => {
   );
 });
 
-test('the title of an article URL is the title that it was made from', () => {
-  fc.assert(
+test('the title of an article URL is the title that it was made from', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^[A-Z][a-z0-9 '&%?#+()/é-]{0,20}$/), (title) => {
       expect(getWikiPageTitle(getWikiArticleUrl(title))).toBe(title);
     }),
