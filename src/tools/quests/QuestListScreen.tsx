@@ -1,6 +1,6 @@
 import searchIcon from '@iconify-icons/lucide/search-x';
 import filterIcon from '@iconify-icons/lucide/sliders-horizontal';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { createQuestSearch, questsContent } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useGameAccount } from '../../features/requirements/useGameAccount';
@@ -37,8 +37,6 @@ export function QuestListScreen(): ReactNode {
   const sort = chosenSort ?? (isIronmanMode(account.mode) ? 'ironman' : 'main');
   const isSearching = query.trim() !== '';
 
-  useEffect(() => void searchQuests.warmUp(), [searchQuests]);
-
   const quests = useMemo(() => {
     const candidates = isSearching ? searchQuests(query) : sortQuests(allQuests, sort);
     return filterQuests(candidates, filters, account);
@@ -56,6 +54,7 @@ export function QuestListScreen(): ReactNode {
           label="Search quests"
           value={query}
           maxLength={MAX_QUERY_LENGTH}
+          onFocus={() => void searchQuests.warmUp()}
           onChangeText={(text) => setSearchState({ query: text })}
         />
       </Fill>

@@ -1,12 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { useContent } from '../../features/content/content';
-import { createTextSearch } from '../../features/search/textSearch';
 import { skillActionsContent } from '../../features/skills/skillActions';
 import type { XpGoal } from '../../features/skills/xpGoal';
 import { useToolState } from '../../features/storage/toolState';
 import type { SkillId } from '../../game/skills';
 import { getActionRows, sortActions, type ActionRowData } from './actionRows';
 import { actionQueriesState, skillsToolState } from './skillsToolState';
+import { useActionsOfSkill } from './useActionsOfSkill';
 
 /**
  * The rows of the Actions tab. Without a query, they have the order of `sortActions`, and
@@ -17,21 +17,13 @@ export function useActionRows(
   { current, remainingXp }: XpGoal,
   pinnedActionId: string | undefined,
 ): ActionRowData[] {
-  const { records, bonuses } = useContent(skillActionsContent);
+  const { bonuses } = useContent(skillActionsContent);
+  const { actions, searchActions } = useActionsOfSkill(skillId);
   const [queries] = useToolState(actionQueriesState);
   const [{ activeBonusIds, isFreeOnly, isAvailableOnly }] = useToolState(skillsToolState);
   const query = queries[skillId]?.trim() ?? '';
   const bonusIds = activeBonusIds[skillId];
   const currentLevel = current.levelInput.value;
-
-  const actions = useMemo(
-    () => records.filter((action) => action.skillId === skillId),
-    [records, skillId],
-  );
-  const searchActions = useMemo(
-    () => createTextSearch(actions, ({ name }) => ({ name })),
-    [actions],
-  );
 
   useEffect(() => void searchActions.warmUp(), [searchActions]);
 
