@@ -18,6 +18,7 @@ import { MapViewer } from './viewer/MapViewer';
 import { useCameraController } from './viewer/useCameraController';
 
 const UNMEASURED_VIEWPORT = { width: 0, height: 0 };
+const DOT_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.lg, left: SPACING.md };
 
 interface MapPreviewProps {
   /**
@@ -36,7 +37,7 @@ interface MapPreviewProps {
 }
 
 /** Keeps a pin, which rises from its square, inside the frame and clear of the zoom buttons. */
-function getMarkerPadding(controlWidth: number): Padding {
+function getPinPadding(controlWidth: number): Padding {
   const sidePadding = PIN_SIZE.width / 2 + SPACING.sm;
   return {
     top: PIN_SIZE.height + SPACING.sm,
@@ -83,7 +84,8 @@ function InstalledMapPreview({
   const pointsKey = points.map(({ x, y }) => `${x},${y}`).join(' ');
   const fitMarkers = useEffectEvent(() => {
     if (viewport === UNMEASURED_VIEWPORT) return;
-    const padding = getMarkerPadding(isInteractive ? touchSize : 0);
+    const hasPins = markers.some(({ kind = 'pin' }) => kind === 'pin');
+    const padding = hasPins ? getPinPadding(isInteractive ? touchSize : 0) : DOT_PADDING;
     controller.setCamera(fitCamera(points, viewport, padding));
   });
   useLayoutEffect(() => fitMarkers(), [pointsKey, viewport.width, viewport.height]);
