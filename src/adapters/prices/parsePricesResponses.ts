@@ -5,7 +5,7 @@ import type {
   PriceHistory,
   PricePoint,
 } from '../../services/PricesApi';
-import { readArray, readNumber, readObject } from '../jsonFields';
+import { readArray, readNumber, readObject, type JsonObject } from '../jsonFields';
 
 function readNullableNumber(value: unknown, fieldName: string): number | null {
   return value === null ? null : readNumber(value, fieldName);
@@ -32,13 +32,19 @@ export function parseMappingResponse(body: unknown): Item[] {
   return items;
 }
 
+/** Runs for thousands of rows a minute, so it checks the fields without a call for each. */
 function parseItemPrice(row: unknown): ItemPrice {
-  const { high, highTime, low, lowTime } = readObject(row, 'row');
+  const { high, highTime, low, lowTime } = row as JsonObject;
+  const hasHigh = typeof high === 'number' && typeof highTime === 'number';
+  const hasLow = typeof low === 'number' && typeof lowTime === 'number';
+  if ((!hasHigh && high !== null) || (!hasLow && low !== null)) {
+    throw new TypeError('Fields "high" and "low" must each be null, or a number with its time');
+  }
   return {
-    high: high === null ? null : readNumber(high, 'high'),
-    highTimeMs: high === null ? null : readNumber(highTime, 'highTime') * 1000,
-    low: low === null ? null : readNumber(low, 'low'),
-    lowTimeMs: low === null ? null : readNumber(lowTime, 'lowTime') * 1000,
+    high: hasHigh ? high : null,
+    highTimeMs: hasHigh ? highTime * 1000 : null,
+    low: hasLow ? low : null,
+    lowTimeMs: hasLow ? lowTime * 1000 : null,
   };
 }
 
