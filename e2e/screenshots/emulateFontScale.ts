@@ -20,6 +20,9 @@ export function emulateFontScale(fontScale: number) {
     do {
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      for (const nestedText of element.querySelectorAll('span')) {
+        Object.assign(nestedText.style, { fontSize: 'inherit', lineHeight: 'inherit' });
+      }
       scale -= 0.1;
     } while (adjustsFontSizeToFit && scale > 0.6 && element.scrollWidth > element.clientWidth);
   }

@@ -42,6 +42,7 @@ function startProbe() {
   const listenerSets = [];
   const knownSets = new WeakSet();
   const addToSet = Set.prototype.add;
+  // eslint-disable-next-line no-extend-native -- the wrapper only observes.
   Set.prototype.add = function (value) {
     const isListener =
       typeof value === 'function' || (Object(value) === value && Object.hasOwn(value, 'listener'));

@@ -34,6 +34,11 @@ export function WindowScreen({
     if (!isFront) setKeyboardFocus(false);
   }, [isFront, setKeyboardFocus]);
 
+  // A window that opens on a detail does not pay for the screen below it until the player goes back.
+  const [hasBeenFront, setHasBeenFront] = useState(isFront);
+  if (isFront && !hasBeenFront) setHasBeenFront(true);
+  if (!hasBeenFront) return null;
+
   return (
     <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.covered]}>
       <ToolHostContext value={host}>

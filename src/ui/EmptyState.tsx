@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconData } from '../host/ToolHost';
+import { useIsTallScreen } from '../host/useIsTallScreen';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,10 +18,11 @@ interface EmptyStateProps {
 /** An empty, first-use or error state. It centres itself in the free space of its parent. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const { isCompact } = useTheme();
+  const hasRoomForIcon = useIsTallScreen();
   const styles = useStyles();
   return (
     <View style={styles.container} aria-live="polite">
-      {!isCompact && (
+      {hasRoomForIcon && (
         <View style={styles.iconDisc}>
           <Icon icon={icon} size={36} color="accent" />
         </View>

@@ -7,6 +7,7 @@ const MAX_HIGHLIGHTED_TERM_COUNT = 12;
 /** Inline content for a `Text` or a `ListRow` title: colours each word prefix that `query` names. */
 export function HighlightedText({ text, query }: { text: string; query: string }): ReactNode {
   const { colors } = useTheme();
+  if (query === '') return text;
   const terms = query.toLowerCase().split(/[^a-z0-9']+/, MAX_HIGHLIGHTED_TERM_COUNT);
   return text.split(/([^A-Za-z0-9']+)/).map((word, index) => {
     const lowerCaseWord = word.toLowerCase();

@@ -10,7 +10,10 @@ import {
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createStylesHook } from './theme';
+import { createStylesHook, useTheme } from './theme';
+
+/** In dp. FlashList's default of 250 draws more rows ahead than a window shows. */
+const WINDOW_DRAW_DISTANCE = 100;
 
 type ListRef = RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>;
 
@@ -37,6 +40,7 @@ interface ListBodyProps<Item> extends FlashListProps<Item> {
 
 /** A virtualised list without a gutter: `ListRow`s pad themselves. */
 export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<Item>): ReactNode {
+  const { isCompact } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
 
@@ -51,6 +55,7 @@ export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<
       <FlashList
         ref={listRef}
         CellRendererComponent={ListCell}
+        drawDistance={isCompact ? WINDOW_DRAW_DISTANCE : undefined}
         keyboardShouldPersistTaps="handled"
         // The default keeps the first visible row in place, which hides new results above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,9 @@ import { Text } from './Text';
 import { createStylesHook, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
+/** The labels share one line; beyond this scale they would shrink to unequal sizes. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
@@ -34,6 +37,7 @@ export function SegmentedControl<Value>({
                 color={isSelected ? 'onAccent' : 'textMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
                 {label}
               </Text>

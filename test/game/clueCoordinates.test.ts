@@ -5,9 +5,9 @@ test('a text that is not a coordinate gives null', () => {
   expect(parseClueCoordinates('Dig at 20 degrees')).toBeNull();
 });
 
-test('parsing and formatting keeps every number and direction', () => {
+test('parsing and formatting keeps every number and direction', async () => {
   const twoDigits = fc.integer({ min: 0, max: 59 }).map((value) => String(value).padStart(2, '0'));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.tuple(twoDigits, twoDigits, twoDigits, twoDigits), (numbers) => {
       const text = `${numbers[0]} degrees ${numbers[1]} minutes south, ${numbers[2]} degrees ${numbers[3]} minutes west`;
       expect(formatClueCoordinates(parseClueCoordinates(text)!)).toBe(

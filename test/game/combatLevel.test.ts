@@ -55,8 +55,8 @@ describe('for any levels and skill', () => {
     .map(toLevels);
   const skillIdArbitrary = fc.constantFrom(...COMBAT_SKILL_IDS);
 
-  test('the levels needed raise the combat level, and one fewer does not', () => {
-    fc.assert(
+  test('the levels needed raise the combat level, and one fewer does not', async () => {
+    await fc.assert(
       fc.property(levelsArbitrary, skillIdArbitrary, (levels, skillId) => {
         const levelCount = getLevelsToNextCombatLevel(levels)[skillId];
         fc.pre(levelCount !== undefined);
@@ -70,8 +70,8 @@ describe('for any levels and skill', () => {
     );
   });
 
-  test('the skill is omitted exactly when level 99 in it changes nothing', () => {
-    fc.assert(
+  test('the skill is omitted exactly when level 99 in it changes nothing', async () => {
+    await fc.assert(
       fc.property(levelsArbitrary, skillIdArbitrary, (levels, skillId) => {
         const canRaise = getCombatLevel({ ...levels, [skillId]: 99 }) > getCombatLevel(levels);
 

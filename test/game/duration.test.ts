@@ -45,8 +45,8 @@ test('rejects a 100,000-character paste', () => {
   expect(parseDuration('1'.repeat(100_000))).toBeNull();
 });
 
-test('reads back every formatted duration', () => {
-  fc.assert(
+test('reads back every formatted duration', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 4_000_000 }), (tenths) => {
       expect(parseDuration(formatDuration(tenths / 10))).toBe(tenths / 10);
     }),
@@ -54,9 +54,9 @@ test('reads back every formatted duration', () => {
   );
 });
 
-test('returns null or a finite, non-negative number for any text', () => {
+test('returns null or a finite, non-negative number for any text', async () => {
   const texts = fc.string({ unit: fc.constantFrom(...'0123456789dhms:., -') });
-  fc.assert(
+  await fc.assert(
     fc.property(texts, (text) => {
       const seconds = parseDuration(text);
       expect(seconds === null || (Number.isFinite(seconds) && seconds >= 0)).toBe(true);

@@ -42,8 +42,8 @@ test('one XP below every boundary maps to the previous level', () => {
   );
 });
 
-test('any XP lies between the start of its level and the start of the next', () => {
-  fc.assert(
+test('any XP lies between the start of its level and the start of the next', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: getXpForLevel(126) - 1 }), (xp) => {
       expect(getXpForLevel(getLevelForXp(xp))).toBeLessThanOrEqual(xp);
       expect(getXpForLevel(getLevelForXp(xp) + 1)).toBeGreaterThan(xp);
@@ -64,9 +64,9 @@ test('999 XP at 33.3 XP each takes 30 actions', () => {
   expect(getActionCount(999, 33.3)).toBe(30);
 });
 
-test('the action count equals the count in integer arithmetic', () => {
+test('the action count equals the count in integer arithmetic', async () => {
   const tenthsArbitrary = fc.integer({ min: 1, max: 50_000 });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 40_000 }),
       tenthsArbitrary,

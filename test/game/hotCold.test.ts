@@ -56,9 +56,9 @@ test('a spot must agree with every reading', () => {
   expect(findRemainingSpots([createSpot('master', 80)], 'master', readings)).toEqual([]);
 });
 
-test('from any square, each spot has exactly one temperature', () => {
+test('from any square, each spot has exactly one temperature', async () => {
   const coordinate = fc.integer({ min: 1000, max: 4200 });
-  fc.assert(
+  await fc.assert(
     fc.property(coordinate, coordinate, (x, y) => {
       const spots = TEMPERATURES.flatMap((temperature) =>
         findRemainingSpots(CLUES, 'master', [createReading(temperature, 0, { x, y, plane: 0 })]),

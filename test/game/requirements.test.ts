@@ -131,12 +131,12 @@ describe('mergeRequirements', () => {
     expect(mergeRequirements([finished, started])).toEqual([finished]);
   });
 
-  test('never changes the overall status', () => {
+  test('never changes the overall status', async () => {
     const levelArbitrary = fc.integer({ min: 55, max: 70 });
     const requirementArbitrary = fc
       .tuple(fc.constantFrom<SkillId>('hunter', 'mining'), levelArbitrary, fc.option(fc.boolean()))
       .map((values) => createSkillRequirement(...values));
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.array(requirementArbitrary),
         fc.option(levelArbitrary),

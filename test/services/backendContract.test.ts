@@ -3,29 +3,29 @@ import { emailSchema, signInCodeSchema } from '../../src/services/backendContrac
 
 const PROPERTY_OPTIONS = { seed: 20270111 };
 
-test('an address is normalised whatever its letter case and padding', () => {
+test('an address is normalised whatever its letter case and padding', async () => {
   const property = fc.property(fc.emailAddress(), (address) => {
     expect(emailSchema.validateSync(` ${address.toUpperCase()}\n`)).toBe(address.toLowerCase());
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('an address with a header or list separator is refused', () => {
+test('an address with a header or list separator is refused', async () => {
   const separator = fc.constantFrom('\r', '\n', ',', ';', ' ', '<', '>', '"', '\0');
   const property = fc.property(fc.emailAddress(), separator, (address, character) => {
     expect(emailSchema.isValidSync(`a${character}${address}`)).toBe(false);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('a code keeps its leading zeros, with or without a separator', () => {
+test('a code keeps its leading zeros, with or without a separator', async () => {
   const digits = fc.stringMatching(/^\d{3}$/);
   const separator = fc.constantFrom('', ' ', '-', '\u00a0');
   const property = fc.property(digits, separator, digits, (first, character, second) => {
     expect(signInCodeSchema.validateSync(first + character + second)).toBe(first + second);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -48,11 +48,13 @@ export function ToastBar({ toast, bottomInset, onDismiss }: ToastBarProps): Reac
   );
 }
 
-const useStyles = createStylesHook(({ colors, gutter, touchSize }) => ({
+const useStyles = createStylesHook(({ colors, gutter, touchSize, isCompact }) => ({
   container: {
     position: 'absolute',
     left: 0,
     right: 0,
+    // Clears a screen's footer button. A window has no room for that.
+    marginBottom: isCompact ? 0 : touchSize + SPACING.md,
     padding: gutter,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -39,8 +39,8 @@ describe('parseNumberInput', () => {
     );
   });
 
-  test('reads back every formatted XP amount', () => {
-    fc.assert(
+  test('reads back every formatted XP amount', async () => {
+    await fc.assert(
       fc.property(fc.integer(XP_RANGE), (xp) => {
         expect(parseNumberInput(formatNumber(xp), XP_RANGE).value).toBe(xp);
       }),
@@ -48,11 +48,11 @@ describe('parseNumberInput', () => {
     );
   });
 
-  test('gives any other text either a value or an error', () => {
+  test('gives any other text either a value or an error', async () => {
     const textArbitrary = fc
       .string({ unit: fc.constantFrom(...'0159.,kmb- e') })
       .filter((text) => text.trim() !== '');
-    fc.assert(
+    await fc.assert(
       fc.property(textArbitrary, (text) => {
         const { value, error } = parseNumberInput(text, XP_RANGE);
 

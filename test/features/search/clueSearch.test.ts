@@ -99,12 +99,12 @@ test.each(['', '   ', '(', '🙂', 'שלום', 'zzzz qqq', 'x'.repeat(100_000)])
   },
 );
 
-test('no query throws or lists a clue twice', () => {
+test('no query throws or lists a clue twice', async () => {
   const query = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.stringMatching(/^[0-9nsewdm .°']{1,16}$/),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(query, (text) => {
       const results = searchClues(text);
       expect(new Set(results).size).toBe(results.length);

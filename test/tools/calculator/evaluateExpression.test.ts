@@ -54,9 +54,9 @@ test.each([
   expect(formatResult(value)).toBe(expected);
 });
 
-test('sums and products of integers agree with BigInt', () => {
+test('sums and products of integers agree with BigInt', async () => {
   const operand = fc.integer({ min: -1_000_000, max: 1_000_000 });
-  fc.assert(
+  await fc.assert(
     fc.property(operand, operand, operand, (first, second, third) => {
       const expected = Number(BigInt(first) - BigInt(second) * BigInt(third));
       expect(evaluateExpression(`${first} - ${second} × ${third}`)).toBe(expected);
@@ -65,12 +65,12 @@ test('sums and products of integers agree with BigInt', () => {
   );
 });
 
-test('any text gives a finite result or a message', () => {
+test('any text gives a finite result or a message', async () => {
   const text = fc.oneof(
     fc.string({ unit: 'grapheme' }),
     fc.string({ unit: fc.constantFrom(...'0123456789.,+-*/()kmb ') }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(text, (expression) => {
       const { result, error } = calculate(expression);
       expect(Number.isFinite(result) || error.message.length > 0).toBe(true);
@@ -79,12 +79,12 @@ test('any text gives a finite result or a message', () => {
   );
 });
 
-test('no sequence of keys produces an invalid expression', () => {
+test('no sequence of keys produces an invalid expression', async () => {
   const keys = fc.array(fc.constantFrom(...'0123456789.+−×÷()kmb', '00', 'backspace'), {
     maxLength: 30,
     size: 'max',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(keys, (pressedKeys) => {
       const expression = pressedKeys.reduce((text, key) => editExpression(text, key), '');
       expect(calculate(expression).error?.kind).not.toBe('invalid');

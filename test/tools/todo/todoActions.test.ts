@@ -14,13 +14,13 @@ function createList(inputs) {
 
 const getAgility = (xp) => ({ agility: { level: 1, xp } });
 
-test('a move changes the position of one item and keeps all others in order', () => {
+test('a move changes the position of one item and keeps all others in order', async () => {
   const inputs = [...'abcdefgh'].map((text, index) => ({
     text,
     skillId: 'agility',
     targetLevel: index % 2 === 0 ? 70 : null,
   }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(7), fc.nat(7), (fromIndex, toIndex) => {
       const { runtime } = createList(inputs);
       const ids = readTodos(runtime).map(({ id }) => id);

@@ -19,8 +19,8 @@ test('refuses a 100,000-character text', () => {
   expect(validateQuickTodo('x'.repeat(100_000)).errors.text).toBe('Use at most 200 characters.');
 });
 
-test('any text gives either an item or a message', () => {
-  fc.assert(
+test('any text gives either an item or a message', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 250, size: 'max' }), (text) => {
       const { input, errors } = validateQuickTodo(text);
       expect(input === null).toBe(errors.text !== undefined);

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { CLUE_TIER_LABELS, getClueTitle } from '../../../features/clues/clueLabels';
 import type { Clue } from '../../../game/clue';
+import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { Badge } from '../../../ui/figures';
 import { HighlightedText } from '../../../ui/HighlightedText';
 import { Icon } from '../../../ui/Icon';
@@ -8,7 +9,6 @@ import { IconPlate } from '../../../ui/IconPlate';
 import { ListRow } from '../../../ui/ListRow';
 import { useTheme } from '../../../ui/theme';
 import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
-import { useHasLargeText } from './useHasLargeText';
 
 interface ClueRowProps {
   clue: Clue;
@@ -23,13 +23,13 @@ export const ClueRow = memo(function ClueRow({
   onSelect,
 }: ClueRowProps): ReactNode {
   const { isCompact } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const hasStackedLayout = useHasStackedLayout();
   const title = <HighlightedText text={getClueTitle(clue)} query={query} />;
   const onPress = (): void => onSelect(clue);
   if (isCompact) {
     return <ListRow title={title} subtitle={clue.solution} lineCount={1} onPress={onPress} />;
   }
-  if (hasLargeText) {
+  if (hasStackedLayout) {
     const subtitle = `${CLUE_TIER_LABELS[clue.tier]} · ${clue.solution}`;
     return <ListRow title={title} subtitle={subtitle} lineCount={3} onPress={onPress} />;
   }

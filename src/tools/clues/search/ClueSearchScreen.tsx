@@ -7,6 +7,7 @@ import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolState } from '../../../features/storage/toolState';
 import type { Clue } from '../../../game/clue';
 import { useToolHost } from '../../../host/ToolHost';
+import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { Fill, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
@@ -20,12 +21,11 @@ import { useClueNavigation } from '../useClueNavigation';
 import { ClueResults } from './ClueResults';
 import { ClueStart } from './ClueStart';
 import { CoordinateKeypad } from './CoordinateKeypad';
-import { useHasLargeText } from './useHasLargeText';
 import { TypePicker } from './TypePicker';
 
 export function ClueSearchScreen(): ReactNode {
   const { isCompact, gap } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const hasStackedLayout = useHasStackedLayout();
   const { contentSize } = useToolHost();
   const styles = useStyles();
   const { openClue } = useClueNavigation();
@@ -59,7 +59,7 @@ export function ClueSearchScreen(): ReactNode {
       ref={fieldRef}
       label="Search clues"
       placeholder={
-        isCompact || hasLargeText ? 'Words or initials' : 'Words, initials or coordinates'
+        isCompact || hasStackedLayout ? 'Words or initials' : 'Words, initials or coordinates'
       }
       value={query}
       onChangeText={(text) => setSearch({ query: text.slice(0, MAX_QUERY_LENGTH) })}

@@ -1,11 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 import { useToolState } from '../../../features/storage/toolState';
+import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { Card, Divider, SectionHeading } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { clueSearchState } from '../clueToolState';
-import { useHasLargeText } from './useHasLargeText';
 
 const TIPS = [
   { title: 'The first words', subtitle: 'Or any part; typos are fine', example: 'ghostly bon' },
@@ -17,7 +17,7 @@ const TIPS = [
 /** The first-use state. A tap on a tip runs its example. */
 export function SearchTips(): ReactNode {
   const { isCompact } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const hasStackedLayout = useHasStackedLayout();
   const [, setSearch] = useToolState(clueSearchState);
   if (isCompact) {
     return (
@@ -35,10 +35,10 @@ export function SearchTips(): ReactNode {
             {index > 0 && <Divider />}
             <ListRow
               title={title}
-              subtitle={hasLargeText ? `${subtitle}\nTry “${example}”` : subtitle}
+              subtitle={hasStackedLayout ? `${subtitle}\nTry “${example}”` : subtitle}
               lineCount={0}
               trailing={
-                !hasLargeText && (
+                !hasStackedLayout && (
                   <Text variant="strong" color="accent">
                     {example}
                   </Text>
