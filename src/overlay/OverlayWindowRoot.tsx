@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AppProviders } from '../features/AppProviders';
+import { settingsDocument } from '../features/settings/settings';
+import { useDocument } from '../features/storage/storageHooks';
 import type { Runtime } from '../services/runtime';
 import { THEMES, ThemeContext } from '../ui/theme';
 import { getOverlayStore } from './overlayStore';
 import { WindowHost } from './WindowHost';
+
+/** In percent. */
+const MIN_OPACITY_FOR_MUTED_TEXT = 70;
+
+function WindowThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const [{ overlayOpacity }] = useDocument(settingsDocument);
+  const theme = overlayOpacity < MIN_OPACITY_FOR_MUTED_TEXT ? THEMES.faintWindow : THEMES.window;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
 
 /** The root of one native window. It renders nothing for a window that has been closed. */
 export function OverlayWindowRoot({
@@ -23,9 +34,9 @@ export function OverlayWindowRoot({
 
   return (
     <AppProviders runtime={runtime}>
-      <ThemeContext value={THEMES.window}>
+      <WindowThemeProvider>
         <WindowHost floatingWindow={floatingWindow} displayArea={displayArea} />
-      </ThemeContext>
+      </WindowThemeProvider>
     </AppProviders>
   );
 }

@@ -6,6 +6,7 @@ import type { ToolRoute } from '../host/toolRoutes';
 import { useRuntime } from '../services/runtime';
 import { ToolIcon } from '../tools/ToolIcon';
 import { getTool } from '../tools/toolRegistry';
+import { useHasStackedLayout } from '../ui/adaptiveLayout';
 import { HighlightedText } from '../ui/HighlightedText';
 import { ListRow } from '../ui/ListRow';
 import { ListBody } from '../ui/ListBody';
@@ -48,6 +49,7 @@ export interface SearchResultListProps {
 
 export function SearchResultList({ text, onOpenRoute }: SearchResultListProps): ReactNode {
   const runtime = useRuntime();
+  const hasStackedLayout = useHasStackedLayout();
   // The field updates first; the search runs in a later render that typing can interrupt.
   const query = useDeferredValue(text);
   const results = useSearchResults(query);
@@ -62,7 +64,7 @@ export function SearchResultList({ text, onOpenRoute }: SearchResultListProps): 
           />
         }
         subtitle={result.subtitle}
-        lineCount={result.route.toolId === 'clues' ? 2 : 1}
+        lineCount={(result.route.toolId === 'clues' ? 2 : 1) * (hasStackedLayout ? 3 : 1)}
         leading={<ResultIcon result={result} />}
         trailing={result.answer && <ResultAnswer {...result.answer} />}
         onPress={() => {
@@ -71,7 +73,7 @@ export function SearchResultList({ text, onOpenRoute }: SearchResultListProps): 
         }}
       />
     ),
-    [runtime, query, onOpenRoute],
+    [runtime, query, hasStackedLayout, onOpenRoute],
   );
   return <ListBody scrollResetKey={query} data={results} renderItem={renderResult} />;
 }

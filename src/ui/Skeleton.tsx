@@ -28,9 +28,10 @@ export function SkeletonBlock({
   height: number;
   width?: DimensionValue;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
+  const backgroundColor = isCompact ? colors.iconBackground : colors.surfaceRaised;
   const borderRadius = height > 48 ? RADIUS.card : RADIUS.small;
-  return <View style={{ height, width, borderRadius, backgroundColor: colors.surfaceRaised }} />;
+  return <View style={{ height, width, borderRadius, backgroundColor }} />;
 }
 
 /** The shape of a list of `ListRow`s with icons. */

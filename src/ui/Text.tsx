@@ -37,9 +37,9 @@ const useStyles = createStylesHook(({ isCompact }) => {
   return {
     base: isCompact
       ? {
-          textShadowColor: '#000000B3',
+          textShadowColor: '#000000',
           textShadowOffset: { width: 0, height: 1 },
-          textShadowRadius: 2,
+          textShadowRadius: 3,
         }
       : {},
     display: { fontFamily: FONT_FAMILIES.bold, ...getSize(36, 22) },

@@ -40,10 +40,17 @@ function createTheme(colorScheme: ColorScheme, density: Density): Theme {
   };
 }
 
+const WINDOW_THEME = createTheme('dark', 'compact');
+
 export const THEMES = {
   dark: createTheme('dark', 'regular'),
   light: createTheme('light', 'regular'),
-  window: createTheme('dark', 'compact'),
+  window: WINDOW_THEME,
+  /** For a window of low opacity: muted text would vanish over a bright part of the game. */
+  faintWindow: {
+    ...WINDOW_THEME,
+    colors: { ...WINDOW_THEME.colors, textMuted: WINDOW_THEME.colors.text },
+  },
 };
 
 export const ThemeContext = createContext<Theme>(THEMES.dark);

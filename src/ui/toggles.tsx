@@ -50,15 +50,17 @@ export function SwitchMark({ isChecked }: { isChecked: boolean }): ReactNode {
 export function SwitchRow({
   label,
   description,
+  leading,
   isChecked,
   onChange,
-}: ToggleProps & { description?: string }): ReactNode {
+}: ToggleProps & { description?: string; leading?: ReactNode }): ReactNode {
   return (
     <ListRow
       role="switch"
       aria-checked={isChecked}
       title={label}
       subtitle={description}
+      leading={leading}
       lineCount={0}
       trailing={<SwitchMark isChecked={isChecked} />}
       onPress={() => onChange(!isChecked)}

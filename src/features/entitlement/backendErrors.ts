@@ -6,7 +6,7 @@ import { describeServiceError } from '../query/describeServiceError';
 export const REGION_UNSUPPORTED_MESSAGE = 'Upgrade not available in your region';
 
 const ERROR_MESSAGES: [BackendErrorCode, string][] = [
-  ['CODE_INCORRECT', 'That code isn’t right. Use the one in the newest e-mail.'],
+  ['CODE_INCORRECT', 'That code isn’t right. Use the newest one we sent.'],
   ['CODE_EXPIRED', 'That code has expired or was tried too often. Send a new one.'],
   ['INVALID_SESSION', 'Your sign-in has expired. Sign in again to continue.'],
   ['MAIL_UNAVAILABLE', 'The e-mail couldn’t be sent. Check the address and try again.'],

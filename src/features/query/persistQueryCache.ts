@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClient,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
 import type { Runtime } from '../../services/runtime';
 
 /** As the `meta` of a query, saves its data for offline reading. The data must be plain JSON. */
@@ -9,39 +13,47 @@ export const PERSISTED_QUERY_META = { isPersisted: true };
 const CACHE_FORMAT_VERSION = '1';
 const MAX_CACHE_LENGTH = 600_000;
 
-type PersistedQuery = PersistedClient['clientState']['queries'][number];
-
-/**
- * Returns a serialiser that keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH`
- * characters. It reuses the text of each query whose data has not been fetched again.
- */
-function createSerializer(): (client: PersistedClient) => string {
-  const queryTexts = new Map<string, { dataUpdatedAt: number; text: string }>();
-
-  function serializeQuery(query: PersistedQuery): string {
-    const { dataUpdatedAt } = query.state;
-    const cachedText = queryTexts.get(query.queryHash);
-    if (cachedText?.dataUpdatedAt === dataUpdatedAt) return cachedText.text;
+/** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH` characters. */
+function serializeClient({ timestamp, buster, clientState }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const texts: string[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
     // A failed refetch keeps the earlier data; its error is not worth restoring.
     const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
     const text = JSON.stringify({ ...query, state });
-    queryTexts.set(query.queryHash, { dataUpdatedAt, text });
-    return text;
+    totalLength += text.length;
+    if (totalLength > MAX_CACHE_LENGTH) break;
+    texts.push(text);
   }
+  return `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${texts.join(',')}]}}`;
+}
 
-  return ({ timestamp, buster, clientState }) => {
-    const newestFirst = [...clientState.queries].sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    );
-    const texts: string[] = [];
-    let totalLength = 0;
-    for (const query of newestFirst) {
-      const text = serializeQuery(query);
-      totalLength += text.length;
-      if (totalLength > MAX_CACHE_LENGTH) break;
-      texts.push(text);
-    }
-    return `{"timestamp":${timestamp},"buster":"${buster}","clientState":{"mutations":[],"queries":[${texts.join(',')}]}}`;
+/** Changes exactly when a query is added, removed or fetched again. */
+function getDataSignature(client: PersistedClient | undefined): string {
+  return (client?.clientState.queries ?? [])
+    .map(({ queryHash, state }) => queryHash + state.dataUpdatedAt)
+    .join();
+}
+
+/** The library persists after every cache event, most of which change no data. */
+function skipUnchangedWrites(persister: Persister): Persister {
+  let savedSignature = '';
+  return {
+    ...persister,
+    async restoreClient() {
+      const client = await persister.restoreClient();
+      savedSignature = getDataSignature(client);
+      return client;
+    },
+    async persistClient(client) {
+      const signature = getDataSignature(client);
+      if (signature === savedSignature) return;
+      savedSignature = signature;
+      await persister.persistClient(client);
+    },
   };
 }
 
@@ -50,7 +62,7 @@ export function persistQueryCache({ queryClient, services }: Runtime): Promise<v
   const { cacheStorage } = services;
   const persister = createAsyncStoragePersister({
     key: 'query-cache',
-    serialize: createSerializer(),
+    serialize: serializeClient,
     storage: {
       getItem: (key) => cacheStorage.getString(key),
       setItem: (key, value) => cacheStorage.set(key, value),
@@ -59,7 +71,7 @@ export function persistQueryCache({ queryClient, services }: Runtime): Promise<v
   });
   const [, restorePromise] = persistQueryClient({
     queryClient,
-    persister,
+    persister: skipUnchangedWrites(persister),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {

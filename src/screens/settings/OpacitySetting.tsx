@@ -1,3 +1,4 @@
+import blendIcon from '@iconify-icons/lucide/blend';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -6,6 +7,7 @@ import {
   settingsDocument,
 } from '../../features/settings/settings';
 import { useDocument } from '../../features/storage/storageHooks';
+import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
@@ -21,6 +23,7 @@ export function OpacitySetting(): ReactNode {
         title="Overlay opacity"
         subtitle="Text stays solid while the game shows through"
         lineCount={0}
+        leading={<Icon icon={blendIcon} />}
         trailing={
           <Text variant="strong" color="accent">
             {overlayOpacity}%

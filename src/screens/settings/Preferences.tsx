@@ -1,3 +1,4 @@
+import bellIcon from '@iconify-icons/lucide/bell';
 import pictureInPictureIcon from '@iconify-icons/lucide/picture-in-picture-2';
 import userIcon from '@iconify-icons/lucide/user-round';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useDocument } from '../../features/storage/storageHooks';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { useToolHost } from '../../host/ToolHost';
 import { useIsOverlaySupported } from '../../overlay/useOpenWindows';
+import { Icon } from '../../ui/Icon';
 import { Card, Divider, SectionHeading } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/toggles';
@@ -42,6 +44,7 @@ export function Preferences(): ReactNode {
         <Divider />
         <SwitchRow
           label="Notification sound"
+          leading={<Icon icon={bellIcon} />}
           description="Play a sound when a timer ends"
           isChecked={timerSound}
           onChange={(isChecked) => updateSettings({ timerSound: isChecked })}

@@ -17,6 +17,9 @@ import { useTimerEditor } from './useTimerEditor';
 
 const SUBMIT_KEY_VALUE = 'submit';
 
+/** Keeps the whole keypad in view below the error messages. */
+const WINDOW_SIZE_WITH_ERRORS = { width: 320, height: 272 };
+
 /** Shows how the duration was read, such as `1h 20m timer` for `80`. */
 function getTitle(durationText: string, isNew: boolean): string {
   const seconds = parseDuration(durationText);
@@ -30,7 +33,12 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
   const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
   const isNew = record === undefined;
   const isTall = useIsTallScreen();
-  useToolHeader({ title: getTitle(draft.durationText, isNew), onBack: leave });
+  const hasErrors = Object.values(errors).some(Boolean);
+  useToolHeader({
+    title: getTitle(draft.durationText, isNew),
+    onBack: leave,
+    windowSize: hasErrors ? WINDOW_SIZE_WITH_ERRORS : undefined,
+  });
 
   const mainAction = {
     label: isNew ? 'Start' : 'Save',

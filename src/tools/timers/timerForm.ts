@@ -26,7 +26,7 @@ export function validateTimerDraft(
       .required('Enter a name.')
       .max(MAX_TIMER_NAME_LENGTH, `Use at most ${MAX_TIMER_NAME_LENGTH} characters.`),
     durationSeconds: number()
-      .required('Enter a time like 80m, 1h20 or 1:20:00.')
+      .required('Enter a time like 1h20.')
       .min(1, 'The shortest timer is 1 second.')
       .max(maxSeconds, 'The longest timer is 24 hours.'),
   });

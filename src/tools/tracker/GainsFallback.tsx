@@ -32,7 +32,7 @@ export function GainsFallback({ name, query, update }: GainsFallbackProps): Reac
       <EmptyState
         icon={progressionIcon}
         title={`${name} isn’t tracked yet`}
-        message="Wise Old Man records their hiscores from today. Gains appear with each update."
+        message="Start tracking, and Wise Old Man will record their gains from today."
         action={{ label: 'Start tracking', onPress: update.requestUpdate }}
       />
     );

@@ -76,7 +76,7 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
       {isCompact && (
         <Row gap={0} style={!result && styles.barWithoutUpdate}>
           <PlayerButton title={player.name} subtitle={totalLabel} onPress={onChangePlayer} />
-          <Picker label="Period" {...periodProps} />
+          {!isUntracked && <Picker label="Period" {...periodProps} />}
           {result && <UpdateButton update={update} />}
         </Row>
       )}

@@ -1,6 +1,7 @@
 import historyIcon from '@iconify-icons/lucide/history';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { getWikiSearchUrl } from '../../game/wikiUrls';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
@@ -33,12 +34,14 @@ export function WikiToolbar({
     if (!isSearching) inputRef.current?.blur();
   }, [isSearching]);
 
+  const hasStackedLayout = useHasStackedLayout();
   return (
     <Row gap={0} style={useStyles().toolbar}>
       <Fill>
         <SearchField
           ref={inputRef}
           label="Search the wiki"
+          placeholder={hasStackedLayout ? 'Search' : 'Search the wiki'}
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           onFocus={() => onChangeQuery(text)}

@@ -72,6 +72,6 @@ export function DialogSheet({
 
 const useStyles = createStylesHook(({ gutter }) => ({
   message: { paddingHorizontal: gutter },
-  buttons: { padding: gutter },
+  buttons: { padding: gutter, flexWrap: 'wrap' },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

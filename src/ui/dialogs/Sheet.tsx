@@ -33,7 +33,7 @@ export function Sheet({ title, onDismiss, bottomInset, footer, children }: Sheet
         style={[styles.sheet, { paddingBottom: bottomInset }]}
       >
         <Row style={styles.titleRow}>
-          <Fill>
+          <Fill style={styles.title}>
             <Text role="heading" variant="title">
               {title}
             </Text>
@@ -64,5 +64,6 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     paddingRight: isCompact ? 0 : SPACING.xs,
     paddingTop: isCompact ? 0 : SPACING.sm,
   },
+  title: { paddingVertical: SPACING.xs },
   body: { flexGrow: 0 },
 }));

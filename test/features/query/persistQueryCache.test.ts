@@ -56,3 +56,14 @@ test('the oldest query is dropped when the cache is full', async () => {
   expect(await readAfterRestart(runtime, 'old')).toBeUndefined();
   expect(await readAfterRestart(runtime, 'new')).toHaveLength(400_000);
 });
+
+test('a restored cache is not written again until its data changes', async () => {
+  const firstRuntime = await startPersistedRuntime();
+  await fetchQuery(firstRuntime, 'a', () => 'good');
+  const secondRuntime = await startPersistedRuntime(firstRuntime.services);
+  const setValue = jest.spyOn(secondRuntime.services.cacheStorage, 'set');
+
+  await fetchQuery(secondRuntime, 'unsaved', () => 'bulk', {});
+
+  expect(setValue).not.toHaveBeenCalled();
+});

@@ -7,7 +7,7 @@ test.each(['1s', '24h'])('accepts the boundary %s', (durationText) => {
 test.each([
   ['0', 'The shortest timer is 1 second.'],
   ['24h 1s', 'The longest timer is 24 hours.'],
-  ['soon', 'Enter a time like 80m, 1h20 or 1:20:00.'],
+  ['soon', 'Enter a time like 1h20.'],
 ])('explains why the duration "%s" is invalid', (durationText, expectedMessage) => {
   expect(validateTimerDraft({ name: 'Tea', durationText }).errors).toEqual({
     durationSeconds: expectedMessage,
