@@ -64,6 +64,27 @@ test('the Next button keeps its position from step to step', async ({ app }) => 
   }
 });
 
+test('the strip keeps a resized width from step to step', async ({ app }) => {
+  const resizedWidth = 300;
+  await app.open();
+  await app.setDisplaySize(860, 412);
+  const questWindow = await app.openWindow(STRIP_ROUTE);
+  const nextButton = questWindow.getByRole('button', { name: 'Next' });
+  await nextButton.click();
+
+  await app.page.evaluate((width) => {
+    const { overlay } = window.preview.services;
+    const { id, x, y, height } = overlay.store.getState().windows[0]!;
+    overlay.emit('onWindowBoundsChanged', { windowId: id, x, y, width, height });
+  }, resizedWidth);
+
+  for (let index = 2; index < STEP_TEXTS.length; index += 1) {
+    await nextButton.click();
+    await expect(questWindow.getByText(STEP_TEXTS[index]!)).toBeVisible();
+    expect((await questWindow.boundingBox())?.width).toBe(resizedWidth);
+  }
+});
+
 test('the last line of a long step can be reached in a portrait strip', async ({ app }) => {
   const longStep = wantedGuide.records
     .flatMap(({ steps }): GuideStep[] => steps)

@@ -4,7 +4,8 @@ import { MAX_QUERY_LENGTH } from '../search/normalizeSearchText';
 import { getCollection, type StoredRecord } from '../storage/collection';
 import { MAX_NOTE_TITLE_LENGTH, notesCollection, type Note } from './notesCollection';
 
-const EXCERPT_LENGTH = 120;
+/** More than two lines hold in landscape, so that the row's ellipsis ends the excerpt. */
+const EXCERPT_LENGTH = 320;
 const EXCERPT_LEAD_LENGTH = 24;
 
 export type NoteRecord = StoredRecord<Note>;

@@ -3,12 +3,13 @@ import { formatCount } from '../../game/quantity';
 import type { QuestState } from '../../game/Requirement';
 import { useToolHost, type ConfirmationRequest } from '../../host/ToolHost';
 import { useSingleton } from '../../services/runtime';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { usePlayerRecords } from '../player/playerCollection';
 import { getMissingPrerequisites } from './questProgress';
 import { createQuestsById } from './quests';
 import { questStatesCollection } from './questStates';
 
-const MAX_LISTED_NAME_COUNT = 5;
+const MAX_LISTED_NAME_COUNT = 3;
 
 const STATE_DESCRIPTIONS = { started: 'started', finished: 'complete' };
 
@@ -28,7 +29,8 @@ function createPrerequisiteRequest(names: string[]): ConfirmationRequest {
  * then offers to set the prerequisites too, and shows a toast that undoes the whole change.
  */
 export function useSetQuestState(): (questId: string, state: QuestState | null) => void {
-  const { requestConfirmation, showToast } = useToolHost();
+  const { requestConfirmation, showToast, density } = useToolHost();
+  const hasRoomForName = !useHasStackedLayout() && density === 'regular';
   const questsById = useSingleton(createQuestsById);
   const records = usePlayerRecords(questStatesCollection);
 
@@ -43,13 +45,17 @@ export function useSetQuestState(): (questId: string, state: QuestState | null) 
       }
 
       function showUndoToast(changedIds: string[]): void {
-        const subject =
-          changedIds.length > 1 ? formatCount(changedIds.length, 'quest') : getName(questId);
         const description = state === null ? 'not started' : STATE_DESCRIPTIONS[state];
+        const singleQuestMessage = hasRoomForName
+          ? `${getName(questId)} marked ${description}`
+          : `Marked ${description}`;
         const undoChanges = (): void =>
           changedIds.forEach((id) => writeState(id, previousStates.get(id) ?? null));
         showToast({
-          message: changedIds.length > 1 ? `${subject} ticked` : `${subject} marked ${description}`,
+          message:
+            changedIds.length > 1
+              ? `${formatCount(changedIds.length, 'quest')} ticked`
+              : singleQuestMessage,
           action: { label: 'Undo', onPress: undoChanges },
         });
       }
@@ -67,6 +73,6 @@ export function useSetQuestState(): (questId: string, state: QuestState | null) 
         },
       );
     },
-    [questsById, records, requestConfirmation, showToast],
+    [hasRoomForName, questsById, records, requestConfirmation, showToast],
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { ArticleCard } from './ArticleCard';
 import { useReadArticles } from './readArticles';
+import { useHasFeaturedArticle } from './useHasFeaturedArticle';
 
 interface ArticleListProps {
   articles: NewsArticle[];
@@ -19,14 +20,14 @@ interface ArticleListProps {
 }
 
 export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
-  const { openUrl, density, contentSize } = useToolHost();
+  const { openUrl } = useToolHost();
   const styles = useStyles();
   const isStacked = useHasStackedLayout();
   const { readUrls, markAsRead } = useReadArticles();
   const ageLabel = useDataAgeLabel(query);
   const refreshProps = usePullToRefresh(query.refetch);
   const unreadUrls = articles.map(({ url }) => url).filter((url) => !readUrls.has(url));
-  const hasFeaturedArticle = density === 'regular' && contentSize.height > contentSize.width;
+  const hasFeaturedArticle = useHasFeaturedArticle();
 
   const openArticle = useCallback(
     (url: string) => {

@@ -9,12 +9,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { ArticleList } from './ArticleList';
+import { useHasFeaturedArticle } from './useHasFeaturedArticle';
 
 const NEWS_STALE_TIME_MS = 15 * 60_000;
 
 export function NewsTool(): ReactNode {
   const { newsApi } = useServices();
-  const { isVisible, density } = useToolHost();
+  const { isVisible } = useToolHost();
+  const hasFeaturedArticle = useHasFeaturedArticle();
   const query = useQuery({
     queryKey: ['news'],
     queryFn: () => newsApi.getArticles(),
@@ -32,7 +34,7 @@ export function NewsTool(): ReactNode {
   }
   const skeleton = (
     <Skeleton>
-      {density === 'regular' && <SkeletonBlock height={280} />}
+      {hasFeaturedArticle && <SkeletonBlock height={280} />}
       <SkeletonRows rowCount={4} />
     </Skeleton>
   );

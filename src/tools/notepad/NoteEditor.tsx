@@ -27,6 +27,11 @@ import { deleteNote, saveNoteField, type NoteField } from './noteActions';
 /** The title's counter appears from this length. */
 const TITLE_COUNTER_MIN_LENGTH = 60;
 
+/** `111 / 20,000`, joined by no-break spaces. */
+function formatCounter(length: number, maxLength: number): string {
+  return `${formatNumber(length)}\u00A0/\u00A0${formatNumber(maxLength)}`;
+}
+
 interface NoteEditorProps {
   noteId: string;
   title: string;
@@ -144,8 +149,8 @@ export function NoteEditor({ noteId, title, body, onBeforeDelete }: NoteEditorPr
           <Fill>
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
               {title.length >= TITLE_COUNTER_MIN_LENGTH &&
-                `Title ${title.length} / ${MAX_NOTE_TITLE_LENGTH} · Text `}
-              {formatNumber(body.length)} / {formatNumber(MAX_NOTE_BODY_LENGTH)}
+                `Title ${formatCounter(title.length, MAX_NOTE_TITLE_LENGTH)} · Text\u00A0`}
+              {formatCounter(body.length, MAX_NOTE_BODY_LENGTH)}
             </Text>
           </Fill>
           {hasFooter && buttons}

@@ -1,9 +1,15 @@
 import { formatNumber, formatQuantity } from '../../game/quantity';
 
-const MIN_ABBREVIATED_COIN_COUNT = 10_000_000;
+export const MILLION = 1_000_000;
+export const BILLION = 1_000_000_000;
 
-/** For a row or a window: exact up to seven digits, then `14.6m`. */
+/** The exact form below `minAbbreviatedValue`, then `14.6m`, and `1.012b` for billions. */
+export function formatCoins(value: number | null, minAbbreviatedValue: number): string {
+  if (value === null || Math.abs(value) < minAbbreviatedValue) return formatNumber(value);
+  return Math.abs(value) < BILLION ? formatQuantity(value) : `${formatNumber(value / BILLION, 3)}b`;
+}
+
+/** For a row or a window: exact up to seven digits. */
 export function formatShortCoins(value: number | null): string {
-  const isLong = value !== null && Math.abs(value) >= MIN_ABBREVIATED_COIN_COUNT;
-  return isLong ? formatQuantity(value) : formatNumber(value);
+  return formatCoins(value, 10 * MILLION);
 }

@@ -1,6 +1,7 @@
 import previousIcon from '@iconify-icons/lucide/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useToolHost } from '../../host/ToolHost';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
@@ -20,7 +21,11 @@ interface GuideControlsProps {
 export function GuideControls(props: GuideControlsProps): ReactNode {
   const { stepIndex, stepCount, isFinished, onGoToStep, onFinish } = props;
   const isLastStep = stepIndex === stepCount - 1;
-  const lastStepLabel = isFinished ? 'Done' : 'Finish';
+  const { navigateToToolRoot } = useToolHost();
+  const nextAction = { label: 'Next', onPress: () => onGoToStep(stepIndex + 1) };
+  const lastStepAction = isFinished
+    ? { label: 'All quests', onPress: navigateToToolRoot }
+    : { label: 'Finish', onPress: onFinish };
   return (
     <Row>
       <IconButton
@@ -36,12 +41,7 @@ export function GuideControls(props: GuideControlsProps): ReactNode {
         </Text>
         <ProgressBar fraction={(stepIndex + 1) / stepCount} height={4} />
       </Fill>
-      <Button
-        label={isLastStep ? lastStepLabel : 'Next'}
-        disabled={isLastStep && isFinished}
-        onPress={isLastStep ? onFinish : () => onGoToStep(stepIndex + 1)}
-        style={styles.nextButton}
-      />
+      <Button {...(isLastStep ? lastStepAction : nextAction)} style={styles.nextButton} />
     </Row>
   );
 }

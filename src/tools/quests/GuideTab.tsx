@@ -70,6 +70,7 @@ export function GuideTab({ quest, progress, isFinished, tabs }: GuideTabProps): 
         key={isCompact ? undefined : contentSize.width}
         listRef={listRef}
         progress={progress}
+        isFinished={isFinished}
         onPressStep={selectStep}
       />
     </Screen>

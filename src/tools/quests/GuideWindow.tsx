@@ -5,20 +5,29 @@ import type { Quest } from '../../features/quests/quests';
 import { questStatesCollection } from '../../features/quests/questStates';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useToolHost } from '../../host/ToolHost';
+import { useToolHeader } from '../../host/useToolHeader';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { StepStrip } from './StepStrip';
 import type { GuideProgress } from './useGuideProgress';
 import { VariantChooser } from './VariantChooser';
 
-/** A guide in a floating window: the choice of route, the step strip, and the completion. */
-export function GuideWindow({
-  quest,
-  progress,
-}: {
+interface GuideWindowProps {
   quest: Quest;
   progress: GuideProgress;
-}): ReactNode {
+}
+
+function VariantScreen({ quest, progress }: GuideWindowProps): ReactNode {
+  useToolHeader({ title: quest.name });
+  return (
+    <Screen>
+      <VariantChooser progress={progress} />
+    </Screen>
+  );
+}
+
+/** A guide in a floating window: the choice of route, the step strip, and the completion. */
+export function GuideWindow({ quest, progress }: GuideWindowProps): ReactNode {
   const { navigateToToolRoot } = useToolHost();
   const setQuestState = useSetQuestState();
   const isFinished = usePlayerRecords(questStatesCollection).values.get(quest.id) === 'finished';
@@ -30,13 +39,7 @@ export function GuideWindow({
     setQuestState(quest.id, 'finished');
   }
 
-  if (progress.needsVariant) {
-    return (
-      <Screen>
-        <VariantChooser progress={progress} />
-      </Screen>
-    );
-  }
+  if (progress.needsVariant) return <VariantScreen quest={quest} progress={progress} />;
   if (hasPressedFinish && isFinished) {
     return (
       <EmptyState

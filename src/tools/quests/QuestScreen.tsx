@@ -8,6 +8,7 @@ import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
+import { SectionHeading } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useTheme } from '../../ui/theme';
@@ -72,8 +73,9 @@ export function QuestScreen({ quest, progress, initialTab }: QuestScreenProps): 
             onPress={() => setQuestState(quest.id, null)}
           />
         )}
+        <SectionHeading title="Your player" />
         <PlayerPicker />
-        <GuideCredit />
+        <GuideCredit hasSteps={progress !== null} />
       </ScrollBody>
     </Screen>
   );

@@ -84,7 +84,7 @@ export function QuestSummary({
           style={[styles.action, styles.completeButton]}
         >
           <CheckboxMark isChecked={isFinished} />
-          <Text variant="strong">Mark complete</Text>
+          <Text variant="strong">{isFinished ? 'Completed' : 'Mark complete'}</Text>
         </Touchable>
       </Row>
       {progress === null && (

@@ -11,15 +11,18 @@ import type { GuideProgress } from './useGuideProgress';
 
 interface StepListProps {
   progress: GuideProgress;
+  isFinished: boolean;
   onPressStep: (stepIndex: number) => void;
   listRef: RefObject<FlashListRef<RouteStep> | null>;
 }
 
 /** Every step of the chosen route. The list starts at the current step. */
-export function StepList({ progress, onPressStep, listRef }: StepListProps): ReactNode {
+export function StepList({ progress, isFinished, onPressStep, listRef }: StepListProps): ReactNode {
   const { steps, stepIndex, variants, variant, selectVariant } = progress;
   const styles = useStyles();
   const [initialStepIndex] = useState(stepIndex);
+  // The guide of a finished quest can be read again, so only its last step counts as the end.
+  const isAtEnd = isFinished && stepIndex === steps.length - 1;
 
   // `initialScrollIndex` estimates the heights of the earlier rows; `scrollToIndex` measures them.
   function correctInitialScroll(): void {
@@ -47,12 +50,12 @@ export function StepList({ progress, onPressStep, listRef }: StepListProps): Rea
         <GuideStepRow
           routeStep={item}
           index={index}
-          currentIndex={stepIndex}
+          currentIndex={isAtEnd ? steps.length : stepIndex}
           onPress={() => onPressStep(index)}
         />
       )}
       ListHeaderComponent={routePicker || null}
-      ListFooterComponent={<GuideCredit />}
+      ListFooterComponent={<GuideCredit hasSteps />}
       ListFooterComponentStyle={styles.credit}
     />
   );

@@ -20,13 +20,17 @@ import { getLaterItems } from './guideRoute';
 import { questsToolState } from './questsToolState';
 import { LabelledLine, StepContent } from './StepContent';
 import type { GuideProgress } from './useGuideProgress';
+import { useStripWidth } from './useStripWidth';
 
-const STRIP_WIDTH = 460;
+/** Below this width, Previous moves under Next. */
+const MIN_WIDE_STRIP_WIDTH = 340;
 const PROGRESS_BAR_HEIGHT = 2;
 /** The title bar and the progress bar. */
 const CHROME_HEIGHT = 40 + PROGRESS_BAR_HEIGHT;
 /** Two rows of buttons. */
 const MIN_TEXT_HEIGHT = 88;
+/** Two rows of buttons above the resize handle. */
+const MIN_NARROW_TEXT_HEIGHT = 112;
 const MAX_TEXT_HEIGHT = 132;
 const MAX_EXPANDED_TEXT_HEIGHT = 290;
 
@@ -42,12 +46,15 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
   const { contentSize } = useToolHost();
   const [{ isStripExpanded }, setState] = useToolState(questsToolState);
   const [textHeight, setTextHeight] = useState(0);
+  const stripWidth = useStripWidth();
+  const isNarrow = contentSize.width < MIN_WIDE_STRIP_WIDTH;
+  const minTextHeight = isNarrow ? MIN_NARROW_TEXT_HEIGHT : MIN_TEXT_HEIGHT;
   const maxTextHeight = isStripExpanded ? MAX_EXPANDED_TEXT_HEIGHT : MAX_TEXT_HEIGHT;
   useToolHeader({
     title: formatStripTitle(quest.name, `${stepIndex + 1} of ${steps.length}`, contentSize.width),
     windowSize: {
-      width: STRIP_WIDTH,
-      height: CHROME_HEIGHT + clamp(Math.ceil(textHeight), MIN_TEXT_HEIGHT, maxTextHeight),
+      width: stripWidth,
+      height: CHROME_HEIGHT + clamp(Math.ceil(textHeight), minTextHeight, maxTextHeight),
     },
   });
 
@@ -55,6 +62,15 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
   if (routeStep === undefined) return null;
   const { step, isFirstInSection } = routeStep;
   const isLastStep = stepIndex === steps.length - 1;
+  const previousButton = (
+    <IconButton
+      icon={previousIcon}
+      label="Previous"
+      color="text"
+      disabled={stepIndex === 0}
+      onPress={() => goToStep(stepIndex - 1)}
+    />
+  );
 
   return (
     <Fill>
@@ -76,22 +92,17 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
             />
           )}
         </ScrollView>
-        <View style={styles.controls}>
+        <View style={[styles.controls, isNarrow && styles.narrowControls]}>
           <Row gap={0}>
-            <IconButton
-              icon={previousIcon}
-              label="Previous"
-              color="text"
-              disabled={stepIndex === 0}
-              onPress={() => goToStep(stepIndex - 1)}
-            />
+            {!isNarrow && previousButton}
             <Button
               label={isLastStep ? 'Finish' : 'Next'}
               onPress={isLastStep ? onFinish : () => goToStep(stepIndex + 1)}
               style={styles.nextButton}
             />
           </Row>
-          <Row gap={0}>
+          <Row gap={0} style={styles.secondaryButtons}>
+            {isNarrow && previousButton}
             <MapPinButton point={step.worldPoint} label={`Step ${stepIndex + 1}`} />
             {textHeight > MAX_TEXT_HEIGHT && (
               <IconButton
@@ -113,5 +124,8 @@ const styles = StyleSheet.create({
   scroller: { flex: 1 },
   text: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.sm, gap: 2 },
   controls: { paddingTop: SPACING.sm, paddingRight: SPACING.sm },
-  nextButton: { minWidth: 72 },
+  // Two icon buttons wide.
+  narrowControls: { width: 80 + SPACING.xs, paddingRight: SPACING.xs },
+  secondaryButtons: { flexWrap: 'wrap' },
+  nextButton: { minWidth: 72, flexGrow: 1 },
 });

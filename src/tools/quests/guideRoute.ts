@@ -37,12 +37,14 @@ export function getStepIndex(
   return index >= 0 ? index : clamp(position.stepIndex, 0, steps.length - 1);
 }
 
-/** The items of the step's section that the step itself does not list. */
+/** The items of the step's section, minus the quantities that the step itself lists. */
 export function getLaterItems({ step, section }: RouteStep): GuideItem[] {
-  return section.items.filter(
-    ({ name, quantity }) =>
-      !step.items?.some((item) => item.name === name && item.quantity === quantity),
-  );
+  return section.items.flatMap((item) => {
+    const stepItem = step.items?.find(({ name }) => name === item.name);
+    if (stepItem === undefined) return item;
+    const quantity = (item.quantity ?? 1) - (stepItem.quantity ?? 1);
+    return quantity > 0 ? { ...item, quantity } : [];
+  });
 }
 
 /** Where a change of route continues: at the same step if it is shared, or where the routes split. */

@@ -1,5 +1,6 @@
 import {
   getIndexOnNewRoute,
+  getLaterItems,
   getRouteSteps,
   getStepIndex,
   getVariants,
@@ -54,4 +55,14 @@ test.each([
   ['returns to the split from a step of another route', 'e', 1],
 ])('getIndexOnNewRoute %s', (_title, stepId, expectedIndex) => {
   expect(getIndexOnNewRoute(getRouteSteps(guide, 'South'), stepId)).toBe(expectedIndex);
+});
+
+test.each([
+  ['subtracts the quantity of the step', 2, [{ name: 'Coins', quantity: 1 }]],
+  ['omits an item that the step lists in full', 3, []],
+])('getLaterItems %s', (_title, stepQuantity, expectedItems) => {
+  const step = { id: 'a', text: 'Pay.', items: [{ name: 'Coins', quantity: stepQuantity }] };
+  const section = { ...createSection([]), items: [{ name: 'Coins', quantity: 3 }] };
+
+  expect(getLaterItems({ step, section, isFirstInSection: true })).toEqual(expectedItems);
 });

@@ -3,30 +3,33 @@ import { View } from 'react-native';
 import { formatAge } from '../../../features/clock/formatAge';
 import { useNow } from '../../../features/clock/useNow';
 import { getMarginAfterTax, isPriceStale } from '../../../features/market/priceFigures';
-import { formatChange, formatNumber } from '../../../game/quantity';
+import { formatChange } from '../../../game/quantity';
 import type { ItemPrice } from '../../../services/PricesApi';
+import { useScaledContentSize } from '../../../ui/adaptiveLayout';
 import type { ChartLine } from '../../../ui/chart/chartData';
-import { getChangeColor, Stat } from '../../../ui/figures';
+import { getChangeColor } from '../../../ui/figures';
 import { Card, Fill, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { Text, type TextProps } from '../../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../../ui/theme';
-import { formatShortCoins } from '../formatCoins';
+import { BILLION, formatCoins, formatShortCoins } from '../formatCoins';
 import { BUY_SIDE, SELL_SIDE } from './priceSides';
 
 /** Longer figures overflow half of a small phone at the full size. */
 const MAX_LARGE_FIGURE_LENGTH = 9;
+/** A narrower window has no room for two exact prices in the billions. */
+const MIN_WIDTH_FOR_EXACT_BILLIONS = 320;
 
 interface SideTileProps {
   side: ChartLine;
-  coinCount: number | null;
+  figure: string;
+  figureVariant: TextProps['variant'];
   tradedAtMs: number | null;
 }
 
-function SideTile({ side, coinCount, tradedAtMs }: SideTileProps): ReactNode {
+function SideTile({ side, figure, figureVariant, tradedAtMs }: SideTileProps): ReactNode {
   const { colors, isCompact } = useTheme();
   const styles = useStyles();
   const nowMs = useNow();
-  const figure = formatNumber(coinCount);
   const Container = isCompact ? Fill : Card;
   return (
     <Container accessible style={styles.tile}>
@@ -41,11 +44,7 @@ function SideTile({ side, coinCount, tradedAtMs }: SideTileProps): ReactNode {
           )}
         </Text>
       </Row>
-      <Text
-        variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'strong' : 'figure'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant={figureVariant} numberOfLines={1} adjustsFontSizeToFit>
         {figure}
       </Text>
       <Text variant="small" color="textMuted">
@@ -60,17 +59,44 @@ export function PriceTiles({ itemId, price }: { itemId: number; price: ItemPrice
   const { isCompact, gap } = useTheme();
   const styles = useStyles();
   const margin = getMarginAfterTax(itemId, price);
+  const isNarrowWindow = useScaledContentSize().width < MIN_WIDTH_FOR_EXACT_BILLIONS && isCompact;
+  const minAbbreviatedValue = isNarrowWindow ? BILLION : Infinity;
+  const buyFigure = formatCoins(price.high, minAbbreviatedValue);
+  const sellFigure = formatCoins(price.low, minAbbreviatedValue);
+  const marginFigure = isCompact ? formatChange(margin, formatShortCoins) : '';
+  const maxFigureLength = Math.max(buyFigure.length, sellFigure.length, marginFigure.length);
+  const figureVariant = maxFigureLength > MAX_LARGE_FIGURE_LENGTH ? 'strong' : 'figure';
   return (
     <Row gap={gap} style={styles.row}>
-      <SideTile side={BUY_SIDE} coinCount={price.high} tradedAtMs={price.highTimeMs} />
-      <SideTile side={SELL_SIDE} coinCount={price.low} tradedAtMs={price.lowTimeMs} />
+      <SideTile
+        side={BUY_SIDE}
+        figure={buyFigure}
+        figureVariant={figureVariant}
+        tradedAtMs={price.highTimeMs}
+      />
+      <SideTile
+        side={SELL_SIDE}
+        figure={sellFigure}
+        figureVariant={figureVariant}
+        tradedAtMs={price.lowTimeMs}
+      />
       {isCompact && (
-        <Stat
-          label="Margin"
-          value={formatChange(margin, formatShortCoins)}
-          color={getChangeColor(margin)}
-          detail="after tax"
-        />
+        <Fill accessible>
+          <Text variant="small" color="textMuted">
+            Margin
+          </Text>
+          <Text
+            variant={figureVariant}
+            color={getChangeColor(margin)}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {marginFigure}
+          </Text>
+          <Text variant="small" color="textMuted">
+            after tax
+          </Text>
+        </Fill>
       )}
     </Row>
   );

@@ -3,20 +3,33 @@ import { formatAge } from '../../../features/clock/formatAge';
 import { useNow } from '../../../features/clock/useNow';
 import { getLastTradeTimeMs, isPriceStale } from '../../../features/market/priceFigures';
 import { formatChange } from '../../../game/quantity';
+import { useToolHost } from '../../../host/ToolHost';
 import type { ItemPrice } from '../../../services/PricesApi';
 import { useScaledContentSize } from '../../../ui/adaptiveLayout';
 import { getChangeColor } from '../../../ui/figures';
 import { Text } from '../../../ui/Text';
-import { formatShortCoins } from '../formatCoins';
+import { formatCoins, formatShortCoins, MILLION } from '../formatCoins';
 
 const MIN_WIDTH_FOR_MARGIN_AND_AGE = 360;
+const MIN_WIDTH_FOR_EXACT_STALE_PRICE = 360;
 
-function StaleMark({ tradedAtMs }: { tradedAtMs: number | null }): ReactNode {
-  if (!isPriceStale(tradedAtMs, useNow())) return null;
+interface SidePriceProps {
+  coinCount: number | null;
+  tradedAtMs: number | null;
+}
+
+/** On a narrow screen, a stale price is abbreviated from a million to make room for its mark. */
+function SidePrice({ coinCount, tradedAtMs }: SidePriceProps): ReactNode {
+  const { density, contentSize } = useToolHost();
+  if (!isPriceStale(tradedAtMs, useNow())) return formatShortCoins(coinCount);
+  const isNarrow = density === 'regular' && contentSize.width < MIN_WIDTH_FOR_EXACT_STALE_PRICE;
   return (
-    <Text variant="small" color="accent">
-      {' stale'}
-    </Text>
+    <>
+      {isNarrow ? formatCoins(coinCount, MILLION) : formatShortCoins(coinCount)}
+      <Text variant="small" color="accent">
+        {' stale'}
+      </Text>
+    </>
   );
 }
 
@@ -50,8 +63,7 @@ export const BuyPrice = memo(function BuyPrice({ price }: { price: ItemPrice }):
       <Text variant="small" color="textMuted">
         {'Buy '}
       </Text>
-      {formatShortCoins(price.high)}
-      <StaleMark tradedAtMs={price.highTimeMs} />
+      <SidePrice coinCount={price.high} tradedAtMs={price.highTimeMs} />
     </Text>
   );
 });
@@ -59,8 +71,7 @@ export const BuyPrice = memo(function BuyPrice({ price }: { price: ItemPrice }):
 function SellPrice({ price }: { price: ItemPrice }): ReactNode {
   return (
     <>
-      {`Sell ${formatShortCoins(price.low)}`}
-      <StaleMark tradedAtMs={price.lowTimeMs} />
+      Sell <SidePrice coinCount={price.low} tradedAtMs={price.lowTimeMs} />
     </>
   );
 }
