@@ -18,7 +18,8 @@ import { MapViewer } from './viewer/MapViewer';
 import { useCameraController } from './viewer/useCameraController';
 
 const UNMEASURED_VIEWPORT = { width: 0, height: 0 };
-const DOT_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.lg, left: SPACING.md };
+/** In a narrower preview, the zoom buttons would cover most markers. */
+const MIN_WIDTH_WITH_ZOOM_BUTTONS = 160;
 
 interface MapPreviewProps {
   /**
@@ -44,6 +45,15 @@ function getPinPadding(controlWidth: number): Padding {
     right: sidePadding + controlWidth,
     bottom: SPACING.xl,
     left: sidePadding,
+  };
+}
+
+function getDotPadding(controlWidth: number): Padding {
+  return {
+    top: SPACING.md,
+    right: SPACING.md + controlWidth,
+    bottom: SPACING.lg,
+    left: SPACING.md,
   };
 }
 
@@ -79,13 +89,15 @@ function InstalledMapPreview({
     UNMEASURED_VIEWPORT,
   );
   const viewport = useStore(controller.store, (state) => state.viewport);
+  const hasZoomButtons = isInteractive && viewport.width >= MIN_WIDTH_WITH_ZOOM_BUTTONS;
 
   // The key compares by value, so a caller need not memoise `markers`.
   const pointsKey = points.map(({ x, y }) => `${x},${y}`).join(' ');
   const fitMarkers = useEffectEvent(() => {
     if (viewport === UNMEASURED_VIEWPORT) return;
     const hasPins = markers.some(({ kind = 'pin' }) => kind === 'pin');
-    const padding = hasPins ? getPinPadding(isInteractive ? touchSize : 0) : DOT_PADDING;
+    const controlWidth = hasZoomButtons ? touchSize : 0;
+    const padding = hasPins ? getPinPadding(controlWidth) : getDotPadding(controlWidth);
     controller.setCamera(fitCamera(points, viewport, padding));
   });
   useLayoutEffect(() => fitMarkers(), [pointsKey, viewport.width, viewport.height]);
@@ -100,7 +112,7 @@ function InstalledMapPreview({
         onPressPoint={onPressPoint}
       />
       <MapTheme>
-        {isInteractive && <ZoomButtons controller={controller} style={styles.zoomButtons} />}
+        {hasZoomButtons && <ZoomButtons controller={controller} style={styles.zoomButtons} />}
         {hasOpenButton && <OpenMapButton marker={markers[0]} />}
       </MapTheme>
     </View>

@@ -7,7 +7,7 @@ import type { MapLabel } from '../mapLabels';
 import type { MapBadge, MapMarker } from '../mapMarker';
 import { BadgeSymbol, LabelSymbol, MarkerSymbol } from './annotationSymbols';
 import type { CameraController } from './cameraController';
-import { placeAnnotations, type PlacedLabel } from './placeAnnotations';
+import { isLabelInsideViewport, placeAnnotations, type PlacedLabel } from './placeAnnotations';
 
 interface AnchorProps {
   scale: Animated.Value;
@@ -51,6 +51,8 @@ interface AnnotationLayerProps {
   labels: readonly MapLabel[];
   badges: readonly MapBadge[];
   markers: readonly MapMarker[];
+  /** False omits clipped labels, because no pan can reveal them. */
+  isInteractive: boolean;
 }
 
 export const AnnotationLayer = memo(function AnnotationLayer({
@@ -58,13 +60,22 @@ export const AnnotationLayer = memo(function AnnotationLayer({
   labels,
   badges,
   markers,
+  isInteractive,
 }: AnnotationLayerProps): ReactNode {
   const region = useStore(controller.store, (state) => state.region);
+  const viewport = useStore(controller.store, (state) => state.viewport);
+  // The store notifies on every camera change. An interactive map must not render on each.
+  const fixedCamera = useStore(controller.store, () =>
+    isInteractive ? null : controller.getCamera(),
+  );
   const { scale } = controller.values;
   const placed = placeAnnotations({ badges, labels }, markers, region);
+  const shownLabels = fixedCamera
+    ? placed.labels.filter((label) => isLabelInsideViewport(label, fixedCamera, viewport))
+    : placed.labels;
   return (
     <>
-      {placed.labels.map(({ label, offsetY }) => (
+      {shownLabels.map(({ label, offsetY }) => (
         <Label
           key={`${label.name}/${label.x}/${label.y}`}
           scale={scale}

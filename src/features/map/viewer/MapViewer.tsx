@@ -93,6 +93,7 @@ export function MapViewer({
             labels={metadata === 'loading' ? NO_ANNOTATIONS : metadata.labels}
             badges={badges}
             markers={markers}
+            isInteractive={gestureOptions.isInteractive}
           />
         </Animated.View>
         {metadata !== 'loading' && (

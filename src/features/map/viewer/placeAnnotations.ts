@@ -1,3 +1,5 @@
+import type { Size } from '../../../host/ToolHost';
+import type { Camera } from '../geometry/camera';
 import { isWithinBounds, type Position } from '../geometry/mapBounds';
 import type { VisibleRegion } from '../geometry/visibleRegion';
 import type { MapLabel } from '../mapLabels';
@@ -46,6 +48,18 @@ function getMarkerBox({ point, label = '', kind = 'pin' }: MapMarker, scale: num
   if (kind !== 'pin' && label === '') return { ...center, width: DOT_SIZE, height: DOT_SIZE };
   const captionWidth = estimateTextSize(label, CAPTION_FONT_SIZE).width;
   return { ...center, width: Math.max(captionWidth + 16, 28), height: 76 };
+}
+
+/** False when an edge of `viewport` would clip the label. */
+export function isLabelInsideViewport(
+  { label, offsetY }: PlacedLabel,
+  { center, scale }: Camera,
+  viewport: Size,
+): boolean {
+  const { width, height } = estimateTextSize(label.name, LABEL_STYLES[label.size].fontSize);
+  const distanceX = Math.abs((label.x - center.x) * scale);
+  const distanceY = Math.abs((center.y - label.y) * scale + offsetY);
+  return distanceX <= (viewport.width - width) / 2 && distanceY <= (viewport.height - height) / 2;
 }
 
 /** Chooses what fits in `region` without overlaps: markers first, then badges, then larger labels. */

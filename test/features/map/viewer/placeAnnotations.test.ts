@@ -3,7 +3,10 @@ import { LUMBRIDGE } from '../../../../src/features/map/geometry/mapBounds';
 import { getVisibleRegion } from '../../../../src/features/map/geometry/visibleRegion';
 import type { MapLabel } from '../../../../src/features/map/mapLabels';
 import type { MapBadge } from '../../../../src/features/map/mapMarker';
-import { placeAnnotations } from '../../../../src/features/map/viewer/placeAnnotations';
+import {
+  isLabelInsideViewport,
+  placeAnnotations,
+} from '../../../../src/features/map/viewer/placeAnnotations';
 
 const BADGE: MapBadge = { id: 'AIR', point: LUMBRIDGE, color: 'info', symbol: 'AIR' };
 
@@ -53,6 +56,27 @@ test('a label moves below a badge on the same square', () => {
 test('a realm north of the surface has no label while the camera is on the surface', () => {
   expect(listNames([{ name: 'Zanaris', x: 2412, y: 4434, size: 2 }], 0.25)).toEqual([]);
 });
+
+test.each([
+  ['at the centre', 0, 0, true],
+  ['across the right edge', 45, 0, false],
+  ['across the top edge', 0, 24, false],
+])(
+  'a label %s (%d east, %d north) is inside the viewport: %s',
+  (_name, deltaX, deltaY, isExpectedInside) => {
+    const label: MapLabel = {
+      name: 'Lumbridge',
+      x: LUMBRIDGE.x + deltaX,
+      y: LUMBRIDGE.y + deltaY,
+      size: 1,
+    };
+    const viewport = { width: 200, height: 100 };
+
+    expect(
+      isLabelInsideViewport({ label, offsetY: 0 }, createCameraAt(LUMBRIDGE, 2), viewport),
+    ).toBe(isExpectedInside);
+  },
+);
 
 test('a badge under a pin is left out', () => {
   expect(
