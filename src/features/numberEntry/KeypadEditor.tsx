@@ -97,8 +97,9 @@ export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProp
   );
 }
 
-const useStyles = createStylesHook(({ colors, gutter }) => ({
-  editor: { flex: 1, paddingHorizontal: gutter, paddingBottom: SPACING.xs },
+const useStyles = createStylesHook(({ colors }) => ({
+  // The horizontal padding keeps the Done key clear of the window's resize grip.
+  editor: { flex: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   display: { flexGrow: 1, minHeight: 40, paddingHorizontal: SPACING.xs },
   entry: { maxWidth: '60%' },
   selection: { backgroundColor: applyAlpha(colors.accent, 0.25) },

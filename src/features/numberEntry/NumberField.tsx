@@ -38,7 +38,7 @@ function KeypadField({
     >
       {leading}
       <Fill>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
           {compactLabel}
         </Text>
         <Text variant="strong" color={text === '' ? 'textMuted' : filledColor} numberOfLines={1}>
@@ -81,8 +81,7 @@ export function NumberField(props: NumberFieldProps): ReactNode {
 const useStyles = createStylesHook(({ colors, cardColor, touchSize }) => ({
   keypadField: {
     minHeight: touchSize,
-    paddingLeft: 6,
-    paddingRight: 2,
+    paddingLeft: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -11,6 +11,33 @@ const MIN_FIELD_WIDTH = 96;
 const MIN_COLUMN_COUNT = 2;
 const COMPACT_COLUMN_COUNT = 4;
 
+const SKILL_ABBREVIATIONS: Record<SkillId, string> = {
+  attack: 'Att',
+  defence: 'Def',
+  strength: 'Str',
+  hitpoints: 'HP',
+  ranged: 'Range',
+  prayer: 'Pray',
+  magic: 'Mage',
+  cooking: 'Cook',
+  woodcutting: 'WC',
+  fletching: 'Fletch',
+  fishing: 'Fish',
+  firemaking: 'FM',
+  crafting: 'Craft',
+  smithing: 'Smith',
+  mining: 'Mine',
+  herblore: 'Herb',
+  agility: 'Agil',
+  thieving: 'Thiev',
+  slayer: 'Slay',
+  farming: 'Farm',
+  runecraft: 'RC',
+  hunter: 'Hunt',
+  construction: 'Con',
+  sailing: 'Sail',
+};
+
 export interface LevelField {
   skillId: SkillId;
   input: NumberInput;
@@ -32,8 +59,8 @@ export function LevelFieldGrid({ fields }: { fields: readonly LevelField[] }): R
           key={skillId}
           input={input}
           placeholder="?"
-          compactLabel={skillId === 'hitpoints' ? 'HP' : input.label.slice(0, 3)}
-          leading={<SkillIcon skillId={skillId} size={24} />}
+          compactLabel={SKILL_ABBREVIATIONS[skillId]}
+          leading={<SkillIcon skillId={skillId} size={isCompact ? 20 : 24} />}
         />
       ))}
     </Grid>

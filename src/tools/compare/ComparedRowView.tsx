@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HiscoresRowIcon } from '../../features/player/HiscoresRowIcon';
 import { formatChange, formatNumber, formatQuantity } from '../../game/quantity';
-import { useHasStackedLayout } from '../../ui/adaptiveLayout';
+import { useHasStackedLayout, useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
@@ -24,9 +24,10 @@ function SideValue({ row, side }: { row: ComparedRow; side: Side }): ReactNode {
   const { value = null, xp = null } = row[side] ?? {};
   const styles = useStyles();
   const isStacked = useHasStackedLayout();
+  const columnStyle = useHasTwoPanes() ? styles.wideValue : styles.value;
   const neutralColor = value === null ? 'textMuted' : 'text';
   return (
-    <View style={isStacked ? styles.stackedValue : styles.value}>
+    <View style={isStacked ? styles.stackedValue : columnStyle}>
       <Text
         variant="strong"
         color={row.winner === side ? 'positive' : neutralColor}
@@ -92,5 +93,7 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     borderColor: isCompact ? colors.border : colors.surfaceRaised,
   },
   value: { width: '17%' },
+  // Centres the icon and the name between the two players.
+  wideValue: { width: '35%' },
   stackedValue: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import filterIcon from '@iconify-icons/lucide/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCombatLevel } from '../../features/player/formatLevels';
+import { formatShortCombatLevel } from '../../features/player/formatLevels';
 import type { Player } from '../../features/player/player';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
@@ -76,7 +76,7 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
       <PlayerSlot
         side={side}
         name={players[side].name}
-        detail={`Combat ${hiscores ? formatCombatLevel(hiscores) : MISSING_VALUE}`}
+        detail={`Combat ${hiscores ? formatShortCombatLevel(hiscores) : MISSING_VALUE}`}
         onPress={() => onChangePlayer(side)}
       />
     );

@@ -47,6 +47,7 @@ export function ClosestTiers({
           <FigureRow
             key={tier.id}
             leading={levels[0] && <SkillIcon skillId={levels[0].skillId} />}
+            lineCount={0}
             title={getDiaryTierName(tier)}
             subtitle={levels
               .map(({ skillId, level }) => `${level}\u00A0${getSkillName(skillId)}`)

@@ -3,6 +3,7 @@ import { useContent } from '../../features/content/content';
 import { diariesContent } from '../../features/diaries/diaries';
 import { completedDiaryTasksCollection } from '../../features/diaries/diaryTasks';
 import { evaluateTier } from '../../features/diaries/evaluateTier';
+import { useDefaultPlayer } from '../../features/player/defaultPlayer';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
 import { useGameAccount } from '../../features/requirements/useGameAccount';
 import { usePlayerTicks } from '../../features/requirements/usePlayerTicks';
@@ -22,6 +23,7 @@ const TAB_OPTIONS = [
 
 export function DiaryOverview(): ReactNode {
   const isTallScreen = useIsTallScreen();
+  const isPickerFirst = useDefaultPlayer() === null || isTallScreen;
   const [{ overviewTab }, setState] = useToolState(diariesToolState);
   const { records: tiers } = useContent(diariesContent);
   const account = useGameAccount();
@@ -35,7 +37,7 @@ export function DiaryOverview(): ReactNode {
   return (
     <Screen>
       <ScrollBody>
-        {isTallScreen && <PlayerPicker />}
+        {isPickerFirst && <PlayerPicker />}
         <UnknownLevelsBanner />
         <SegmentedControl
           options={TAB_OPTIONS}
@@ -43,7 +45,7 @@ export function DiaryOverview(): ReactNode {
           onSelect={(tab) => setState({ overviewTab: tab })}
         />
         <TabContent evaluations={evaluations} account={account} />
-        {!isTallScreen && <PlayerPicker />}
+        {!isPickerFirst && <PlayerPicker />}
       </ScrollBody>
     </Screen>
   );

@@ -33,7 +33,7 @@ export function summarizeTier(evaluation: TierEvaluation, account: Account): Tie
     return { label: '?', headline: 'Some requirements unknown', color: 'textMuted' };
   }
   const label = formatCount(unmetRequirements.length, 'quest');
-  return { label, headline: `${label} to do or tick`, color: 'accent' };
+  return { label, headline: `${label} not marked done`, color: 'accent' };
 }
 
 /** Whether a level that the tier asks for is unknown, which makes its missing XP a lower bound. */

@@ -4,6 +4,7 @@ import type { FairyRing } from '../../features/fairyRings/fairyRings';
 import { MapPreview } from '../../features/map/MapPreview';
 import { getMapRoute } from '../../features/map/mapRoute';
 import { useToolHost } from '../../host/ToolHost';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Card, Fill, Row } from '../../ui/layout';
@@ -16,10 +17,14 @@ import { useFavouriteRing } from './useFavouriteRing';
 export function RingDetail({ ring }: { ring: FairyRing }): ReactNode {
   const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
+  const isTallScreen = useIsTallScreen();
   const favouriteAction = useFavouriteRing(ring.code);
   const { code, name, point } = ring;
   const tagsText = describeTags(ring);
   const requirementsText = describeRequirements(ring);
+  const mapPreview = point && !isCompact && (
+    <MapPreview markers={[{ point }]} style={{ height: 240 }} />
+  );
 
   return (
     <Screen>
@@ -41,12 +46,13 @@ export function RingDetail({ ring }: { ring: FairyRing }): ReactNode {
         </Card>
         {point ? (
           <>
-            {!isCompact && <MapPreview markers={[{ point }]} style={{ height: 240 }} />}
+            {isTallScreen && mapPreview}
             <Button
               icon={mapIcon}
               label="Show on map"
               onPress={() => navigateToTool(getMapRoute(point, `${code} · ${name}`))}
             />
+            {!isTallScreen && mapPreview}
           </>
         ) : (
           <Text>This ring has no fixed place on the map.</Text>

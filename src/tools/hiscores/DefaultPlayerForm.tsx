@@ -12,6 +12,7 @@ import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
@@ -29,6 +30,7 @@ export function DefaultPlayerForm(): ReactNode {
   const runtime = useRuntime();
   const { navigateBack, requestConfirmation } = useToolHost();
   const { isCompact } = useTheme();
+  const isLandscape = useHasTwoPanes();
   const defaultPlayer = useDefaultPlayer();
   const [{ draft }, setState] = useToolState(formState);
   const [isErrorShown, setIsErrorShown] = useState(false);
@@ -64,10 +66,24 @@ export function DefaultPlayerForm(): ReactNode {
     closeForm();
   }
 
+  const buttons = (
+    <Row>
+      {defaultPlayer && (
+        <Button
+          variant="destructive"
+          label="Remove"
+          onPress={() => void removePlayer(defaultPlayer.name)}
+          style={styles.button}
+        />
+      )}
+      <Button label="Save" onPress={savePlayer} style={styles.button} />
+    </Row>
+  );
+
   return (
-    <Screen>
+    <Screen footer={buttons}>
       <ScrollBody>
-        {!isCompact && (
+        {!isCompact && !isLandscape && (
           <Text color="textMuted">
             Calculators, diaries and quests fill in this player’s levels from the public hiscores.
             No password is needed.
@@ -91,20 +107,9 @@ export function DefaultPlayerForm(): ReactNode {
           validateName={validateName}
           onChangeMode={(mode) => setState({ draft: { ...player, mode } })}
         />
-        <Row style={styles.buttons}>
-          {defaultPlayer && (
-            <Button
-              variant="destructive"
-              label="Remove"
-              onPress={() => void removePlayer(defaultPlayer.name)}
-              style={styles.button}
-            />
-          )}
-          <Button label="Save" onPress={savePlayer} style={styles.button} />
-        </Row>
       </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginTop: 'auto' }, button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

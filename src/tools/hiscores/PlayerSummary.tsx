@@ -1,16 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FavouriteButton } from '../../features/player/FavouriteButton';
+import { formatShortCombatLevel } from '../../features/player/formatLevels';
 import type { HiscoresRow } from '../../features/player/hiscoresRows';
 import { getPlayerCombatLevel, getPlayerSkills } from '../../features/player/playerSkills';
 import { StatGroup } from '../../features/player/StatGroup';
 import { useDataAgeLabel } from '../../features/query/useDataAgeLabel';
 import { useStaleDataLabel } from '../../features/query/useStaleDataLabel';
 import { formatNumber, formatQuantity } from '../../game/quantity';
+import { useHasStackedLayout, useHasTwoPanes, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Card, Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { HiscoresResult } from './useHiscoresView';
+
+/** From this width, "Combat at least" fits a third of the card. */
+const MIN_LONG_LABEL_WIDTH = 390;
+
+function useHasNarrowStats(): boolean {
+  const { width } = useScaledContentSize();
+  const hasTwoPanes = useHasTwoPanes();
+  const isStacked = useHasStackedLayout();
+  return hasTwoPanes || (width < MIN_LONG_LABEL_WIDTH && !isStacked);
+}
 
 interface PlayerSummaryProps {
   result: HiscoresResult;
@@ -22,9 +34,12 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
   const isStale = useStaleDataLabel(query) !== null;
   const ageLabel = useDataAgeLabel(query);
   const combat = getPlayerCombatLevel(getPlayerSkills(hiscores));
+  const hasNarrowStats = useHasNarrowStats();
   const stats = [
     { label: 'Total level', value: formatNumber(overall?.value) },
-    { label: combat.isLowerBound ? 'Combat at least' : 'Combat', value: String(combat.level) },
+    combat.isLowerBound && !hasNarrowStats
+      ? { label: 'Combat at least', value: String(combat.level) }
+      : { label: 'Combat', value: formatShortCombatLevel(hiscores) },
     { label: 'Total XP', value: formatQuantity(overall?.xp) },
   ];
   return (

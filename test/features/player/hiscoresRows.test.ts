@@ -1,4 +1,7 @@
-import { formatCombatLevel } from '../../../src/features/player/formatLevels';
+import {
+  formatCombatLevel,
+  formatShortCombatLevel,
+} from '../../../src/features/player/formatLevels';
 import { applyVirtualLevels, getHiscoresRows } from '../../../src/features/player/hiscoresRows';
 import { createHiscores } from '../../support/createHiscores';
 
@@ -57,4 +60,5 @@ test('withheld Hitpoints count as 10 and make the combat level a lower bound', (
   const hiscores = createHiscores({ level: 50, skills: { hitpoints: WITHHELD_SKILL } });
 
   expect(formatCombatLevel(hiscores)).toBe('at least 53');
+  expect(formatShortCombatLevel(hiscores)).toBe('53+');
 });

@@ -44,7 +44,7 @@ test('a quest requirement can be ticked inline', async () => {
     { toolId: 'diaries', params: { tierId: 'desert-easy' } },
     createPlayerOptions(),
   );
-  await screen.findByText('1 quest to do or tick');
+  await screen.findByText('1 quest not marked done');
 
   await pressControl('checkbox', "Icthlarin's Little Helper");
   await pressControl('button', 'Only this one');

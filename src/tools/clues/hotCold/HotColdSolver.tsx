@@ -15,7 +15,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Fill, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
-import { createStylesHook, useTheme } from '../../../ui/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, useTheme } from '../../../ui/theme';
 import { PlaceList } from './PlaceList';
 import { SpotList } from './SpotList';
 import { TemperatureGrid } from './TemperatureGrid';
@@ -110,10 +110,18 @@ function SolverScreen({ solver }: { solver: Solver }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ gap, gutter }) => ({
-  mapBeside: { flex: 1, flexDirection: 'row' },
+const useStyles = createStylesHook(({ gap, gutter, isCompact }) => ({
+  mapBeside: {
+    flex: 1,
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
   mapAbove: { flex: 1, flexDirection: 'column-reverse', gap },
   panel: { minWidth: 184 },
-  sideMap: { width: '54%', flexShrink: 1, borderRadius: 0 },
+  sideMap: isCompact
+    ? { width: '54%', flexShrink: 1, borderRadius: 0 }
+    : { width: '50%', marginRight: gutter, marginBottom: gap },
   topMap: { height: '42%', marginHorizontal: gutter },
 }));

@@ -50,7 +50,7 @@ export function PlaceList({ query, solver }: { query: string; solver: Solver }):
                 </IconPlate>
               )
             }
-            lineCount={1}
+            lineCount={isCompact ? 1 : 0}
             onPress={() => solver.setPosition(item)}
           />
         )}

@@ -92,6 +92,7 @@ export function SpotList({ solver, hasMap }: SpotListProps): ReactNode {
               <Badge label={`Level ${item.wildernessLevel}`} color="negative" />
             )
           }
+          lineCount={isCompact ? 2 : 0}
           onPress={() => openClue(item)}
         />
       )}
