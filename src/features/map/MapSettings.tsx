@@ -42,13 +42,14 @@ function DownloadRows(): ReactNode {
   const { gutter } = useTheme();
   const { transfer, installedRelease, publishedRelease, ...download } = useMapDownload();
   const { hasUpdate, manifestProblem, startDownload, cancelDownload } = download;
+  const cancelTitle = hasUpdate ? 'Cancel update' : 'Cancel download';
 
   if (transfer?.status === 'downloading') {
     return (
       <>
         <ActionRow
           icon={xIcon}
-          title="Cancel download"
+          title={cancelTitle}
           subtitle={describeProgress(transfer)}
           onPress={cancelDownload}
         />
@@ -69,7 +70,7 @@ function DownloadRows(): ReactNode {
           subtitle={`${message} Tap to retry.`}
           onPress={startDownload}
         />
-        <ActionRow icon={xIcon} title="Cancel download" onPress={cancelDownload} />
+        <ActionRow icon={xIcon} title={cancelTitle} onPress={cancelDownload} />
       </>
     );
   }
@@ -89,7 +90,11 @@ function DownloadRows(): ReactNode {
       icon={downloadIcon}
       color="accent"
       title={hasUpdate ? 'Update map' : 'Download map'}
-      subtitle={hasUpdate ? `A newer map is available · ${size}` : (size ?? manifestProblem)}
+      subtitle={
+        hasUpdate
+          ? `A newer map is available · ${size}`
+          : (size ?? (manifestProblem && 'Size not available right now'))
+      }
       onPress={startDownload}
     />
   );

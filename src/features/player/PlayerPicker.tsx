@@ -18,7 +18,7 @@ const OTHER_PLAYER_OPTION = { value: 'other', label: 'Another player…' };
 
 function useProfileStatus({ player, query }: PlayerProfile): string {
   const ageLabel = useDataAgeLabel(query);
-  if (player === null) return 'Fills in your levels from the hiscores';
+  if (player === null) return 'Uses your levels and saves your progress';
   if (query.data !== undefined) return `${GAME_MODE_NAMES[player.mode]} · ${ageLabel}`;
   return describeHiscoresStatus(query);
 }

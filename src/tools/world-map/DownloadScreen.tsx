@@ -1,4 +1,3 @@
-import downloadIcon from '@iconify-icons/lucide/download';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -87,7 +86,6 @@ export function DownloadScreen({ target }: { target: MapPlace | null }): ReactNo
         ) : (
           <>
             <Button
-              icon={downloadIcon}
               label={size ? `Download · ${size}` : 'Download'}
               onPress={startDownload}
               style={styles.button}

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { MapRelease } from '../../../services/MapApi';
 import { useRuntime } from '../../../services/runtime';
-import { applyAlpha, COLORS } from '../../../ui/colors';
+import { COLORS } from '../../../ui/colors';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { getArchiveReader, type ArchiveReader, type MapMetadata } from '../archiveReader';
@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingRight: 6,
     borderTopRightRadius: 6,
-    backgroundColor: applyAlpha(COLORS.dark.background, 0.7),
+    backgroundColor: COLORS.dark.background,
     fontSize: 9,
     lineHeight: 13,
     userSelect: 'none',
