@@ -5,7 +5,7 @@ import { Client } from 'pg';
 import { connectDatabase } from '../../server/src/database/connectDatabase';
 import { waitUntil } from './support/concurrency';
 import { setUpBackend } from './support/setUpBackend';
-import { signEvent } from './support/startStripeStandIn';
+import { signEvent } from './support/startFakeStripe';
 
 const backend = setUpBackend();
 const cleanups = [];

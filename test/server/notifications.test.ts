@@ -1,7 +1,7 @@
 import { syncNextDuePayment } from '../../server/src/payments/syncPayment';
 import { runConcurrently } from './support/concurrency';
 import { setUpBackend } from './support/setUpBackend';
-import { signEvent } from './support/startStripeStandIn';
+import { signEvent } from './support/startFakeStripe';
 
 const backend = setUpBackend();
 let session;

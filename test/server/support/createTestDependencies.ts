@@ -2,7 +2,7 @@ import { createDevSettings } from '../../../dev/backend/createDevSettings';
 import { BUILD_DIRECTORY } from '../../../scripts/projectPaths';
 import { connectDatabase } from '../../../server/src/database/connectDatabase';
 import { createSmtpMailer } from '../../../server/src/mail/mailer';
-import { createLoopbackStripeGateway } from './startStripeStandIn';
+import { createLoopbackStripeGateway } from './startFakeStripe';
 
 /** The production adapters, pointed at loopback servers. */
 export function createTestDependencies({ databaseUrl, smtpUrl, stripePort }) {

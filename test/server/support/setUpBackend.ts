@@ -4,11 +4,11 @@ import { startSmtpServer } from '../../../dev/backend/startSmtpServer';
 import { buildServer } from '../../../server/src/buildServer';
 import { migrateDatabase } from '../../../server/src/database/migrateDatabase';
 import { createTestDependencies } from './createTestDependencies';
-import { signEvent, startStripeStandIn } from './startStripeStandIn';
+import { signEvent, startFakeStripe } from './startFakeStripe';
 
 export const EMAIL = 'player@example.com';
 
-/** Gives each test an empty database, an SMTP server, a Stripe stand-in and one server instance. */
+/** Gives each test an empty database, an SMTP server, a fake Stripe server and one server instance. */
 export function setUpBackend() {
   let temporaryDatabase;
   const instances = [];
@@ -89,7 +89,7 @@ export function setUpBackend() {
   beforeEach(async () => {
     backend.mails = [];
     backend.smtpServer = await startSmtpServer((mail) => backend.mails.push(mail));
-    backend.stripe = await startStripeStandIn();
+    backend.stripe = await startFakeStripe();
     backend.addresses = {
       databaseUrl: temporaryDatabase.url,
       smtpUrl: backend.smtpServer.url,

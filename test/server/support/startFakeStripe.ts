@@ -16,7 +16,7 @@ const STRIPE_SETTINGS = {
 /** The production gateway, with the official SDK pointed at a loopback port. */
 export function createLoopbackStripeGateway(port: number) {
   const options = { ...STRIPE_CLIENT_OPTIONS, host: '127.0.0.1', port, protocol: 'http' as const };
-  return createStripeGateway(new Stripe('sk_test_standin', options), STRIPE_SETTINGS);
+  return createStripeGateway(new Stripe('sk_test_fake', options), STRIPE_SETTINGS);
 }
 
 export function signEvent(event, { secret = STRIPE_SETTINGS.webhookSecret, ageSeconds = 0 } = {}) {
@@ -84,7 +84,7 @@ const STEPS = {
 };
 
 /** A loopback server with the subset of Stripe's API that the gateway calls, after the SDK's types. */
-export async function startStripeStandIn() {
+export async function startFakeStripe() {
   const sessions = new Map();
   const state = {
     price: { unit_amount: 499, currency: 'gbp' },
