@@ -8,9 +8,9 @@ import { Icon } from '../../ui/Icon';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useDataAgeLabel } from '../query/useDataAgeLabel';
-import { setDefaultPlayer } from './defaultPlayer';
+import { setDefaultPlayer, useDefaultPlayer } from './defaultPlayer';
 import { describeHiscoresStatus } from './describeHiscoresStatus';
-import { useFavouritePlayers } from './favouritePlayers';
+import { readFavouritePlayers } from './favouritePlayers';
 import { getPlayerId } from './player';
 import { usePlayerProfile, type PlayerProfile } from './usePlayerProfile';
 
@@ -27,10 +27,10 @@ function useProfileStatus({ player, query }: PlayerProfile): string {
 export function usePlayerSwitch(): () => Promise<void> {
   const runtime = useRuntime();
   const { requestChoice, navigateToTool } = useToolHost();
-  const { player } = usePlayerProfile();
-  const favourites = useFavouritePlayers();
+  const player = useDefaultPlayer();
 
   return async function switchPlayer() {
+    const favourites = readFavouritePlayers(runtime);
     const options = favourites.map((favourite) => ({
       value: getPlayerId(favourite),
       label: favourite.name,

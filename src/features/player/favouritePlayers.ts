@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { defineCollection } from '../storage/collection';
+import type { Runtime } from '../../services/runtime';
+import { defineCollection, getCollection, type StoredRecord } from '../storage/collection';
 import { useCollection, useRecord, useRecords } from '../storage/storageHooks';
 import { getPlayerId, playerSchema, type Player } from './player';
 
@@ -11,15 +12,19 @@ export const favouritePlayersCollection = defineCollection<Player>({
 });
 
 /** In the order in which they were added. */
+function sortFavourites(records: readonly StoredRecord<Player>[]): Player[] {
+  return [...records]
+    .sort((first, second) => first.updatedAtMs - second.updatedAtMs)
+    .map(({ value }) => value);
+}
+
+export function readFavouritePlayers(runtime: Runtime): Player[] {
+  return sortFavourites(getCollection(runtime, favouritePlayersCollection).getRecords());
+}
+
 export function useFavouritePlayers(): Player[] {
   const records = useRecords(favouritePlayersCollection);
-  return useMemo(
-    () =>
-      [...records]
-        .sort((first, second) => first.updatedAtMs - second.updatedAtMs)
-        .map(({ value }) => value),
-    [records],
-  );
+  return useMemo(() => sortFavourites(records), [records]);
 }
 
 export function useFavouriteToggle(player: Player): [isFavourite: boolean, toggle: () => void] {

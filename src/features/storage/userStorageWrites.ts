@@ -39,7 +39,7 @@ export function readUserValues(runtime: Runtime, prefix: string): Map<string, st
   const { userStorage } = runtime.services;
   const { pendingWrites } = runtime.getSingleton(createStorageStatus).getState();
   const texts = new Map<string, string>();
-  for (const key of new Set([...userStorage.getAllKeys(), ...pendingWrites.keys()])) {
+  for (const key of userStorage.getAllKeys().concat([...pendingWrites.keys()])) {
     if (!key.startsWith(prefix)) continue;
     const text = pendingWrites.has(key) ? pendingWrites.get(key) : userStorage.getString(key);
     if (typeof text === 'string') texts.set(key, text);
