@@ -19,7 +19,7 @@ defineScenes('tracker', [
   {
     name: 'untracked',
     destination: getRoute('Hidden Elm'),
-    act: (surface) => surface.getByText('Start tracking').waitFor(),
+    act: (surface) => surface.getByRole('button', { name: 'Start tracking' }).waitFor(),
   },
   {
     name: 'unavailable',
