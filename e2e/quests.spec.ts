@@ -85,6 +85,21 @@ test('the strip keeps a resized width from step to step', async ({ app }) => {
   }
 });
 
+test('the strip regains its landscape width after a rotation and back', async ({ app }) => {
+  await app.open('home');
+  await app.setDisplaySize(860, 412);
+  const questWindow = await app.openWindow(STRIP_ROUTE);
+  const getWidth = async () => (await questWindow.boundingBox())?.width;
+  const landscapeWidth = await getWidth();
+
+  await app.setDisplaySize(360, 740);
+  await expect.poll(getWidth).toBe(360);
+  await questWindow.getByRole('button', { name: 'Next' }).click();
+  await app.setDisplaySize(860, 412);
+
+  await expect.poll(getWidth).toBe(landscapeWidth);
+});
+
 test('the last line of a long step can be reached in a portrait strip', async ({ app }) => {
   const longStep = wantedGuide.records
     .flatMap(({ steps }): GuideStep[] => steps)

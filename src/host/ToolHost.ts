@@ -62,8 +62,11 @@ export interface ToolHeader {
   action?: HeaderAction;
   /** Replaces the back navigation, for a tool with a history of its own. */
   onBack?: () => void;
-  /** The size of a floating window while this screen is in front, title bar included. */
-  windowSize?: Size;
+  /**
+   * The size of a floating window while this screen is in front, title bar included. An omitted
+   * dimension stays as the player set it.
+   */
+  windowSize?: Partial<Size>;
 }
 
 /** Everything that a tool may ask of its surroundings, on the full screen or in a window. */

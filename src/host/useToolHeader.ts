@@ -21,7 +21,7 @@ export function useToolHeader(header: ToolHeader): void {
       title,
       action: icon && label ? { icon, label, isActive, onPress } : undefined,
       onBack: hasBackHandler ? onBack : undefined,
-      windowSize: width && height ? { width, height } : undefined,
+      windowSize: { width, height },
     });
     return () => setHeader({});
   }, [setHeader, title, icon, label, isActive, hasBackHandler, width, height]);

@@ -36,9 +36,9 @@ export function WindowFrame({ floatingWindow, dialogStore }: WindowFrameProps): 
   const [header, setHeader] = useState<ToolHeader>({});
   const { width, height } = header.windowSize ?? {};
   useEffect(() => {
-    if (width === undefined || height === undefined) return undefined;
+    if (width === undefined && height === undefined) return undefined;
     updateWindow(runtime, id, { sizeOverride: { width, height } });
-    return () => updateWindow(runtime, id, { sizeOverride: null });
+    return () => updateWindow(runtime, id, { sizeOverride: {} });
   }, [runtime, id, width, height]);
 
   // A dialog belongs to the screen that opened it.

@@ -38,7 +38,7 @@ function addWindow(runtime: Runtime, savedWindow: SavedWindow): boolean {
     id: runtime.services.device.createUuid(),
     openedAtMs: Date.now(),
     isSwitcherOpen: savedWindow.toolId === null,
-    sizeOverride: null,
+    sizeOverride: {},
     hasCountdown: false,
   };
   store.setState({ windows: [...windows, floatingWindow] });

@@ -20,8 +20,8 @@ export interface FloatingWindow extends SavedWindow {
   id: string;
   openedAtMs: number;
   isSwitcherOpen: boolean;
-  /** The size that the front screen asked for. It is never saved. */
-  sizeOverride: Size | null;
+  /** The dimensions that the front screen asked for. They are never saved. */
+  sizeOverride: Partial<Size>;
   /** True while the bubble shows a countdown, which keeps frame callbacks running. */
   hasCountdown: boolean;
 }

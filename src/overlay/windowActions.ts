@@ -49,16 +49,18 @@ export function recordWindowBounds(
   const area = getOverlayStore(runtime).getState().displayArea;
   if (floatingWindow === undefined || area === null) return;
 
-  const { x, y, width, height } = draggedBounds;
   const placement = { ...getPlacement(floatingWindow, area) };
-  let { sizeOverride } = floatingWindow;
+  const sizeOverride = { ...floatingWindow.sizeOverride };
   if (floatingWindow.isCollapsed) {
     placement.bubble = snapBubble(draggedBounds, area);
-  } else if (getSizeOverride(floatingWindow) === null) {
-    placement.bounds = { x, y, width, height };
   } else {
-    placement.bounds = { ...placement.bounds, x, y };
-    sizeOverride = { width, height };
+    placement.bounds = { ...placement.bounds, x: draggedBounds.x, y: draggedBounds.y };
+    for (const dimension of ['width', 'height'] as const) {
+      // An overridden dimension lasts only while its screen is in front, so it is not saved.
+      const isOverridden = getSizeOverride(floatingWindow)[dimension] !== undefined;
+      const size = isOverridden ? sizeOverride : placement.bounds;
+      size[dimension] = draggedBounds[dimension];
+    }
   }
   const placements = { ...floatingWindow.placements, [area.orientation]: placement };
   updateWindow(runtime, windowId, { placements, sizeOverride });

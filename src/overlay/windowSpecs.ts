@@ -22,23 +22,21 @@ export function getPlacement(
 }
 
 /** The switcher needs the window's ordinary size. */
-export function getSizeOverride({ sizeOverride, isSwitcherOpen }: FloatingWindow): Size | null {
-  return isSwitcherOpen ? null : sizeOverride;
+export function getSizeOverride({ sizeOverride, isSwitcherOpen }: FloatingWindow): Partial<Size> {
+  return isSwitcherOpen ? {} : sizeOverride;
 }
 
 function getMinSize(floatingWindow: FloatingWindow): Size {
   const { toolId } = floatingWindow;
   const minSize = toolId === null ? MIN_WINDOW_SIZE : getTool(toolId).minSize;
-  const { width, height } = getSizeOverride(floatingWindow) ?? minSize;
+  const { width = minSize.width, height = minSize.height } = getSizeOverride(floatingWindow);
   return { width: Math.min(width, minSize.width), height: Math.min(height, minSize.height) };
 }
 
 export function getExpandedBounds(floatingWindow: FloatingWindow, area: DisplayArea): WindowBounds {
-  const bounds = {
-    ...getPlacement(floatingWindow, area).bounds,
-    ...getSizeOverride(floatingWindow),
-  };
-  return clampBounds(bounds, getMinSize(floatingWindow), area);
+  const { bounds } = getPlacement(floatingWindow, area);
+  const { width = bounds.width, height = bounds.height } = getSizeOverride(floatingWindow);
+  return clampBounds({ ...bounds, width, height }, getMinSize(floatingWindow), area);
 }
 
 function getBubbleSpec({ id, hasCountdown }: FloatingWindow, bounds: WindowBounds): WindowSpec {

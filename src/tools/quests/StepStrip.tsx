@@ -20,7 +20,6 @@ import { getLaterItems } from './guideRoute';
 import { questsToolState } from './questsToolState';
 import { LabelledLine, StepContent } from './StepContent';
 import type { GuideProgress } from './useGuideProgress';
-import { useStripWidth } from './useStripWidth';
 
 /** Below this width, Previous moves under Next. */
 const MIN_WIDE_STRIP_WIDTH = 340;
@@ -46,14 +45,12 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
   const { contentSize } = useToolHost();
   const [{ isStripExpanded }, setState] = useToolState(questsToolState);
   const [textHeight, setTextHeight] = useState(0);
-  const stripWidth = useStripWidth();
   const isNarrow = contentSize.width < MIN_WIDE_STRIP_WIDTH;
   const minTextHeight = isNarrow ? MIN_NARROW_TEXT_HEIGHT : MIN_TEXT_HEIGHT;
   const maxTextHeight = isStripExpanded ? MAX_EXPANDED_TEXT_HEIGHT : MAX_TEXT_HEIGHT;
   useToolHeader({
     title: formatStripTitle(quest.name, `${stepIndex + 1} of ${steps.length}`, contentSize.width),
     windowSize: {
-      width: stripWidth,
       height: CHROME_HEIGHT + clamp(Math.ceil(textHeight), minTextHeight, maxTextHeight),
     },
   });

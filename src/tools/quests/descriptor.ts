@@ -7,7 +7,8 @@ export const questsDescriptor: ToolDescriptor<'quests'> = {
   shortTitle: 'Quests',
   group: 'adventure',
   icon: compassIcon,
-  defaultSize: DEFAULT_WINDOW_SIZE,
+  // Wide enough for the strip to hold most steps in three lines.
+  defaultSize: { ...DEFAULT_WINDOW_SIZE, width: 440 },
   minSize: MIN_WINDOW_SIZE,
   loadComponent: () => (require('./QuestsTool') as typeof import('./QuestsTool')).QuestsTool,
 };
