@@ -15,6 +15,7 @@ export interface ServerDependencies {
   allowedRegions: readonly string[];
   /** The IP addresses or CIDR ranges whose `X-Forwarded-For` header is accepted. */
   trustedProxies: string[];
+  /** Also the contact address in the `User-Agent` of requests to `imageUpstreams`. */
   feedbackRecipient: string;
   imageUpstreams: ImageUpstreams;
   contentDirectory: string;

@@ -16,8 +16,9 @@ let upstream;
 beforeEach(async () => {
   const create = { width: 3, height: 1, channels: 3, background: 'white' };
   const png = await sharp({ create }).png().toBuffer();
-  upstream = { mappingBody: MAPPING, paths: [] };
-  const origin = await startHttpServer(({ url }, response) => {
+  upstream = { mappingBody: MAPPING, paths: [], userAgents: [] };
+  const origin = await startHttpServer(({ url, headers }, response) => {
+    upstream.userAgents.push(headers['user-agent']);
     upstream.paths.push(url);
     if (url === '/mapping') response.end(upstream.mappingBody);
     else if (url.startsWith('/wiki/') || url === '/items/4151.png') response.end(png);
@@ -28,7 +29,10 @@ beforeEach(async () => {
     metrics: `${origin}/metrics`,
     itemFallback: { mappingUrl: `${origin}/mapping`, imageDirectoryUrl: `${origin}/wiki` },
   };
-  ({ app } = await backend.startInstance({ imageUpstreams }));
+  ({ app } = await backend.startInstance({
+    imageUpstreams,
+    feedbackRecipient: 'help@runeside.example',
+  }));
 });
 
 const getItemIcon = (itemId) => app.inject(`/images/items/${itemId}.png`);
@@ -37,6 +41,14 @@ test('an item without an icon at its upstream gets the enlarged wiki image', asy
   const response = await getItemIcon(1);
 
   expect((await sharp(response.rawPayload).metadata()).width).toBe(12);
+});
+
+test('the icon, mapping and wiki requests each carry the contact address', async () => {
+  await getItemIcon(1);
+
+  expect(upstream.userAgents).toEqual(
+    Array(3).fill('Runeside image cache (help@runeside.example)'),
+  );
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import type { DownloadFile } from './createUpstreamDownloader';
 import { createWikiIconLookup } from './createWikiIconLookup';
 import { downloadImage, getImageUrl } from './downloadImage';
 import { IMAGE_KINDS, type ImageKind, type ImageUpstreams } from './imageUpstreams';
@@ -15,9 +16,11 @@ function isImageKind(text: string): text is ImageKind {
 
 /** Returns a function that gives the source of an image, or null for an invalid `kind` or `id`. */
 export function createImageSourceLookup(
+  downloadFile: DownloadFile,
   upstreams: ImageUpstreams,
 ): (kind: string, id: string) => ImageSource | null {
-  const findWikiIconUrl = upstreams.itemFallback && createWikiIconLookup(upstreams.itemFallback);
+  const findWikiIconUrl =
+    upstreams.itemFallback && createWikiIconLookup(downloadFile, upstreams.itemFallback);
 
   return function findImageSource(kind, id) {
     if (!isImageKind(kind)) return null;
@@ -27,10 +30,10 @@ export function createImageSourceLookup(
     const url = getImageUrl(directoryUrl, `${id}.png`);
 
     async function downloadPng(): Promise<Buffer | null> {
-      const png = await downloadImage(url, scale);
+      const png = await downloadImage(downloadFile, url, scale);
       if (png !== null || kind !== 'items') return png;
       const wikiIconUrl = await findWikiIconUrl?.(id);
-      return wikiIconUrl ? downloadImage(wikiIconUrl, scale) : null;
+      return wikiIconUrl ? downloadImage(downloadFile, wikiIconUrl, scale) : null;
     }
     return { url, downloadPng };
   };

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { downloadUpstreamFile } from './downloadUpstreamFile';
+import type { DownloadFile } from './createUpstreamDownloader';
 
 const MAX_IMAGE_BYTES = 2 * 1024 * 1024;
 const MAX_OUTPUT_PIXEL_COUNT = 2048 * 2048;
@@ -11,8 +11,12 @@ export function getImageUrl(directoryUrl: string, fileName: string): string {
 }
 
 /** Resolves to a PNG enlarged `scale` times without smoothing, or to null for status 404. */
-export async function downloadImage(url: string, scale: number): Promise<Buffer | null> {
-  const bytes = await downloadUpstreamFile(url, MAX_IMAGE_BYTES);
+export async function downloadImage(
+  downloadFile: DownloadFile,
+  url: string,
+  scale: number,
+): Promise<Buffer | null> {
+  const bytes = await downloadFile(url, MAX_IMAGE_BYTES);
   if (bytes === null) return null;
   const image = sharp(bytes, { limitInputPixels: MAX_OUTPUT_PIXEL_COUNT / scale ** 2 });
   const { width } = await image.metadata();

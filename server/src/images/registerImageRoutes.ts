@@ -4,9 +4,11 @@ import { ApiError } from '../errors';
 import { getIpKey } from '../rateLimits';
 import { createImageCache, IMAGE_LIFETIME_SECONDS } from './createImageCache';
 import { createImageSourceLookup } from './createImageSourceLookup';
+import { createUpstreamDownloader } from './createUpstreamDownloader';
 
 export function registerImageRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
-  const findImageSource = createImageSourceLookup(dependencies.imageUpstreams);
+  const downloadFile = createUpstreamDownloader(dependencies.feedbackRecipient);
+  const findImageSource = createImageSourceLookup(downloadFile, dependencies.imageUpstreams);
   const imageCache = createImageCache(dependencies);
 
   app.get<{ Params: { kind: string; id: string } }>(
