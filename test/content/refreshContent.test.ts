@@ -5,12 +5,21 @@ import Fastify from 'fastify';
 import { registerContentRoutes } from '../../server/src/content/registerContentRoutes';
 import { createContentApi } from '../../src/adapters/backend/createContentApi';
 import { createHttpClient } from '../../src/adapters/http/createHttpClient';
-import { hasContent, loadContent } from '../../src/features/content/content';
+import { findContent } from '../../src/features/content/content';
 import { refreshContent } from '../../src/features/content/refreshContent';
+import { loadQuestGuide } from '../../src/features/quests/questGuide';
 import { createTestRuntime, createTestServices } from '../support/createTestRuntime';
 
 const NAME = 'fairy-rings';
-const UPDATE = { schemaVersion: 1, version: 1000, records: [{ id: 'Ünïcode ring' }] };
+const RING = { id: 'AIQ', code: 'AIQ', name: 'Ünïcode ring' };
+const UPDATE = { schemaVersion: 1, version: 1000, sequences: [], records: [RING] };
+const SECTION = {
+  id: '1',
+  title: 'Start',
+  items: [],
+  steps: [{ id: '1-1', text: 'Talk to Hans.' }],
+};
+const GUIDE = { schemaVersion: 1, version: 1, records: [SECTION] };
 const DAY_MS = 24 * 60 * 60_000;
 
 let contentDirectory;
@@ -38,19 +47,48 @@ async function publishFile(file, name = NAME) {
 }
 
 function expectBundledContent(runtime) {
-  expect(loadContent(runtime, NAME).records).toHaveLength(55);
+  expect(findContent(runtime, NAME).records).toHaveLength(55);
 }
 
 test('a newer file replaces the bundled one', async () => {
   const runtime = await publishFile(UPDATE);
   await refreshContent(runtime);
-  expect(loadContent(runtime, NAME)).toEqual(UPDATE);
+  expect(findContent(runtime, NAME)).toEqual(UPDATE);
 });
 
 test('the guide of a new quest is downloaded', async () => {
-  const runtime = await publishFile(UPDATE, 'quest-guides/new-quest');
+  const runtime = await publishFile(GUIDE, 'quest-guides/new-quest');
   await refreshContent(runtime);
-  expect(hasContent(runtime, 'quest-guides/new-quest')).toBe(true);
+  expect(loadQuestGuide(runtime, 'new-quest')).toEqual(GUIDE);
+});
+
+test('a new quest has no guide after its stored download was damaged', async () => {
+  const runtime = await publishFile(GUIDE, 'quest-guides/new-quest');
+  await refreshContent(runtime);
+  runtime.services.contentStorage.set('quest-guides/new-quest@1@1', '{');
+  expect(loadQuestGuide(runtime, 'new-quest')).toBeNull();
+});
+
+test('a file with unknown fields is accepted', async () => {
+  const file = { ...UPDATE, regions: [], records: [{ ...RING, region: { name: 'Asgarnia' } }] };
+  const runtime = await publishFile(file);
+  await refreshContent(runtime);
+  expect(findContent(runtime, NAME)).toEqual(file);
+});
+
+test('an invalid file leaves an earlier download in use', async () => {
+  const runtime = await publishFile({ ...UPDATE, version: 1001, records: [{ id: 'AIQ' }] });
+  runtime.services.contentStorage.set(`${NAME}@1@1000`, JSON.stringify(UPDATE));
+  await refreshContent(runtime);
+  expect(findContent(runtime, NAME)).toEqual(UPDATE);
+});
+
+test('a download that an app update has superseded is removed', async () => {
+  const runtime = await publishFile({ ...UPDATE, version: 1 });
+  const { contentStorage } = runtime.services;
+  contentStorage.set(`${NAME}@1@1`, JSON.stringify(UPDATE));
+  await refreshContent(runtime);
+  expect(contentStorage.getString(`${NAME}@1@1`)).toBeUndefined();
 });
 
 test.each([
@@ -59,6 +97,7 @@ test.each([
   ['no records', { records: null }],
   ['an empty list of records', { records: [] }],
   ['a record that is null', { records: [null] }],
+  ['a record that lacks a field', { records: [RING, { ...RING, name: undefined }] }],
 ])('a file with %s leaves the current content in use', async (_description, changes) => {
   const runtime = await publishFile({ ...UPDATE, ...changes });
   await refreshContent(runtime);
@@ -68,7 +107,7 @@ test.each([
 test('a download that differs from its digest leaves the current content in use', async () => {
   const runtime = await publishFile(UPDATE);
   runtime.services.contentApi.downloadFile = async () =>
-    Buffer.from(JSON.stringify({ ...UPDATE, records: [] }));
+    Buffer.from(JSON.stringify({ ...UPDATE, records: [RING, RING] }));
   await refreshContent(runtime);
   expectBundledContent(runtime);
 });

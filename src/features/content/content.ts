@@ -21,10 +21,6 @@ export function parseContentFile(text: string): ContentFile<unknown> {
   return file;
 }
 
-export function hasContent(runtime: Runtime, name: string): boolean {
-  return Object.hasOwn(BUNDLED_CONTENT, name) || findDownload(runtime, name) !== null;
-}
-
 function loadDownload(runtime: Runtime, name: string): unknown {
   const download = findDownload(runtime, name);
   if (download === null) return null;
@@ -37,21 +33,26 @@ function loadDownload(runtime: Runtime, name: string): unknown {
   }
 }
 
-/** Loads `content/<name>.json`, or its downloaded update. `name` may contain a directory. */
-export function loadContent<File extends ContentFile<unknown>>(
+/**
+ * Loads `content/<name>.json` or its downloaded update, and returns null when neither exists. `name`
+ * may contain a directory.
+ */
+export function findContent<File extends ContentFile<unknown>>(
   runtime: Runtime,
   name: string,
-): File {
-  const file = loadDownload(runtime, name) ?? BUNDLED_CONTENT[name]?.load();
-  if (file === undefined) throw new Error(`content/${name}.json does not exist`);
-  return file as File;
+): File | null {
+  return (loadDownload(runtime, name) ?? BUNDLED_CONTENT[name]?.load() ?? null) as File | null;
 }
 
 /** Defines a content file that is loaded on first use and then kept until the process ends. */
 export function defineContent<File extends ContentFile<unknown>>(
   name: string,
 ): SingletonFactory<File> {
-  return (runtime) => loadContent<File>(runtime, name);
+  return (runtime) => {
+    const file = findContent<File>(runtime, name);
+    if (file === null) throw new Error(`content/${name}.json does not exist`);
+    return file;
+  };
 }
 
 export function useContent<File>(definition: SingletonFactory<File>): File {

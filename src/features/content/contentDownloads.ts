@@ -50,6 +50,11 @@ export function removeDownloads(runtime: Runtime, name: string, keptKey?: string
   }
 }
 
+/** Removes the downloads of `name` that the bundled file of an app update has superseded. */
+export function removeUnusedDownloads(runtime: Runtime, name: string): void {
+  removeDownloads(runtime, name, findDownload(runtime, name)?.storageKey);
+}
+
 /** One write replaces the file atomically; earlier downloads are removed only afterwards. */
 export function saveDownload(
   runtime: Runtime,

@@ -1,7 +1,12 @@
 import type { ContentManifestEntry } from '../../services/ContentApi';
 import type { Runtime } from '../../services/runtime';
 import { parseContentFile } from './content';
-import { getCurrentVersion, getKnownSchemaVersion, saveDownload } from './contentDownloads';
+import {
+  getCurrentVersion,
+  getKnownSchemaVersion,
+  removeUnusedDownloads,
+  saveDownload,
+} from './contentDownloads';
 
 const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
 const CHECKED_AT_KEY = 'manifest-checked-at-ms';
@@ -13,10 +18,13 @@ async function updateFile(runtime: Runtime, entry: ContentManifestEntry): Promis
     throw new Error(`SHA-256 of content file "${entry.name}" differs from the manifest`);
   }
   const text = new TextDecoder().decode(bytes);
-  const { schemaVersion, version } = parseContentFile(text);
-  if (schemaVersion !== entry.schemaVersion || version !== entry.version) {
+  const file = parseContentFile(text);
+  if (file.schemaVersion !== entry.schemaVersion || file.version !== entry.version) {
     throw new Error(`Header of content file "${entry.name}" differs from the manifest`);
   }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- start-up must not build the schemas.
+  const validation = require('./validateContentFile') as typeof import('./validateContentFile');
+  await validation.validateContentFile(entry.name, file);
   saveDownload(runtime, entry, text);
 }
 
@@ -30,6 +38,7 @@ export async function refreshContent(runtime: Runtime): Promise<void> {
   const manifest = await contentApi.getManifest();
   contentStorage.set(CHECKED_AT_KEY, String(Date.now()));
   for (const entry of manifest) {
+    removeUnusedDownloads(runtime, entry.name);
     const isNewer = entry.version > getCurrentVersion(runtime, entry.name);
     if (!isNewer || entry.schemaVersion !== getKnownSchemaVersion(entry.name)) continue;
     // A failed file keeps its current version, and does not hold back the others.

@@ -1,30 +1,34 @@
 import type { WorldPoint } from '../../game/worldPoint';
 import { defineContent, type ContentFile } from '../content/content';
 
-export type MapLocationCategory =
-  | 'teleport'
-  | 'transport'
-  | 'dungeon'
-  | 'minigame'
-  | 'agilityCourse'
-  | 'agilityShortcut'
-  | 'farmingPatch'
-  | 'miningSite'
-  | 'fishingSpot'
-  | 'hunterArea'
-  | 'rareTree'
-  | 'runecraftAltar'
-  | 'mooring'
-  | 'salvagingSpot';
+export const MAP_LOCATION_CATEGORIES = [
+  'teleport',
+  'transport',
+  'dungeon',
+  'minigame',
+  'agilityCourse',
+  'agilityShortcut',
+  'farmingPatch',
+  'miningSite',
+  'fishingSpot',
+  'hunterArea',
+  'rareTree',
+  'runecraftAltar',
+  'mooring',
+  'salvagingSpot',
+] as const;
+export type MapLocationCategory = (typeof MAP_LOCATION_CATEGORIES)[number];
 
-type TeleportType =
-  | 'standardSpell'
-  | 'ancientSpell'
-  | 'lunarSpell'
-  | 'arceuusSpell'
-  | 'jewellery'
-  | 'scroll'
-  | 'other';
+export const TELEPORT_TYPES = [
+  'standardSpell',
+  'ancientSpell',
+  'lunarSpell',
+  'arceuusSpell',
+  'jewellery',
+  'scroll',
+  'other',
+] as const;
+type TeleportType = (typeof TELEPORT_TYPES)[number];
 
 export interface MapLocation {
   id: string;

@@ -1,6 +1,6 @@
 import type { WorldPoint } from '../../game/worldPoint';
 import type { Runtime } from '../../services/runtime';
-import { hasContent, loadContent, type ContentFile } from '../content/content';
+import { findContent, type ContentFile } from '../content/content';
 
 export interface GuideItem {
   name: string;
@@ -33,13 +33,7 @@ export interface GuideSection {
 
 export type QuestGuide = ContentFile<GuideSection>;
 
-function hasQuestGuide(runtime: Runtime, questId: string): boolean {
-  return hasContent(runtime, `quest-guides/${questId}`);
-}
-
 /** Reads the guide's file on each call, so a component memoises the result. */
 export function loadQuestGuide(runtime: Runtime, questId: string): QuestGuide | null {
-  return hasQuestGuide(runtime, questId)
-    ? loadContent<QuestGuide>(runtime, `quest-guides/${questId}`)
-    : null;
+  return findContent<QuestGuide>(runtime, `quest-guides/${questId}`);
 }
