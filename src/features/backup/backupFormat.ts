@@ -1,14 +1,11 @@
-import type { CollectionDefinition } from '../storage/collection';
+import type { CollectionDefinition, StoredRecord } from '../storage/collection';
 
 export const BACKUP_FORMAT = 'runeside-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-export interface BackupRecord {
-  id: string;
+export interface BackupRecord extends StoredRecord<unknown> {
   version: number;
-  updatedAtMs: number;
-  value: unknown;
 }
 
 export interface BackupFile {
@@ -29,6 +26,8 @@ export interface BackupCollection {
   label: string;
   /** For notes: returns whether two values differ in a way that must keep both. */
   isConflict?: (first: never, second: never) => boolean;
+  /** For a document: the fields that are valid only together, so that a merge takes them from one side. */
+  linkedFields?: readonly string[];
 }
 
 /** Carries the message that the player sees. Nothing was changed when it is thrown. */

@@ -1,6 +1,8 @@
 import type { Runtime } from '../../services/runtime';
 import { getCollection, serializeRecord, type StoredRecord } from '../storage/collection';
+import { isDocument } from '../storage/document';
 import type { BackupCollection } from './backupFormat';
+import { mergeDocument } from './mergeDocument';
 import type { Backup } from './readBackup';
 
 export type MergeOutcome = 'added' | 'updated' | 'keptBoth' | 'unchanged';
@@ -37,14 +39,20 @@ function mergeRecord(
     if (isImportedNewer) recordsToWrite.push(imported);
     return { outcome: recordsToWrite.length > 0 ? 'keptBoth' : 'unchanged', recordsToWrite };
   }
-  const isChanged =
-    isImportedNewer && JSON.stringify(local.value) !== JSON.stringify(imported.value);
-  return isChanged
-    ? { outcome: 'updated', recordsToWrite: [imported] }
+  const { definition, linkedFields = [] } = collection;
+  const newer = isImportedNewer ? imported : local;
+  const merged = isDocument(definition)
+    ? mergeDocument(definition, linkedFields, local, imported)
+    : newer;
+  return JSON.stringify(merged.value) !== JSON.stringify(local.value)
+    ? { outcome: 'updated', recordsToWrite: [merged] }
     : { outcome: 'unchanged', recordsToWrite: [] };
 }
 
-/** Merges `backup` with the stored data, and changes nothing. The newer version of a record wins. */
+/**
+ * Merges `backup` with the stored data, and changes nothing. The newer version of a record wins; in a
+ * document, that of each field.
+ */
 export function planImport(runtime: Runtime, backup: Backup): ImportPlan {
   const plan: ImportPlan = { writes: [], counts: new Map() };
   for (const { collection, records } of backup.collections) {
@@ -58,11 +66,12 @@ export function planImport(runtime: Runtime, backup: Backup): ImportPlan {
       const { outcome, recordsToWrite } = mergeRecord(collection, localRecords, imported);
       const counts = plan.counts.get(label) ?? { added: 0, updated: 0, keptBoth: 0, unchanged: 0 };
       plan.counts.set(label, { ...counts, [outcome]: counts[outcome] + 1 });
-      for (const { id, updatedAtMs, value } of recordsToWrite) {
-        localRecords.set(id, { id, updatedAtMs, value });
+      for (const record of recordsToWrite) {
+        const { id, updatedAtMs, value, fieldUpdatedAtMs } = record;
+        localRecords.set(id, record);
         plan.writes.push([
           `${definition.name}/${id}`,
-          serializeRecord(definition.version, updatedAtMs, value),
+          serializeRecord(definition.version, updatedAtMs, value, fieldUpdatedAtMs),
         ]);
       }
     }

@@ -1,7 +1,7 @@
 import { ValidationError } from 'yup';
 import type { PickedFile } from '../../services/BackupFiles';
 import type { CollectionDefinition } from '../storage/collection';
-import { DOCUMENT_ID } from '../storage/document';
+import { DOCUMENT_ID, isDocument } from '../storage/document';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -54,10 +54,13 @@ function findInvalidField(
   definition: CollectionDefinition<unknown>,
   record: BackupRecord,
 ): string | null {
-  const isDocument = 'defaultValue' in definition;
-  if (typeof record.id !== 'string' || (isDocument && record.id !== DOCUMENT_ID)) return 'id';
+  if (typeof record.id !== 'string' || (isDocument(definition) && record.id !== DOCUMENT_ID))
+    return 'id';
   if (record.version !== definition.version) return 'version';
   if (!Number.isFinite(record.updatedAtMs)) return 'updatedAtMs';
+  if (!Object.values(record.fieldUpdatedAtMs ?? {}).every(Number.isFinite))
+    return 'fieldUpdatedAtMs';
+  if (record.value === undefined) return 'value';
   try {
     definition.schema.validateSync(record.value, { strict: true });
     return null;

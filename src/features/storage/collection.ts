@@ -10,9 +10,14 @@ export interface CollectionConfig<Value> {
   schema: Schema<Value>;
 }
 
+/** When each field of a value last changed, by field name. */
+export type FieldTimes = Record<string, number>;
+
 export interface StoredRecord<Value> {
   id: string;
   updatedAtMs: number;
+  /** Only a document has it, and may lack it. Read it through `getFieldTimes`. */
+  fieldUpdatedAtMs?: FieldTimes;
   value: Value;
 }
 
@@ -22,7 +27,7 @@ export interface Collection<Value> {
   /** In no defined order. The array keeps its identity until the collection changes. */
   getRecords: () => readonly StoredRecord<Value>[];
   /** Returns false when the write failed. The value then stays in memory and a banner offers a retry. */
-  put: (id: string, value: Value) => boolean;
+  put: (id: string, value: Value, fieldUpdatedAtMs?: FieldTimes) => boolean;
   remove: (id: string) => void;
   /** Reads the records again, after their storage keys were changed directly. */
   reload: () => void;
@@ -33,8 +38,13 @@ export interface CollectionDefinition<Value> extends CollectionConfig<Value> {
   createCollection: SingletonFactory<Collection<Value>>;
 }
 
-export function serializeRecord(version: number, updatedAtMs: number, value: unknown): string {
-  return JSON.stringify({ version, updatedAtMs, value });
+export function serializeRecord(
+  version: number,
+  updatedAtMs: number,
+  value: unknown,
+  fieldUpdatedAtMs?: FieldTimes,
+): string {
+  return JSON.stringify({ version, updatedAtMs, fieldUpdatedAtMs, value });
 }
 
 function parseRecord<Value>(
@@ -42,12 +52,13 @@ function parseRecord<Value>(
   id: string,
   text: string,
 ): StoredRecord<Value> {
-  const stored = JSON.parse(text) as { version: number; updatedAtMs: number; value: unknown };
-  if (stored.version !== version || !Number.isFinite(stored.updatedAtMs)) {
+  const stored = JSON.parse(text) as Omit<StoredRecord<unknown>, 'id'> & { version: number };
+  const { updatedAtMs, fieldUpdatedAtMs } = stored;
+  if (stored.version !== version || !Number.isFinite(updatedAtMs) || stored.value === undefined) {
     throw new TypeError(`Record ${name}/${id} is not a version ${version} record`);
   }
   const value = schema.validateSync(stored.value, { strict: true });
-  return { id, updatedAtMs: stored.updatedAtMs, value };
+  return { id, updatedAtMs, fieldUpdatedAtMs, value };
 }
 
 /** The collections that have been read so far. */
@@ -72,11 +83,11 @@ function createCollection<Value>(
   const collection: Collection<Value> = {
     get: (id) => records.get(id)?.value,
     getRecords: () => (recordList ??= [...records.values()]),
-    put(id, value) {
+    put(id, value, fieldUpdatedAtMs) {
       config.schema.validateSync(value, { strict: true });
       const updatedAtMs = Date.now();
-      records.set(id, { id, updatedAtMs, value });
-      const text = serializeRecord(config.version, updatedAtMs, value);
+      records.set(id, { id, updatedAtMs, fieldUpdatedAtMs, value });
+      const text = serializeRecord(config.version, updatedAtMs, value, fieldUpdatedAtMs);
       const isSaved = writeUserValue(runtime, keyPrefix + id, text);
       notifyListeners();
       return isSaved;

@@ -4,6 +4,8 @@ import {
   getCollection,
   type CollectionConfig,
   type CollectionDefinition,
+  type FieldTimes,
+  type StoredRecord,
 } from './collection';
 
 export const DOCUMENT_ID = 'default';
@@ -19,6 +21,12 @@ export function defineDocument<Value extends object>(
   return { ...defineCollection(config), defaultValue: config.defaultValue };
 }
 
+export function isDocument(
+  definition: CollectionDefinition<unknown>,
+): definition is DocumentDefinition<unknown> {
+  return 'defaultValue' in definition;
+}
+
 export function readDocument<Value>(
   runtime: Runtime,
   definition: DocumentDefinition<Value>,
@@ -26,9 +34,34 @@ export function readDocument<Value>(
   return getCollection(runtime, definition).get(DOCUMENT_ID) ?? definition.defaultValue;
 }
 
+function listChangedFields<Value>(previousValue: Value, value: Value): string[] {
+  const fields = Object.keys(value as object) as (keyof Value & string)[];
+  return fields.filter(
+    (field) => JSON.stringify(value[field]) !== JSON.stringify(previousValue[field]),
+  );
+}
+
+function assignTime(fields: string[], timeMs: number): FieldTimes {
+  return Object.fromEntries(fields.map((field) => [field, timeMs]));
+}
+
 /**
- * Merges `changes` into the document. Returns false when the write failed. An update that changes
- * nothing is skipped, because its new time would outrank a newer backup.
+ * When each field last changed; a field that never changed is absent. A field that differs from its
+ * default and has no stored time counts as changed at `updatedAtMs`.
+ */
+export function getFieldTimes<Value>(
+  { defaultValue }: DocumentDefinition<Value>,
+  { updatedAtMs, fieldUpdatedAtMs, value }: StoredRecord<Value>,
+): FieldTimes {
+  return {
+    ...assignTime(listChangedFields(defaultValue, value), updatedAtMs),
+    ...fieldUpdatedAtMs,
+  };
+}
+
+/**
+ * Merges `changes` into the document. Returns false when the write failed. Only a field whose value
+ * changes gets a new time, because that time outranks an older backup.
  */
 export function updateDocument<Value>(
   runtime: Runtime,
@@ -37,6 +70,13 @@ export function updateDocument<Value>(
 ): boolean {
   const previousValue = readDocument(runtime, definition);
   const value = { ...previousValue, ...changes };
-  if (JSON.stringify(value) === JSON.stringify(previousValue)) return true;
-  return getCollection(runtime, definition).put(DOCUMENT_ID, value);
+  const changedFields = listChangedFields(previousValue, value);
+  if (changedFields.length === 0) return true;
+
+  const collection = getCollection(runtime, definition);
+  const previousRecord = collection.getRecords().find(({ id }) => id === DOCUMENT_ID);
+  return collection.put(DOCUMENT_ID, value, {
+    ...(previousRecord && getFieldTimes(definition, previousRecord)),
+    ...assignTime(changedFields, Date.now()),
+  });
 }

@@ -17,7 +17,9 @@ export function putRecentRecord<Value>(
   maxRecordCount: number,
 ): void {
   collection.put(id, value);
-  for (const record of sortNewestFirst(collection.getRecords()).slice(maxRecordCount)) {
+  // After the clock was set back, the written record can have the oldest time.
+  const otherRecords = collection.getRecords().filter((record) => record.id !== id);
+  for (const record of sortNewestFirst(otherRecords).slice(maxRecordCount - 1)) {
     collection.remove(record.id);
   }
 }

@@ -58,10 +58,18 @@ export const BACKUP_COLLECTIONS: readonly BackupCollection[] = [
     watchlistCollection,
     wikiBookmarksCollection,
   ]),
+  {
+    definition: settingsDocument,
+    label: 'Settings',
+    linkedFields: ['defaultPlayer', 'defaultMode'],
+  },
+  {
+    definition: overlayLayoutDocument,
+    label: 'Settings',
+    linkedFields: ['windows', 'closedWindows'],
+  },
   ...createGroup('Settings', [
-    settingsDocument,
     tickOffsetsCollection,
-    overlayLayoutDocument,
     marketChoiceDocument,
     mapPreferencesDocument,
     clueTierDocument,

@@ -1,8 +1,5 @@
 import * as fc from 'fast-check';
 import { BackupError } from '../../../src/features/backup/backupFormat';
-import { exportBackup } from '../../../src/features/backup/exportBackup';
-import { importBackup } from '../../../src/features/backup/importBackup';
-import { readBackup } from '../../../src/features/backup/readBackup';
 import { proStatusDocument } from '../../../src/features/entitlement/proStatus';
 import { notesCollection } from '../../../src/features/notes/notesCollection';
 import { settingsDocument } from '../../../src/features/settings/settings';
@@ -11,6 +8,7 @@ import { updateDocument } from '../../../src/features/storage/document';
 import { todosCollection } from '../../../src/features/todos/todoCollections';
 import { BACKUP_COLLECTIONS } from '../../../src/screens/backup/backupCollections';
 import { createTestRuntime } from '../../support/createTestRuntime';
+import { exportText, importFile, readFile } from './backupFiles';
 
 const TODO = {
   text: 'Get 70 agility',
@@ -37,21 +35,6 @@ function createPhone({ noteBody, todoText, timeMs = 1000 } = {}) {
     putAt(runtime, notesCollection, 'n', { title: 'Gear', body: noteBody, createdAtMs: 1 }, timeMs);
   if (todoText) putAt(runtime, todosCollection, 't', { ...TODO, text: todoText }, timeMs);
   return runtime;
-}
-
-function exportText(runtime) {
-  return exportBackup(runtime, BACKUP_COLLECTIONS);
-}
-
-function readFile(data, sizeBytes = 1) {
-  return readBackup(
-    { sizeBytes, readBytes: async () => new Uint8Array(Buffer.from(data)) },
-    BACKUP_COLLECTIONS,
-  );
-}
-
-async function importFile(runtime, data) {
-  importBackup(runtime, await readFile(data));
 }
 
 function listValues(runtime, definition, field) {
@@ -199,6 +182,11 @@ describe('a refused file names its cause:', () => {
       editBackup((file) => (file.collections.todos[0].value.text = '')),
       '“text” in entry 1 of “To-dos”',
     ],
+    [
+      'field time as text',
+      editBackup((file) => (file.collections.todos[0].fieldUpdatedAtMs = { text: '1' })),
+      '“fieldUpdatedAtMs” in entry 1',
+    ],
     ['time as text', editBackup((file) => (file.exportedAtMs = '1')), '“exportedAtMs”'],
     [
       'settings under another id',
@@ -212,6 +200,15 @@ describe('a refused file names its cause:', () => {
   ])('%s', async (_description, data, expected) => {
     await expect(readFile(data)).rejects.toThrow(expected);
   });
+
+  test.each(BACKUP_COLLECTIONS.map(({ definition }) => definition.name))(
+    'a record of %s without a value',
+    async (name) => {
+      const records = [{ id: 'default', version: 1, updatedAtMs: 1 }];
+      const text = editBackup((file) => (file.collections[name] = records));
+      await expect(readFile(text)).rejects.toThrow('“value” in entry 1');
+    },
+  );
 
   test('over 50 MB', async () => {
     await expect(readFile('{}', 50_000_001)).rejects.toThrow('larger than 50 MB');
