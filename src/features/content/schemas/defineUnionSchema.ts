@@ -3,7 +3,7 @@ import { defineKeySchema } from './fieldSchemas';
 
 /** For each `type` of `Union`, the schema of that member's other fields. */
 type MemberSchemas<Union extends { type: string }> = {
-  [Type in Union['type']]: ObjectSchema<Omit<Union & { type: Type }, 'type'>>;
+  [Member in Union as Member['type']]: ObjectSchema<Omit<Member, 'type'>>;
 };
 
 /** Validates a value with the schema that its `type` field selects, and rejects any other `type`. */
