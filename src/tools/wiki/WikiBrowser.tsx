@@ -5,7 +5,6 @@ import { putRecentRecord } from '../../features/storage/recentRecords';
 import { useCollection } from '../../features/storage/storageHooks';
 import { WIKI_ORIGIN } from '../../game/wikiUrls';
 import { useToolHost } from '../../host/ToolHost';
-import type { ToolProps } from '../../host/toolRoutes';
 import { useToolHeader } from '../../host/useToolHeader';
 import type { WebViewHandle, WebViewProps } from '../../services/WebView';
 import { Fill } from '../../ui/layout';
@@ -38,15 +37,23 @@ function SearchPanel({
   );
 }
 
-/** `params.url` must be allowed by the URL policy. Without it, the browser opens on the main page. */
-export function WikiBrowser({ params }: ToolProps<'wiki'>): ReactNode {
-  const { navigateBack } = useToolHost();
-  const { session, updateSession, endSession } = useWikiSession(params);
+interface WikiBrowserProps {
+  visitId: string;
+  /** Must be allowed by the URL policy. */
+  startUrl: string;
+}
+
+export function WikiBrowser({ visitId, startUrl }: WikiBrowserProps): ReactNode {
+  const { isVisible } = useToolHost();
+  const [session, updateSession] = useWikiSession(visitId, startUrl);
   const { url, earlierUrls, query } = session;
   const recentPages = useCollection(recentWikiPagesCollection);
   const openExternalUrl = useOpenExternalUrl();
   const webViewRef = useRef<WebViewHandle>(null);
   const [canGoBack, setCanGoBack] = useState(false);
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  // The other host has continued the visit. The WebView unmounts, and loads `url` when it is shown.
+  const isOutdated = !isVisible && loadedUrl !== url;
   const isSearching = query !== null;
   const isWikiPage = url.startsWith(WIKI_ORIGIN);
 
@@ -62,15 +69,12 @@ export function WikiBrowser({ params }: ToolProps<'wiki'>): ReactNode {
     if (isSearching) updateSession({ query: null });
     else if (canGoBack) webViewRef.current?.goBack();
     else if (earlierUrl !== undefined) loadPage(earlierUrl, earlierUrls.slice(0, -1));
-    else {
-      endSession();
-      navigateBack();
-    }
   }
   const hasHistory = isSearching || canGoBack || earlierUrls.length > 0;
 
   const handlePageChange: WebViewProps['onPageChange'] = (page) => {
     setCanGoBack(page.canGoBack);
+    setLoadedUrl(page.url);
     updateSession({ url: page.url });
     const title = getWikiPageTitle(page.url);
     if (title !== null) putRecentRecord(recentPages, title, title, MAX_RECENT_PAGE_COUNT);
@@ -78,7 +82,7 @@ export function WikiBrowser({ params }: ToolProps<'wiki'>): ReactNode {
 
   useToolHeader({
     title: isWikiPage ? undefined : 'News',
-    onBack: hasHistory || params.url !== undefined ? goBack : undefined,
+    onBack: hasHistory ? goBack : undefined,
     action: {
       icon: globeIcon,
       label: 'Open in browser',
@@ -98,12 +102,14 @@ export function WikiBrowser({ params }: ToolProps<'wiki'>): ReactNode {
       )}
       <Fill>
         <Covered isCovered={isSearching}>
-          <WebPage
-            key={earlierUrls.length}
-            url={url}
-            webViewRef={webViewRef}
-            onPageChange={handlePageChange}
-          />
+          {!isOutdated && (
+            <WebPage
+              key={earlierUrls.length}
+              url={url}
+              webViewRef={webViewRef}
+              onPageChange={handlePageChange}
+            />
+          )}
         </Covered>
         {isSearching && <SearchPanel query={query.trim()} onOpen={openPage} />}
       </Fill>

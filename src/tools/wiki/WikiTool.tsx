@@ -1,12 +1,14 @@
 import globeIcon from '@iconify-icons/lucide/globe';
 import unlinkIcon from '@iconify-icons/lucide/unlink';
 import type { ReactNode } from 'react';
+import { WIKI_ORIGIN } from '../../game/wikiUrls';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { getUrlDecision } from './urlPolicy';
 import { useOpenExternalUrl } from './useOpenExternalUrl';
+import { useVisitId } from './useVisitId';
 import { WikiBrowser } from './WikiBrowser';
 
 /** A route can come from a deep link, so it opens another site only on request. */
@@ -34,11 +36,17 @@ function BlockedLinkNotice(): ReactNode {
   );
 }
 
+function WikiVisit({ params }: ToolProps<'wiki'>): ReactNode {
+  const visitId = useVisitId(params);
+  if (visitId === null) return null;
+  return <WikiBrowser visitId={visitId} startUrl={new URL(params.url ?? WIKI_ORIGIN).href} />;
+}
+
 export function WikiTool({ params }: ToolProps<'wiki'>): ReactNode {
   const { url } = params;
-  if (url === undefined) return <WikiBrowser params={params} />;
+  if (url === undefined) return <WikiVisit params={params} />;
   const decision = getUrlDecision(url);
-  if (decision === 'embed') return <WikiBrowser key={url} params={params} />;
+  if (decision === 'embed') return <WikiVisit key={url} params={params} />;
   return (
     <Screen>
       <ScrollBody>
