@@ -1,6 +1,6 @@
 import calculatorIcon from '@iconify-icons/lucide/calculator';
 import historyIcon from '@iconify-icons/lucide/history';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
@@ -15,24 +15,19 @@ import { CalculatorDisplay } from './CalculatorDisplay';
 import { HistoryList } from './HistoryList';
 import { TALL_KEYPAD, WIDE_KEYPAD } from './keypadLayouts';
 import { calculatorState, useCalculator } from './useCalculator';
+import { useRouteExpression } from './useRouteExpression';
 
 const TALL_LAYOUT_MIN_HEIGHT = 440;
 
 export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
-  const { contentSize, density, navigateToToolRoot } = useToolHost();
+  const { contentSize } = useToolHost();
   const [{ isHistoryOpen }, setState] = useToolState(calculatorState);
   const { pressKey, ...displayProps } = useCalculator();
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  useRouteExpression(params);
   useToolHeader(
     isHistoryOpen ? { title: 'History', onBack: () => setState({ isHistoryOpen: false }) } : {},
   );
-
-  useEffect(() => {
-    if (params.expression === undefined) return;
-    setState({ expression: params.expression, isSubmitted: false, isHistoryOpen: false });
-    // A window mounts its route again after a tool switch, which would overwrite later input.
-    if (density === 'compact') navigateToToolRoot();
-  }, [params.expression, setState, density, navigateToToolRoot]);
 
   const display = (
     <Row style={isTall ? styles.tallDisplay : styles.wideDisplay}>

@@ -4,6 +4,7 @@ import { evaluateExpression } from './evaluateExpression';
 import {
   ExpressionError,
   MAX_EXPRESSION_LENGTH,
+  tokenizeExpression,
   type ExpressionErrorKind,
 } from './tokenizeExpression';
 
@@ -17,6 +18,8 @@ const ERROR_MESSAGES: Record<ExpressionErrorKind, string> = {
   tooLong: `A sum can have up to ${MAX_EXPRESSION_LENGTH} characters`,
   tooLarge: 'That number is too large',
 };
+
+const KEYPAD_OPERATORS: Record<string, string> = { '*': '×', '/': '÷', '-': '−' };
 
 type Calculation =
   | { result: number; error: null }
@@ -34,6 +37,17 @@ export function calculate(expression: string): Calculation {
 /** `value` as keypad input, without exponent notation. */
 export function toExpression(value: number): string {
   return new Big(value).toFixed().replace('-', '−');
+}
+
+/** Rewrites keyboard input such as `2M * 1,000=` as `2m×1000`. Invalid text stays unchanged. */
+export function toKeypadNotation(text: string): string {
+  const errorKind = calculate(text).error?.kind;
+  if (errorKind === 'invalid' || errorKind === 'tooLong') return text;
+  return tokenizeExpression(text)
+    .map((token) =>
+      token.isNumber ? new Big(token.text).toFixed() : (KEYPAD_OPERATORS[token.text] ?? token.text),
+    )
+    .join('');
 }
 
 /** Adds thousands separators to each number, and spaces around each binary operator. */
