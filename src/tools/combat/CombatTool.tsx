@@ -18,7 +18,7 @@ export function CombatTool(): ReactNode {
       <Screen>
         <ScrollBody>
           <AnswerCard
-            label="Combat level"
+            label={form.isHypothetical ? 'With your changes' : 'Combat level'}
             value={levelText}
             detail={detail}
             fraction={fraction}

@@ -1,10 +1,13 @@
+import { parseNumberInput } from '../../features/numberEntry/numberInput';
 import { useNumberDrafts } from '../../features/numberEntry/useNumberDrafts';
 import { useDefaultPlayer } from '../../features/player/defaultPlayer';
-import { createLevelInput } from '../../features/skills/createLevelInput';
+import { usePlayerRecords } from '../../features/player/playerCollection';
+import { createLevelInput, getLevelRange } from '../../features/skills/createLevelInput';
 import type { LevelField } from '../../features/skills/LevelFieldGrid';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
-import { COMBAT_SKILL_IDS, type CombatLevels } from '../../game/combatLevel';
+import { COMBAT_SKILL_IDS, type CombatLevels, type CombatSkillId } from '../../game/combatLevel';
 import { getMinimumLevel } from '../../game/skills';
+import { combatLevelEditsCollection, getEditedLevel } from './combatLevelEdits';
 
 export interface CombatForm {
   fields: LevelField[];
@@ -12,6 +15,8 @@ export interface CombatForm {
   levels: CombatLevels | null;
   /** True while a field is empty. */
   isLowerBound: boolean;
+  /** True while a field differs from the player's known level. */
+  isHypothetical: boolean;
   /** Restores the prefilled levels. Null while nothing is typed. */
   resetLevels: (() => void) | null;
 }
@@ -20,12 +25,29 @@ export function useCombatForm(): CombatForm {
   const hasPlayer = useDefaultPlayer() !== null;
   const skills = useKnownSkills();
   const { drafts, updateDrafts, clearDrafts } = useNumberDrafts('combat');
+  const edits = usePlayerRecords(combatLevelEditsCollection);
+
+  function getTypedText(skillId: CombatSkillId): string | undefined {
+    const editedLevel = getEditedLevel(edits.values.get(skillId), skills[skillId]?.level);
+    return drafts[skillId] ?? editedLevel?.toString();
+  }
+
+  function changeLevel(skillId: CombatSkillId, text: string): void {
+    updateDrafts({ [skillId]: text });
+    const { value } = parseNumberInput(text, getLevelRange(skillId));
+    if (value === null) edits.remove(skillId);
+    else edits.put(skillId, { level: value, knownLevel: skills[skillId]?.level ?? null });
+  }
+
+  function resetLevels(): void {
+    clearDrafts();
+    for (const skillId of edits.values.keys()) edits.remove(skillId);
+  }
 
   const fields = COMBAT_SKILL_IDS.map((skillId) => {
     const prefilledLevel = skills[skillId]?.level ?? (hasPlayer ? '' : getMinimumLevel(skillId));
-    const input = createLevelInput(skillId, drafts[skillId] ?? String(prefilledLevel), (text) =>
-      updateDrafts({ [skillId]: text }),
-    );
+    const text = getTypedText(skillId) ?? String(prefilledLevel);
+    const input = createLevelInput(skillId, text, (newText) => changeLevel(skillId, newText));
     return { skillId, input };
   });
   const levels = Object.fromEntries(
@@ -36,6 +58,9 @@ export function useCombatForm(): CombatForm {
     fields,
     levels: fields.some(({ input }) => input.error !== null) ? null : levels,
     isLowerBound: fields.some(({ input }) => input.value === null),
-    resetLevels: Object.keys(drafts).length > 0 ? clearDrafts : null,
+    isHypothetical: fields.some(
+      ({ skillId, input }) => skillId in skills && input.value !== skills[skillId]?.level,
+    ),
+    resetLevels: COMBAT_SKILL_IDS.some((id) => getTypedText(id) !== undefined) ? resetLevels : null,
   };
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
 import { COMBAT_SKILL_IDS } from '../../../src/game/combatLevel';
 import { getSkillName } from '../../../src/game/skills';
+import { createTestServices } from '../../support/createTestRuntime';
 import { createPlayerOptions } from '../../support/gameAccounts';
 import { pressControl, typeOnKeypad } from '../../support/pressControls';
 import { renderApp } from '../../support/renderApp';
@@ -65,6 +66,63 @@ describe('in a window', () => {
     await act(() => setDefaultPlayer(runtime, { name: 'Iron Birch', mode: 'ironman' }));
 
     expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart', () => {
+  /** Keeps the user storage of `services`. Everything else comes from `options`. */
+  async function restartApp({ userStorage }, options = { services: createTestServices() }) {
+    await screen.unmount();
+    await renderWindow(route, { ...options, services: { ...options.services, userStorage } });
+  }
+
+  test('a level typed without a player is kept', async () => {
+    const { services } = await renderWindow(route);
+    await typeOnKeypad('Attack', '60');
+
+    await restartApp(services);
+
+    expect(screen.getByRole('button', { name: 'Attack: 60' })).toBeOnTheScreen();
+  });
+
+  test('a level typed over the hiscores is kept, and marked', async () => {
+    const { services } = await renderWindow(route, createPlayerOptions());
+    await screen.findByText('126');
+    await typeOnKeypad('Defence', '1');
+
+    await restartApp(services, createPlayerOptions());
+
+    expect(await screen.findByText('101')).toBeOnTheScreen();
+    expect(screen.getByText('With your changes')).toBeOnTheScreen();
+  });
+
+  test('a new level on the hiscores replaces the typed one', async () => {
+    const { services } = await renderWindow(route, createPlayerOptions({ attack: 0 }));
+    await screen.findByRole('button', { name: 'Attack: 1' });
+    await typeOnKeypad('Attack', '60');
+
+    await restartApp(services, createPlayerOptions());
+
+    expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
+  });
+
+  test('an invalid level is not kept', async () => {
+    const { services } = await renderWindow(route);
+    await typeOnKeypad('Attack', '120');
+
+    await restartApp(services);
+
+    expect(screen.getByRole('button', { name: 'Attack: 1' })).toBeOnTheScreen();
+  });
+
+  test('reset removes a kept level', async () => {
+    const { services } = await renderWindow(route);
+    await typeOnKeypad('Attack', '60');
+    await restartApp(services);
+
+    await pressControl('button', 'Reset');
+
+    expect(screen.getByRole('button', { name: 'Attack: 1' })).toBeOnTheScreen();
   });
 });
 
