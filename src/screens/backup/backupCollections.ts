@@ -23,6 +23,7 @@ import { overlayLayoutDocument } from '../../overlay/savedLayout';
 import { recentResultsDocument } from '../../search/recentResults';
 import { calculatorHistoryDocument } from '../../tools/calculator/calculatorHistory';
 import { clueTierDocument, recentCluesDocument } from '../../tools/clues/clueDocuments';
+import { combatLevelEditsCollection } from '../../tools/combat/combatLevelEdits';
 import { hiscoresPreferencesDocument } from '../../tools/hiscores/hiscoresPreferences';
 import { readArticlesCollection } from '../../tools/news/readArticles';
 import { wikiBookmarksCollection, recentWikiPagesCollection } from '../../tools/wiki/savedPages';
@@ -51,6 +52,7 @@ export const BACKUP_COLLECTIONS: readonly BackupCollection[] = [
     completedDiaryTasksCollection,
     unlocksCollection,
     typedLevelsCollection,
+    combatLevelEditsCollection,
   ]),
   ...createGroup('Favourites and watchlist', [
     favouritePlayersCollection,
