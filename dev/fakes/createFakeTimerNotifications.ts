@@ -1,4 +1,8 @@
-import type { TimerNotification, TimerNotifications } from '../../src/services/TimerNotifications';
+import type {
+  TimerChannel,
+  TimerNotification,
+  TimerNotifications,
+} from '../../src/services/TimerNotifications';
 
 interface FakeAlarm extends TimerNotification {
   /** Whether the exact alarm permission was granted when it was scheduled. */
@@ -10,6 +14,9 @@ export interface FakeTimerNotifications extends TimerNotifications {
   /** The notification shade. */
   delivered: Map<string, FakeAlarm & { deliveredAtMs: number }>;
   hasExactAlarmPermission: boolean;
+  blockedChannels: Set<TimerChannel>;
+  /** The channel of each `openChannelSettings` call. */
+  openedChannelSettings: TimerChannel[];
   /** While true, `schedule` rejects. */
   isFailing: boolean;
   /** Moves each notification whose time has come to `delivered`. */
@@ -28,6 +35,8 @@ export function createFakeTimerNotifications(
     scheduled: new Map(),
     delivered: new Map(),
     hasExactAlarmPermission: true,
+    blockedChannels: new Set(),
+    openedChannelSettings: [],
     isFailing: false,
 
     getScheduledIds: () => Promise.resolve([...fake.scheduled.keys()]),
@@ -45,6 +54,9 @@ export function createFakeTimerNotifications(
     },
     isExactAlarmGranted: () => Promise.resolve(fake.hasExactAlarmPermission),
     requestExactAlarmPermission: () => Promise.resolve(void (fake.hasExactAlarmPermission = true)),
+    isChannelBlocked: (channel) => Promise.resolve(fake.blockedChannels.has(channel)),
+    openChannelSettings: (channel) =>
+      Promise.resolve(void fake.openedChannelSettings.push(channel)),
     setRestartHandler(handler) {
       handleRestart = handler;
     },

@@ -6,6 +6,13 @@ export interface TimerNotification {
   hasSound: boolean;
 }
 
+/** A channel's sound cannot change after its creation, so each sound setting has a channel. */
+export type TimerChannel = 'audible' | 'silent';
+
+export function getTimerChannel(hasSound: boolean): TimerChannel {
+  return hasSound ? 'audible' : 'silent';
+}
+
 /** The system's alarms. They outlive the process and a reboot. */
 export interface TimerNotifications {
   /** The notifications that have not been delivered yet. */
@@ -18,6 +25,10 @@ export interface TimerNotifications {
   isExactAlarmGranted(): Promise<boolean>;
   /** Needs an Activity. Resolves when the player returns from the system's settings. */
   requestExactAlarmPermission(): Promise<void>;
+  /** Whether the player has turned `channel` off. The notification permission does not reflect it. */
+  isChannelBlocked(channel: TimerChannel): Promise<boolean>;
+  /** Opens the system's page with the switch of `channel`. Resolves when the page opens. */
+  openChannelSettings(channel: TimerChannel): Promise<void>;
   /**
    * Handles a notification's Restart button, possibly twice for one tap. Call it while the bundle
    * loads: the button can start the process without an Activity.

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -9,6 +10,7 @@ import {
   getAllScheduledNotificationsAsync,
   getExactAlarmPermissionsAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   registerTaskAsync,
   requestExactAlarmPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -20,7 +22,8 @@ import {
   type NotificationTaskPayload,
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import type { TimerNotifications } from '../../services/TimerNotifications';
+import { Linking } from 'react-native';
+import { getTimerChannel, type TimerNotifications } from '../../services/TimerNotifications';
 
 const CATEGORY_ID = 'timer';
 const RESTART_ACTION_ID = 'restart';
@@ -31,9 +34,10 @@ const RESTART_TASK_NAME = 'restart-timer';
  */
 const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
-/** A channel's sound cannot change after its creation, so each setting has a channel. */
-const AUDIBLE_CHANNEL = { id: 'timers', options: { name: 'Timers' } };
-const SILENT_CHANNEL = { id: 'timers-silent', options: { name: 'Silent timers', sound: null } };
+const CHANNELS = {
+  audible: { id: 'timers', options: { name: 'Timers' } },
+  silent: { id: 'timers-silent', options: { name: 'Silent timers', sound: null } },
+};
 
 export function createTimerNotifications(): TimerNotifications {
   // Without a handler, a notification is discarded while the app is in front.
@@ -53,7 +57,7 @@ export function createTimerNotifications(): TimerNotifications {
       (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
     async schedule({ id, title, body, deliverAtMs, hasSound }) {
-      const channel = hasSound ? AUDIBLE_CHANNEL : SILENT_CHANNEL;
+      const channel = CHANNELS[getTimerChannel(hasSound)];
       await setNotificationChannelAsync(channel.id, {
         ...channel.options,
         importance: AndroidImportance.HIGH,
@@ -97,6 +101,20 @@ export function createTimerNotifications(): TimerNotifications {
     async requestExactAlarmPermission() {
       await requestExactAlarmPermissionsAsync();
     },
+
+    // A channel is null before its first notification is scheduled, and on Android 7.
+    isChannelBlocked: async (channel) =>
+      (await getNotificationChannelAsync(CHANNELS[channel].id))?.importance ===
+      AndroidImportance.NONE,
+
+    openChannelSettings: (channel) =>
+      Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+        {
+          key: 'android.provider.extra.APP_PACKAGE',
+          value: Constants.expoConfig?.android?.package ?? '',
+        },
+        { key: 'android.provider.extra.CHANNEL_ID', value: CHANNELS[channel].id },
+      ]),
 
     setRestartHandler(handleRestart) {
       async function handlePayload(payload: NotificationTaskPayload): Promise<void> {

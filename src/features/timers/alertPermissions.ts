@@ -34,6 +34,7 @@ export function usePermissionPrompt(): () => Promise<boolean> {
     // The timer runs regardless, and the alert status reports a permission that is still missing.
     if (host.density === 'regular') await promptOnFirstStart(runtime, host).catch(() => undefined);
     await reconcileNotifications(runtime);
-    return runtime.getSingleton(createAlertStatus).getState() !== 'notificationsDenied';
+    const problem = runtime.getSingleton(createAlertStatus).getState();
+    return problem !== 'notificationsDenied' && problem !== 'channelBlocked';
   }, [runtime, host]);
 }

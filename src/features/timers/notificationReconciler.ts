@@ -5,6 +5,7 @@ import { settingsDocument } from '../settings/settings';
 import { getCollection } from '../storage/collection';
 import { readDocument } from '../storage/document';
 import { createAlertStatus, type AlertProblem } from './alertStatus';
+import { readTimerChannel } from './timerChannel';
 import { timersCollection } from './timersCollection';
 
 /** The notifications of the running and the finished timers. */
@@ -54,6 +55,8 @@ function createReconciler(runtime: Runtime): () => Promise<void> {
     }
 
     if (permission !== 'granted') return 'notificationsDenied';
+    if (await timerNotifications.isChannelBlocked(readTimerChannel(runtime)))
+      return 'channelBlocked';
     return isExact ? null : 'exactAlarmDenied';
   }
 

@@ -4,15 +4,19 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createAlertStatus, type AlertProblem } from '../../features/timers/alertStatus';
 import { reconcileNotifications } from '../../features/timers/notificationReconciler';
+import { readTimerChannel } from '../../features/timers/timerChannel';
 import { useToolHost } from '../../host/ToolHost';
-import { useRuntime } from '../../services/runtime';
-import type { Services } from '../../services/Services';
+import { useRuntime, type Runtime } from '../../services/runtime';
 import { Banner } from '../../ui/Banner';
 import { useTheme } from '../../ui/theme';
 
 const PROBLEM_TEXTS = {
   notificationsDenied: {
     message: 'Notifications are off. Timers run, but won’t alert you.',
+    actionLabel: 'Turn on',
+  },
+  channelBlocked: {
+    message: 'Timer notifications are off in your phone’s settings. Timers won’t alert you.',
     actionLabel: 'Turn on',
   },
   exactAlarmDenied: {
@@ -25,8 +29,10 @@ const PROBLEM_TEXTS = {
   },
 };
 
-async function requestPermission(services: Services, problem: AlertProblem): Promise<void> {
-  const { notificationPermission, timerNotifications, device } = services;
+async function requestPermission(runtime: Runtime, problem: AlertProblem): Promise<void> {
+  const { notificationPermission, timerNotifications, device } = runtime.services;
+  if (problem === 'channelBlocked')
+    await timerNotifications.openChannelSettings(readTimerChannel(runtime));
   if (problem === 'exactAlarmDenied') await timerNotifications.requestExactAlarmPermission();
   if (problem !== 'notificationsDenied') return;
   // After a final refusal the system shows no dialog, and only its settings can grant it.
@@ -43,7 +49,7 @@ export function AlertBanner(): ReactNode {
 
   const fixProblem = (): void => {
     if (isCompact && problem !== 'schedulingFailed') return openApp({ toolId: 'timers' });
-    requestPermission(runtime.services, problem).then(
+    requestPermission(runtime, problem).then(
       () => reconcileNotifications(runtime),
       () => showToast({ message: 'Couldn’t open your phone’s settings.' }),
     );

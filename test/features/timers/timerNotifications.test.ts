@@ -150,6 +150,25 @@ test('a rejected notification is reported', async () => {
   expect(runtime.getSingleton(createAlertStatus).getState()).toBe('schedulingFailed');
 });
 
+test.each([
+  ['audible', true, 'channelBlocked'],
+  ['audible', false, null],
+  ['silent', true, null],
+  ['silent', false, 'channelBlocked'],
+])(
+  'with the %s channel blocked and timerSound %s, the alert status is %s',
+  async (channel, timerSound, expectedStatus) => {
+    const { runtime, timerId, system } = await launchWithRunningTimer();
+    system.blockedChannels.add(channel);
+    updateDocument(runtime, settingsDocument, { timerSound });
+
+    restartTimer(runtime, timerId);
+    await flushPromises();
+
+    expect(runtime.getSingleton(createAlertStatus).getState()).toBe(expectedStatus);
+  },
+);
+
 test('Restart on a notification starts one new run and dismisses it, in a new process', async () => {
   const { runtime, system, getScheduled } = await launchWithRunningTimer();
   jest.setSystemTime(START_MS + 5 * MINUTE_MS);

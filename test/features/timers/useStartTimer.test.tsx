@@ -83,3 +83,14 @@ test('a window requests no permission, and says that notifications are off', asy
     [{ message: 'Timer started, but notifications are off' }],
   ]);
 });
+
+test('a blocked channel counts as notifications that are off', async () => {
+  const { startTimer, services, host } = await renderStartTimer();
+  services.timerNotifications.blockedChannels.add('audible');
+
+  await startTimer(BUY_LIMIT);
+
+  expect(host.showToast.mock.calls).toMatchObject([
+    [{ message: 'Timer started, but notifications are off' }],
+  ]);
+});
