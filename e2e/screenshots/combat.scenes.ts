@@ -5,6 +5,17 @@ const destination = { toolId: 'combat' } as const;
 defineScenes('combat', [
   { name: 'first-use', destination },
   { name: 'filled', destination, arrange: (app) => app.seedDefaultPlayer('Oak Tree') },
+  {
+    name: 'edited',
+    destination,
+    async arrange(app) {
+      await app.seedDefaultPlayer('Oak Tree');
+      await app.seedRecord('player.combat-level-edits/oak tree/attack', {
+        level: 99,
+        knownLevel: 90,
+      });
+    },
+  },
   { name: 'withheld', destination, arrange: (app) => app.seedDefaultPlayer('Hidden Elm') },
   {
     name: 'hiscores-unavailable',

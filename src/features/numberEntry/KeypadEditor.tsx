@@ -7,6 +7,7 @@ import { Keypad, type KeypadKey } from '../../ui/Keypad';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
+import { useResizeHandleStyles } from '../resizeHandle/useResizeHandleStyles';
 import { BACKSPACE_KEY, editNumberText } from './editNumberText';
 import { isSmallRange, type NumberInput } from './numberInput';
 
@@ -54,6 +55,7 @@ interface KeypadEditorProps {
 
 export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProps): ReactNode {
   const styles = useStyles();
+  const { besideHandle } = useResizeHandleStyles();
   const [isSelected, setIsSelected] = useState(true);
 
   function pressKey(key: string): void {
@@ -65,7 +67,7 @@ export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProp
 
   return (
     <View style={styles.editor}>
-      <Row style={styles.display}>
+      <Row style={[styles.display, besideHandle]}>
         <View accessible style={styles.entry}>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {input.label}
@@ -91,15 +93,14 @@ export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProp
       <Keypad
         rows={createKeyRows(input, onNext !== undefined)}
         onPressKey={pressKey}
-        style={styles.keypad}
+        style={[styles.keypad, besideHandle]}
       />
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  // The horizontal padding keeps the Done key clear of the window's resize grip.
-  editor: { flex: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+const useStyles = createStylesHook(({ colors, gutter }) => ({
+  editor: { flex: 1, paddingHorizontal: gutter, paddingBottom: SPACING.xs },
   display: { flexGrow: 1, minHeight: 40, paddingHorizontal: SPACING.xs },
   entry: { maxWidth: '60%' },
   selection: { backgroundColor: applyAlpha(colors.accent, 0.25) },

@@ -13,7 +13,7 @@ interface CalculatorDisplayProps {
   result: number | null;
   errorMessage: string | null;
   isSubmitted: boolean;
-  /** Uses large type and adds the result's short form. */
+  /** Wraps the sum and adds the result's short form. */
   isTall: boolean;
 }
 
@@ -43,7 +43,7 @@ export function CalculatorDisplay({
         <Text
           testID="calculator-result"
           aria-live="polite"
-          variant={isTall ? 'display' : 'figure'}
+          variant="display"
           color={isSubmitted ? 'accent' : 'text'}
           align="right"
           numberOfLines={1}

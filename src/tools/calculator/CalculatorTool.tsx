@@ -1,7 +1,7 @@
 import calculatorIcon from '@iconify-icons/lucide/calculator';
 import historyIcon from '@iconify-icons/lucide/history';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
-import { SPACING } from '../../ui/theme';
+import { createStylesHook, SPACING } from '../../ui/theme';
 import { CalculatorDisplay } from './CalculatorDisplay';
 import { HistoryList } from './HistoryList';
 import { TALL_KEYPAD, WIDE_KEYPAD } from './keypadLayouts';
@@ -23,6 +23,8 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   const { contentSize } = useToolHost();
   const [{ isHistoryOpen }, setState] = useToolState(calculatorState);
   const { pressKey, ...displayProps } = useCalculator();
+  const styles = useStyles();
+  const { besideHandle } = useResizeHandleStyles();
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
   useRouteExpression(params);
   useToolHeader(
@@ -30,7 +32,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   );
 
   const display = (
-    <Row style={isTall ? styles.tallDisplay : styles.wideDisplay}>
+    <Row style={[isTall ? styles.tallDisplay : styles.wideDisplay, besideHandle]}>
       <IconButton
         icon={isHistoryOpen ? calculatorIcon : historyIcon}
         label={isHistoryOpen ? 'Keypad' : 'History'}
@@ -53,16 +55,17 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
         <Keypad
           rows={isTall ? TALL_KEYPAD : WIDE_KEYPAD}
           onPressKey={pressKey}
-          style={styles.keypad}
+          style={[styles.keypad, besideHandle]}
         />
       </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isCompact }) => ({
   tallDisplay: { flexGrow: 1, alignItems: 'flex-end', paddingRight: SPACING.sm },
-  wideDisplay: { paddingRight: SPACING.xs },
+  // As high as a sum with its result, so that the keys stay in place when an error replaces it.
+  wideDisplay: { minHeight: isCompact ? 44 : 64, paddingRight: SPACING.xs },
   wideContent: { paddingTop: 0, gap: SPACING.xs },
   keypad: { flexGrow: 2 },
-});
+}));

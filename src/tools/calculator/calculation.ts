@@ -39,10 +39,10 @@ export function toExpression(value: number): string {
   return new Big(value).toFixed().replace('-', '−');
 }
 
-/** Rewrites keyboard input such as `2M * 1,000=` as `2m×1000`. Invalid text stays unchanged. */
+/** Rewrites keyboard input such as `2M * 1,000=` as `2m×1000`. Text with an error is kept. */
 export function toKeypadNotation(text: string): string {
-  const errorKind = calculate(text).error?.kind;
-  if (errorKind === 'invalid' || errorKind === 'tooLong') return text;
+  const { error } = calculate(text);
+  if (error !== null && error.kind !== 'incomplete') return text;
   return tokenizeExpression(text)
     .map((token) =>
       token.isNumber ? new Big(token.text).toFixed() : (KEYPAD_OPERATORS[token.text] ?? token.text),

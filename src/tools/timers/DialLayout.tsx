@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
@@ -25,7 +26,8 @@ interface DialLayoutProps {
 export function DialLayout(props: DialLayoutProps): ReactNode {
   const { preset, figure, caption, fraction, colors, footer, children } = props;
   const { contentSize } = useToolHost();
-  const { isCompact } = useTheme();
+  const { isCompact, gap } = useTheme();
+  const { besideHandle } = useResizeHandleStyles();
   const isTall = useIsTallScreen();
   const sideRingSize = isCompact ? 56 : 96;
   const ringSize = isTall ? clamp(contentSize.height * 0.4, 232, 280) : sideRingSize;
@@ -41,7 +43,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={<View style={[{ gap }, besideHandle]}>{footer}</View>}>
       <ScrollBody>
         {isTall ? (
           <View style={styles.tallDial}>
@@ -62,7 +64,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
             </View>
           </Row>
         )}
-        {children}
+        {children ? <View style={besideHandle}>{children}</View> : null}
       </ScrollBody>
     </Screen>
   );

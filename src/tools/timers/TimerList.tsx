@@ -3,6 +3,7 @@ import plusIcon from '@iconify-icons/lucide/plus';
 import sproutIcon from '@iconify-icons/lucide/sprout';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useRecords } from '../../features/storage/storageHooks';
 import { timersCollection } from '../../features/timers/timersCollection';
 import { useToolHost } from '../../host/ToolHost';
@@ -14,7 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Fill, Row, SectionHeading } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen, ScrollBody } from '../../ui/Screen';
-import { SPACING, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { AlertBanner } from './AlertBanner';
 import { TimerIcon } from './TimerIcon';
 import { getTickIntervalMs } from './timerLabels';
@@ -43,6 +44,7 @@ const QuickPresets = memo(function QuickPresets(): ReactNode {
 });
 
 function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode {
+  const { aboveHandle } = useResizeHandleStyles();
   const nowMs = useTimerClock(
     records.map(({ value }) => value),
     getTickIntervalMs,
@@ -53,7 +55,7 @@ function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode 
       keyExtractor={({ id }) => id}
       ListHeaderComponent={AlertBanner}
       renderItem={({ item }) => <TimerRow timerId={item.id} timer={item.value} nowMs={nowMs} />}
-      contentContainerStyle={styles.listContent}
+      contentContainerStyle={[styles.listContent, aboveHandle]}
     />
   );
 }
@@ -114,5 +116,5 @@ export function TimerList(): ReactNode {
 const styles = StyleSheet.create({
   buttonRow: { flexWrap: 'wrap' },
   button: { flexGrow: 1, minWidth: '45%' },
-  listContent: { paddingTop: 2, paddingBottom: SPACING.lg },
+  listContent: { paddingTop: 2 },
 });

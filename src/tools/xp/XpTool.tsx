@@ -4,6 +4,7 @@ import { NumberForm } from '../../features/numberEntry/NumberForm';
 import { RateField } from '../../features/numberEntry/RateField';
 import { useDraftInput } from '../../features/numberEntry/useDraftInput';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
+import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
 import { useXpGoal } from '../../features/skills/useXpGoal';
 import { describeXpGoal } from '../../features/skills/xpGoal';
@@ -15,6 +16,7 @@ import { MISSING_VALUE } from '../../game/quantity';
 import { getSkillName, isSkillId, SKILL_IDS, type SkillId } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
+import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
@@ -30,6 +32,7 @@ const xpToolState = defineToolState<{ skillId: SkillId }>({ skillId: 'attack' })
 export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
   const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
+  const { besideHandle } = useResizeHandleStyles();
   const [state, setState] = useToolState(xpToolState);
   const skillId = isSkillId(params.skillId) ? params.skillId : state.skillId;
   const skills = useKnownSkills();
@@ -39,6 +42,8 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
     goal.remainingXp !== null && rateInput.value !== null
       ? formatTrainingTime(goal.remainingXp, rateInput.value)
       : null;
+  // In a small window, the skill picker is scrolled out of view.
+  useToolHeader({ title: isCompact ? `${getSkillName(skillId)} XP` : undefined });
 
   function selectSkill(selectedSkillId: SkillId): void {
     if (params.skillId === undefined) setState({ skillId: selectedSkillId });
@@ -46,7 +51,7 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
   }
 
   const skillRow = (
-    <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+    <Row style={[{ flexWrap: 'wrap', justifyContent: 'space-between' }, besideHandle]}>
       <Picker
         label="Skill"
         options={ALPHABETICAL_SKILL_IDS.map((id) => ({

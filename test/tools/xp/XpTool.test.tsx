@@ -46,3 +46,9 @@ test('acceptance 7: level 1 to level 99 leaves 13,034,431 XP', async () => {
 
   expect(screen.getByText('13,034,431')).toBeOnTheScreen();
 });
+
+test('the title of a window names the skill', async () => {
+  await renderWindow({ toolId: 'xp', params: { skillId: 'slayer' } });
+
+  expect(screen.getByText('Slayer XP')).toBeOnTheScreen();
+});
