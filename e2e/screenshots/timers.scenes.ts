@@ -62,6 +62,17 @@ defineScenes('timers', [
       await surface.getByRole('button', { name: 'Pause Ranarr' }).click();
     },
   },
+  {
+    name: 'channel-blocked',
+    destination: { toolId },
+    arrange: seedTimers,
+    async act(surface, app) {
+      await app.page.evaluate(() => {
+        window.preview.services.timerNotifications.blockedChannels.add('audible');
+      });
+      await surface.getByRole('button', { name: 'Pause Ranarr' }).click();
+    },
+  },
   { name: 'detail', destination: { toolId, params: { timerId: 'herbs' } }, arrange: seedTimers },
   {
     name: 'editor',

@@ -28,3 +28,8 @@ export function getRunEndMs(
     ? getCropReadyAtMs(growth, nowMs, tickOffsetMinutes)
     : nowMs + Math.round(durationSeconds * 1000);
 }
+
+/** Whether a reset or a restart would discard elapsed time. */
+export function isTimerInProgress(timer: Timer, nowMs: number): boolean {
+  return ['running', 'paused'].includes(getTimerState(timer, nowMs));
+}

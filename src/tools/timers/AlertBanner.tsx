@@ -16,7 +16,7 @@ const PROBLEM_TEXTS = {
     actionLabel: 'Turn on',
   },
   channelBlocked: {
-    message: 'Timer notifications are off in your phone’s settings. Timers won’t alert you.',
+    message: 'Timer notifications are off, so timers won’t alert you.',
     actionLabel: 'Turn on',
   },
   exactAlarmDenied: {

@@ -5,7 +5,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { deleteTimer, resetTimer } from '../../features/timers/timerActions';
 import type { Timer } from '../../features/timers/timersCollection';
-import { getElapsedFraction, getTimerState } from '../../features/timers/timerState';
+import {
+  getElapsedFraction,
+  getTimerState,
+  isTimerInProgress,
+} from '../../features/timers/timerState';
 import { useToolHost } from '../../host/ToolHost';
 import { useDeleteAction } from '../../host/useDeleteAction';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
@@ -29,7 +33,7 @@ interface TimerDetailProps {
 
 export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps): ReactNode {
   const runtime = useRuntime();
-  const { navigateToTool } = useToolHost();
+  const { navigateToTool, requestConfirmation } = useToolHost();
   const isTall = useIsTallScreen();
   const nowMs = useTimerClock([timer], getTickIntervalMs);
   const state = getTimerState(timer, nowMs);
@@ -44,6 +48,17 @@ export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps
     },
   );
 
+  async function confirmAndReset(): Promise<void> {
+    const request = {
+      title: 'Reset this timer?',
+      message: 'Its time so far is lost.',
+      confirmLabel: 'Reset',
+      isDestructive: true,
+    };
+    if (isTimerInProgress(timer, nowMs) && !(await requestConfirmation(request))) return;
+    resetTimer(runtime, timerId);
+  }
+
   const secondaryActions = [
     { label: 'Delete', icon: trashIcon, onPress: confirmDelete },
     {
@@ -55,7 +70,7 @@ export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps
       label: 'Reset',
       icon: timerResetIcon,
       disabled: state === 'idle',
-      onPress: () => resetTimer(runtime, timerId),
+      onPress: () => void confirmAndReset(),
     },
   ];
   const footer = !isTall ? (

@@ -2,6 +2,7 @@ import checkIcon from '@iconify-icons/lucide/check';
 import playIcon from '@iconify-icons/lucide/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { formatDuration, parseDuration } from '../../game/duration';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
@@ -11,14 +12,12 @@ import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { SPACING, useTheme } from '../../ui/theme';
+import { DurationHint } from './DurationHint';
 import { applyDurationKey, createWideKeypad, TALL_KEYPAD } from './durationKeypad';
 import type { TimerRecord } from './timerOrder';
 import { useTimerEditor } from './useTimerEditor';
 
 const SUBMIT_KEY_VALUE = 'submit';
-
-/** Keeps the whole keypad in view below the error messages. */
-const WINDOW_SIZE_WITH_ERRORS = { width: 320, height: 272 };
 
 /** Shows how the duration was read, such as `1h 20m timer` for `80`. */
 function getTitle(durationText: string, isNew: boolean): string {
@@ -31,14 +30,11 @@ function getTitle(durationText: string, isNew: boolean): string {
 export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'value'> }): ReactNode {
   const { isCompact, gap } = useTheme();
   const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
+  const { besideHandle } = useResizeHandleStyles();
   const isNew = record === undefined;
   const isTall = useIsTallScreen();
   const hasErrors = Object.values(errors).some(Boolean);
-  useToolHeader({
-    title: getTitle(draft.durationText, isNew),
-    onBack: leave,
-    windowSize: hasErrors ? WINDOW_SIZE_WITH_ERRORS : undefined,
-  });
+  useToolHeader({ title: getTitle(draft.durationText, isNew), onBack: leave });
 
   const mainAction = {
     label: isNew ? 'Start' : 'Save',
@@ -71,36 +67,40 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
   return (
     <Screen footer={!isCompact && footer}>
       <ScrollBody contentContainerStyle={styles.content}>
-        <View style={[{ gap }, !isTall && styles.fieldRow]}>
-          <TextField
-            label="Name"
-            placeholder="Name"
-            isLabelVisible={isTall}
-            selectTextOnFocus
-            value={draft.name}
-            error={errors.name}
-            onChangeText={(name) => updateDraft({ name })}
-            containerStyle={!isTall && styles.nameColumn}
-          />
-          <TextField
-            label="Duration"
-            placeholder="80m, 1h20, 1:20:00"
-            isLabelVisible={isTall}
-            maxFontSizeMultiplier={1.3}
-            autoCapitalize="none"
-            autoCorrect={false}
-            value={draft.durationText}
-            error={errors.durationSeconds}
-            onChangeText={(durationText) => updateDraft({ durationText })}
-            onSubmitEditing={mainAction.onPress}
-            containerStyle={!isTall && styles.durationColumn}
-            style={isTall && styles.largeInput}
-          />
+        <View style={[styles.form, besideHandle]}>
+          <View style={[{ gap }, !isTall && styles.fieldRow]}>
+            <TextField
+              label="Name"
+              placeholder="Name"
+              isLabelVisible={isTall}
+              selectTextOnFocus
+              value={draft.name}
+              error={errors.name}
+              onChangeText={(name) => updateDraft({ name })}
+              containerStyle={!isTall && styles.nameColumn}
+            />
+            <TextField
+              label="Duration"
+              placeholder="80m, 1h20, 1:20:00"
+              isLabelVisible={isTall}
+              maxFontSizeMultiplier={1.3}
+              autoCapitalize="none"
+              autoCorrect={false}
+              value={draft.durationText}
+              error={errors.durationSeconds}
+              onChangeText={(durationText) => updateDraft({ durationText })}
+              onSubmitEditing={mainAction.onPress}
+              containerStyle={!isTall && styles.durationColumn}
+              style={isTall && styles.largeInput}
+            />
+          </View>
+          {/* The hint and the errors share one line, so that the keypad stays in place. */}
+          {!hasErrors && <DurationHint durationText={draft.durationText} timer={record?.value} />}
         </View>
         <Keypad
           rows={isTall ? TALL_KEYPAD : wideKeypad}
           onPressKey={pressKey}
-          style={styles.keypad}
+          style={[styles.keypad, besideHandle]}
         />
       </ScrollBody>
     </Screen>
@@ -110,9 +110,10 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xs, justifyContent: 'space-between' },
   fill: { flex: 1 },
+  form: { gap: SPACING.xs },
   fieldRow: { flexDirection: 'row' },
-  nameColumn: { flex: 2 },
-  durationColumn: { flex: 3 },
+  nameColumn: { flex: 3 },
+  durationColumn: { flex: 4 },
   largeInput: { fontSize: 22, minHeight: 60 },
   keypad: { flexGrow: 1, maxHeight: 360 },
 });

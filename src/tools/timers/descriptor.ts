@@ -8,8 +8,8 @@ export const timersDescriptor: ToolDescriptor<'timers'> = {
   group: 'everyday',
   icon: hourglassIcon,
   defaultSize: DEFAULT_WINDOW_SIZE,
-  // The height fits the editor's fields and its keypad.
-  minSize: { ...MIN_WINDOW_SIZE, height: 212 },
+  // The height fits the editor's fields, one line of errors and the keypad.
+  minSize: { ...MIN_WINDOW_SIZE, height: 228 },
   loadComponent: () => (require('./TimersTool') as typeof import('./TimersTool')).TimersTool,
   useCountdown: useNextCountdown,
 };

@@ -18,12 +18,12 @@ export const TALL_KEYPAD = [
   [COLON, { value: '0', span: 2 }, BACKSPACE],
 ];
 
-/** Three rows. A window passes its submit key as `extraKey`, which stays clear of the resize handle. */
+/** Three rows. A window passes its submit key as `extraKey`. */
 export function createWideKeypad(extraKey = COLON): KeypadKey[][] {
   return [
     [...createDigitKeys('123'), HOURS, BACKSPACE],
-    [...createDigitKeys('456'), MINUTES, extraKey],
-    [...createDigitKeys('7890'), SECONDS],
+    [...createDigitKeys('456'), MINUTES, SECONDS],
+    [...createDigitKeys('7890'), extraKey],
   ];
 }
 

@@ -5,7 +5,7 @@ import { readDocument } from '../../features/storage/document';
 import { recentPresetsCollection } from '../../features/timers/recentPresets';
 import { createTimer, restartTimer } from '../../features/timers/timerActions';
 import { timersCollection, type TimerPreset } from '../../features/timers/timersCollection';
-import { getRemainingMs, getTimerState } from '../../features/timers/timerState';
+import { getRemainingMs, isTimerInProgress } from '../../features/timers/timerState';
 import type { Runtime } from '../../services/runtime';
 import type { TimerRecord } from './timerOrder';
 
@@ -16,8 +16,7 @@ export function findPresetTimer(
 ): { timerId: string; isInProgress: boolean } | undefined {
   const nowMs = Date.now();
   const playerKey = getPlayerKey(readDocument(runtime, settingsDocument).defaultPlayer);
-  const isInProgress = ({ value }: TimerRecord): boolean =>
-    ['running', 'paused'].includes(getTimerState(value, nowMs));
+  const isInProgress = ({ value }: TimerRecord): boolean => isTimerInProgress(value, nowMs);
   const records = getCollection(runtime, timersCollection)
     .getRecords()
     .filter(

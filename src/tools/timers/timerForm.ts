@@ -4,7 +4,7 @@ import { MAX_TIMER_NAME_LENGTH } from '../../features/timers/timersCollection';
 import { parseDuration } from '../../game/duration';
 import { validateForm, type FormValidation } from '../../ui/validateForm';
 
-const MAX_TYPED_DURATION_SECONDS = 86_400;
+export const MAX_TYPED_DURATION_SECONDS = 86_400;
 
 export interface TimerDraft {
   name: string;
@@ -21,14 +21,15 @@ export function validateTimerDraft(
   const durationSeconds = parseDuration(durationText);
   const maxSeconds =
     durationSeconds === currentDurationSeconds ? durationSeconds : MAX_TYPED_DURATION_SECONDS;
+  // Each message fits on one line below its field in the smallest window.
   const schema = object({
     name: string()
       .required('Enter a name.')
-      .max(MAX_TIMER_NAME_LENGTH, `Use at most ${MAX_TIMER_NAME_LENGTH} characters.`),
+      .max(MAX_TIMER_NAME_LENGTH, `Max ${MAX_TIMER_NAME_LENGTH} characters.`),
     durationSeconds: number()
       .required('Enter a time like 1h20.')
-      .min(1, 'The shortest timer is 1 second.')
-      .max(maxSeconds, 'The longest timer is 24 hours.'),
+      .min(1, 'The minimum is 1 second.')
+      .max(maxSeconds, 'The maximum is 24 hours.'),
   });
   return validateForm(schema, { name: name.replace(/\s+/g, ' ').trim(), durationSeconds });
 }

@@ -75,5 +75,5 @@ export function formatTimerStatus(timer: Timer, nowMs: number): string {
   if (timer.run === null) return `${state === 'paused' ? 'Paused' : 'Not started'} · ${duration}`;
   const runningVerb = timer.preset?.growth ? 'Ready' : 'Ends';
   const verb = state === 'finished' ? 'Ended' : runningVerb;
-  return `${verb} ${formatEndTime(timer.run.endsAtMs, nowMs)} · ${duration} timer`;
+  return `${verb} ${formatEndTime(timer.run.endsAtMs, nowMs)} · ${duration}`;
 }

@@ -61,6 +61,33 @@ test('an empty name is rejected inline', async () => {
   expect(getTimers(runtime)).toEqual([]);
 });
 
+test('an error does not resize the window', async () => {
+  const { services } = await renderWindow({ toolId, params: { view: 'new' } });
+  const { windows: expectedWindows } = services.overlay.store.getState();
+
+  await pressButton('Start');
+
+  expect(services.overlay.store.getState().windows).toEqual(expectedWindows);
+});
+
+test('the editor shows when a new timer would end', async () => {
+  await renderWindow({ toolId, params: { view: 'new' } });
+
+  await pressButton('5');
+
+  expect(screen.getByText(/^Ends \d\d:\d5 if started now$/)).toBeOnTheScreen();
+});
+
+test('the editor warns that a new duration resets a running timer', async () => {
+  await renderWindow({ toolId }, { arrange: startTea });
+  await fireEvent.press(screen.getByText('Tea'));
+  await pressButton('Edit');
+
+  await fireEvent.changeText(screen.getByLabelText('Duration'), '5m');
+
+  expect(screen.getByText('A new duration resets this timer')).toBeOnTheScreen();
+});
+
 test('leaving a changed form asks first', async () => {
   await renderWindow({ toolId, params: { view: 'new' } });
   await pressButton('5');
@@ -94,6 +121,17 @@ test('a finished timer restarts in one tap', async () => {
   await pressButton('Restart Tea');
 
   expect(screen.getByText('0:05')).toBeOnTheScreen();
+});
+
+test('a running timer is reset only after a confirmation', async () => {
+  const { runtime } = await renderWindow({ toolId }, { arrange: startTea });
+  await fireEvent.press(screen.getByText('Tea'));
+  await pressButton('Reset');
+  expect(getTimers(runtime)[0]?.run).not.toBeNull();
+
+  await pressButton('Reset');
+
+  expect(getTimers(runtime)).toMatchObject([{ run: null }]);
 });
 
 test('a timer is deleted after a confirmation', async () => {
@@ -209,6 +247,33 @@ describe('permission banners', () => {
 
     expect(services.isAppActive.get()).toBe(true);
     expect(services.system.appSettingsOpenCount).toBe(0);
+  });
+
+  function createServicesWithBlockedChannel(channel) {
+    const services = createTestServices();
+    services.timerNotifications.blockedChannels.add(channel);
+    return services;
+  }
+
+  test('a blocked channel leads to the settings of that channel', async () => {
+    const services = createServicesWithBlockedChannel('audible');
+    await renderApp('/tools/timers', { services, arrange: startTea });
+
+    await pressButton('Turn on');
+
+    expect(services.timerNotifications.openedChannelSettings).toEqual(['audible']);
+  });
+
+  test('the channel banner disappears on the return from the settings', async () => {
+    const services = createServicesWithBlockedChannel('audible');
+    await renderWindow({ toolId }, { services, arrange: startTea });
+    await screen.findByText(/Timer notifications are off/);
+    await act(async () => services.isAppActive.set(false));
+
+    services.timerNotifications.blockedChannels.clear();
+    await act(async () => services.isAppActive.set(true));
+
+    expect(screen.queryByText(/Timer notifications are off/)).toBeNull();
   });
 
   test('the exact alarm banner disappears after the grant', async () => {

@@ -5,8 +5,8 @@ test.each(['1s', '24h'])('accepts the boundary %s', (durationText) => {
 });
 
 test.each([
-  ['0', 'The shortest timer is 1 second.'],
-  ['24h 1s', 'The longest timer is 24 hours.'],
+  ['0', 'The minimum is 1 second.'],
+  ['24h 1s', 'The maximum is 24 hours.'],
   ['soon', 'Enter a time like 1h20.'],
 ])('explains why the duration "%s" is invalid', (durationText, expectedMessage) => {
   expect(validateTimerDraft({ name: 'Tea', durationText }).errors).toEqual({
@@ -16,7 +16,7 @@ test.each([
 
 test('refuses a 100,000-character name', () => {
   const { errors } = validateTimerDraft({ name: 'x'.repeat(100_000), durationText: '1m' });
-  expect(errors).toEqual({ name: 'Use at most 40 characters.' });
+  expect(errors).toEqual({ name: 'Max 40 characters.' });
 });
 
 test.each(['🌿 herbs', 'أعشاب', '<b>&amp;</b>'])('keeps the name "%s"', (name) => {
