@@ -72,3 +72,10 @@ test('returns each item at most once for any query', async () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('among equally good completions, the rarer word comes first', () => {
+  const names = ['Pike', 'Raw pike', 'Pith'];
+  const search = createItemSearch(names.map((name, index) => ({ id: 900_000 + index, name })));
+
+  expect(search('pi').map(({ name }) => name)).toEqual(['Pith', 'Pike', 'Raw pike']);
+});

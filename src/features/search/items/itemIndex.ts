@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { createChunkedTask, type ChunkedTask } from '../chunkedTask';
-import { createWordIndex } from '../wordIndex';
+import { createVocabulary } from '../vocabulary';
 import { createItemDocument, getInitials, splitItemWords, type NamedItem } from './itemDocument';
 import type { ItemTables } from './itemTables';
 import { searchItemDocuments } from './searchItemDocuments';
@@ -23,7 +23,9 @@ function appendValue<Key, Value>(
   key: Key,
   value: Value,
 ): void {
-  map.set(key, [...(map.get(key) ?? []), value]);
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
 }
 
 export function createItemIndex<Item extends NamedItem>(
@@ -34,17 +36,19 @@ export function createItemIndex<Item extends NamedItem>(
   for (const { itemId, alias } of aliases) appendValue(aliasesByItemId, itemId, alias);
 
   const tables: ItemTables<Item> = {
-    documents: [],
-    wordIndex: createWordIndex(['name']),
+    vocabulary: createVocabulary(),
+    byWord: new Map(),
     byJoinedName: new SearchableMap(),
     byInitials: new Map(),
   };
 
-  const indexing = createChunkedTask(items, (item, id) => {
+  const indexing = createChunkedTask(items, (item) => {
     const itemAliases = aliasesByItemId.get(item.id) ?? [];
     const document = createItemDocument(item, itemAliases.length > 0);
-    tables.documents.push(document);
-    tables.wordIndex.add({ id, name: document.words.join(' ') });
+    for (const word of document.words) {
+      tables.vocabulary.add(word);
+      appendValue(tables.byWord, word, document);
+    }
     for (const words of [document.words, ...itemAliases.map(splitItemWords)]) {
       appendValue(tables.byJoinedName, words.join(''), document);
     }

@@ -1,13 +1,13 @@
 import type SearchableMap from 'minisearch/SearchableMap';
-import type { WordIndex } from '../wordIndex';
+import type { Vocabulary } from '../vocabulary';
 import type { ItemDocument, NamedItem } from './itemDocument';
 import { getBaseCost, getMatchCost } from './matchCost';
 import { createQueryTerm, isKnownTerm, type QueryTerm } from './queryTerms';
 
 export interface ItemTables<Item extends NamedItem> {
-  /** By the ids of `wordIndex`. */
-  documents: ItemDocument<Item>[];
-  wordIndex: WordIndex<'name'>;
+  vocabulary: Vocabulary;
+  /** By each word of `vocabulary`. */
+  byWord: Map<string, ItemDocument<Item>[]>;
   /** By name and by alias, without spaces or punctuation. */
   byJoinedName: SearchableMap<ItemDocument<Item>[]>;
   byInitials: Map<string, ItemDocument<Item>[]>;
@@ -32,21 +32,23 @@ export function sortMatches<Item extends NamedItem>(
 }
 
 /**
- * MiniSearch supplies the candidates for the longest term only, and the ranking checks the others.
+ * The longest term supplies the candidates, and the ranking checks the others.
  * A short term such as the `d` of `d scim` would otherwise score hundreds of items for nothing.
  */
 export function matchTerms<Item extends NamedItem>(
-  { documents, wordIndex }: ItemTables<Item>,
+  { vocabulary, byWord }: ItemTables<Item>,
   terms: readonly QueryTerm[],
 ): ItemMatch<Item>[] {
-  const { vocabulary } = wordIndex;
   if (!terms.every((term) => isKnownTerm(term, vocabulary))) return [];
   const { text, synonyms } = terms.reduce((longestTerm, term) =>
     term.text.length >= longestTerm.text.length ? term : longestTerm,
   );
-  return wordIndex
-    .search([text, ...synonyms].filter(vocabulary.hasPrefix), { combineWith: 'OR' })
-    .flatMap(({ id }) => documents[id as number] ?? [])
+  // Among items of equal cost, the one with the rarer word comes first.
+  const documentLists = [text, ...synonyms]
+    .flatMap(vocabulary.getCompletions)
+    .map((word) => byWord.get(word) ?? [])
+    .sort((first, second) => first.length - second.length);
+  return [...new Set(documentLists.flat())]
     .map((document) => ({ document, cost: getMatchCost(document, terms) }))
     .filter(({ cost }) => cost < Infinity);
 }
@@ -55,6 +57,6 @@ export function matchWords<Item extends NamedItem>(
   tables: ItemTables<Item>,
   words: readonly string[],
 ): ItemMatch<Item>[] {
-  const terms = words.map((word) => createQueryTerm(word, tables.wordIndex.vocabulary));
+  const terms = words.map((word) => createQueryTerm(word, tables.vocabulary));
   return matchTerms(tables, terms);
 }

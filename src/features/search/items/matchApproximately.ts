@@ -34,7 +34,7 @@ const matchJoinedPrefix: Matcher = ({ byJoinedName }, words) => {
 
 /** A word that no item has: a typo (`abysal`), or alone a contraction of two words (`tbuck`). */
 const matchUnknownWords: Matcher = (tables, words) => {
-  const { vocabulary } = tables.wordIndex;
+  const { vocabulary } = tables;
   const terms = words
     .map((word) => createQueryTerm(word, vocabulary))
     .map((term) => (isKnownTerm(term, vocabulary) ? term : addCorrections(term, vocabulary)));
@@ -47,11 +47,11 @@ const matchUnknownWords: Matcher = (tables, words) => {
 
 /** An extra space: `addy plate body`. */
 const matchCompoundWords: Matcher = (tables, words) =>
-  matchWords(tables, joinCompoundWords(words, tables.wordIndex.vocabulary));
+  matchWords(tables, joinCompoundWords(words, tables.vocabulary));
 
 /** A typo that starts another word: `nature runi`. */
 const matchCorrectedWords: Matcher = (tables, words) => {
-  const { vocabulary } = tables.wordIndex;
+  const { vocabulary } = tables;
   const terms = words.map((word) => addCorrections(createQueryTerm(word, vocabulary), vocabulary));
   return matchTerms(tables, terms);
 };
