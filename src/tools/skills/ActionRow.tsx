@@ -17,7 +17,6 @@ export const ActionRow = memo(function ActionRow({
   isPinned,
 }: ActionRowData & { isPinned: boolean }): ReactNode {
   const styles = useStyles();
-  const textColor = isLocked ? 'textMuted' : 'text';
   return (
     <View accessible style={isPinned && styles.pinnedRow}>
       <FigureRow
@@ -30,11 +29,7 @@ export const ActionRow = memo(function ActionRow({
             )}
           </View>
         }
-        title={
-          <Text variant={isLocked ? 'body' : 'strong'} color={textColor}>
-            {action.name}
-          </Text>
-        }
+        title={isLocked ? <Text color="textMuted">{action.name}</Text> : action.name}
         subtitle={`${isLocked ? 'Needs level' : 'Level'} ${action.level} · ${formatNumber(xpPerAction, 2)} XP`}
         figure={actionCount === null ? formatNumber(null) : `× ${formatNumber(actionCount)}`}
         figureColor={isLocked ? 'textMuted' : 'accent'}

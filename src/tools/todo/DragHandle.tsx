@@ -1,9 +1,14 @@
-import gripVerticalIcon from '@iconify-icons/lucide/grip-vertical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { IconData } from '../../host/ToolHost';
 import { Icon } from '../../ui/Icon';
 import { createStylesHook } from '../../ui/theme';
 import type { DragController } from './dragController';
+
+/** Lucide's `grip-vertical` as one path. Its group and six circles are seven native views a row. */
+const GRIP_ICON: IconData = {
+  body: '<path fill="none" stroke="currentColor" stroke-linecap="round" stroke-width="4" d="M9 5h.01M15 5h.01M9 12h.01M15 12h.01M9 19h.01M15 19h.01"/>',
+};
 
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -30,7 +35,7 @@ export function DragHandle({ todoId, label, controller }: DragHandleProps): Reac
       }
       style={useStyles().handle}
     >
-      <Icon icon={gripVerticalIcon} size={18} />
+      <Icon icon={GRIP_ICON} size={18} />
     </View>
   );
 }

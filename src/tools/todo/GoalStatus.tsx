@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PlayerSkills } from '../../features/player/playerSkills';
-import type { SkillId } from '../../game/skills';
 import { formatQuantity } from '../../game/quantity';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
-import { getGoalProgress } from './goalProgress';
+import type { GoalProgress } from './goalProgress';
 
 interface GoalStatusProps {
-  skillId: SkillId | null;
   targetLevel: number;
-  skills: PlayerSkills;
+  /** Null while the skill's XP is unknown. */
+  progress: GoalProgress | null;
 }
 
-export function GoalStatus({ skillId, targetLevel, skills }: GoalStatusProps): ReactNode {
+export function GoalStatus({ targetLevel, progress }: GoalStatusProps): ReactNode {
   const { isCompact } = useTheme();
-  const progress = getGoalProgress({ skillId, targetLevel }, skills);
   if (progress === null || progress.remainingXp === 0) {
     return (
       <Text variant="small" color={progress ? 'positive' : 'textMuted'}>

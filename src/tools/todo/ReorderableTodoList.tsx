@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated } from 'react-native';
 import type { PlayerSkills } from '../../features/player/playerSkills';
 import type { TodoRecord } from '../../features/todos/todoList';
@@ -7,6 +7,7 @@ import { Fill } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { createDragController } from './dragController';
+import { getGoalProgress } from './goalProgress';
 import { TodoRow } from './TodoRow';
 
 interface ReorderableTodoListProps {
@@ -29,8 +30,19 @@ export function ReorderableTodoList({
   const [controller] = useState(() => createDragController(runtime, setDraggedId));
   const { setList, cancelDrag, rowY, dropLineY } = controller;
   const draggedRecord = records.find(({ id }) => id === draggedId);
-  const rowProps = { skills, dragController: controller };
   useEffect(() => cancelDrag, [cancelDrag]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: TodoRecord }) => (
+      <TodoRow
+        record={item}
+        goalProgress={getGoalProgress(item.value, skills)}
+        dragController={controller}
+        dragRole={item.id === draggedId ? 'placeholder' : undefined}
+      />
+    ),
+    [skills, controller, draggedId],
+  );
 
   return (
     <Fill style={styles.viewport}>
@@ -39,13 +51,7 @@ export function ReorderableTodoList({
         scrollResetKey={scrollResetKey}
         data={records}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <TodoRow
-            {...rowProps}
-            record={item}
-            dragRole={item.id === draggedId ? 'placeholder' : undefined}
-          />
-        )}
+        renderItem={renderRow}
         ListFooterComponent={footer}
         contentContainerStyle={styles.listContent}
       />
@@ -56,7 +62,12 @@ export function ReorderableTodoList({
             aria-hidden
             style={[styles.floating, { transform: [{ translateY: rowY }] }]}
           >
-            <TodoRow {...rowProps} record={draggedRecord} dragRole="floating" />
+            <TodoRow
+              record={draggedRecord}
+              goalProgress={getGoalProgress(draggedRecord.value, skills)}
+              dragController={controller}
+              dragRole="floating"
+            />
           </Animated.View>
         </>
       )}

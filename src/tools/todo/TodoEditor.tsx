@@ -19,6 +19,7 @@ import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING, useTheme } from '../../ui/theme';
+import { getGoalProgress } from './goalProgress';
 import { GoalStatus } from './GoalStatus';
 import { editTodo } from './todoActions';
 import { validateTodoDraft, type TodoDraft } from './todoForm';
@@ -49,7 +50,10 @@ function GoalPreview({
         <SkillIcon skillId={skillId} />
         <Fill>
           <Text variant="strong">{player.name}</Text>
-          <GoalStatus skillId={skillId} targetLevel={targetLevel} skills={skills} />
+          <GoalStatus
+            targetLevel={targetLevel}
+            progress={getGoalProgress({ skillId, targetLevel }, skills)}
+          />
         </Fill>
       </Row>
     </Card>

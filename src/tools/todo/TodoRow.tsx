@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SkillIcon } from '../../features/icons/SkillIcon';
-import type { PlayerSkills } from '../../features/player/playerSkills';
 import { saveTodo, type TodoRecord } from '../../features/todos/todoList';
 import { getSkillName } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
@@ -13,18 +12,20 @@ import { Checkbox } from '../../ui/toggles';
 import { Touchable } from '../../ui/Touchable';
 import type { DragController } from './dragController';
 import { DragHandle } from './DragHandle';
+import type { GoalProgress } from './goalProgress';
 import { GoalStatus } from './GoalStatus';
 
 interface TodoRowProps {
   record: TodoRecord;
-  skills: PlayerSkills;
+  /** Null for an item without a target, so that new hiscores do not render its row. */
+  goalProgress: GoalProgress | null;
   dragController: DragController;
   /** `placeholder` stays in the list while its `floating` copy follows the finger. */
   dragRole?: 'placeholder' | 'floating';
 }
 
 export const TodoRow = memo(function TodoRow(props: TodoRowProps): ReactNode {
-  const { record, skills, dragController, dragRole } = props;
+  const { record, goalProgress, dragController, dragRole } = props;
   const { id: todoId, value: todo } = record;
   const { text, isDone, skillId, targetLevel } = todo;
   const runtime = useRuntime();
@@ -53,9 +54,7 @@ export const TodoRow = memo(function TodoRow(props: TodoRowProps): ReactNode {
           >
             {text}
           </Text>
-          {targetLevel !== null && (
-            <GoalStatus skillId={skillId} targetLevel={targetLevel} skills={skills} />
-          )}
+          {targetLevel !== null && <GoalStatus targetLevel={targetLevel} progress={goalProgress} />}
         </Fill>
         {skillId !== null && (
           <View role="img" aria-label={getSkillName(skillId)}>

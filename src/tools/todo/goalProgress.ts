@@ -2,7 +2,7 @@ import type { PlayerSkills } from '../../features/player/playerSkills';
 import type { Todo } from '../../features/todos/todoCollections';
 import { getLevelForXp, getXpForLevel } from '../../game/experience';
 
-interface GoalProgress {
+export interface GoalProgress {
   /** Virtual level. */
   level: number;
   remainingXp: number;

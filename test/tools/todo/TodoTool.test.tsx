@@ -5,6 +5,7 @@ import { addTodos, readTodos } from '../../../src/features/todos/todoList';
 import { ServiceError } from '../../../src/services/ServiceError';
 import { createTestServices } from '../../support/createTestRuntime';
 import { renderWindow } from '../../support/renderWindow';
+import { trackRenderedViews } from '../../support/trackRenderedViews';
 
 const route = { toolId: 'todo' } as const;
 
@@ -16,12 +17,13 @@ function renderList(texts: string[]) {
   return renderWindow(route, { arrange: (runtime) => addTodos(runtime, inputs) });
 }
 
-function renderAgilityGoal(getHiscores) {
+function renderAgilityGoal(getHiscores, otherInputs = []) {
   return renderWindow(route, {
     services: createTestServices({ hiscoresApi: { getHiscores } }),
     arrange(runtime) {
       setDefaultPlayer(runtime, { name: 'Oak Tree', mode: 'normal' });
       addLevelGoals(runtime, [{ skillId: 'agility', targetLevel: 70 }]);
+      addTodos(runtime, otherInputs);
     },
   });
 }
@@ -131,4 +133,29 @@ test('an unknown id shows that the item no longer exists', async () => {
   await renderWindow({ ...route, params: { todoId: 'unknown' } });
 
   expect(screen.getByText('This to-do no longer exists')).toBeOnTheScreen();
+});
+
+test('arriving hiscores do not render an item without a target', async () => {
+  let resolveHiscores;
+  const response = new Promise((resolve) => (resolveHiscores = resolve));
+  await renderAgilityGoal(
+    () => response,
+    [{ text: 'Herb run', skillId: 'farming', targetLevel: null }],
+  );
+  const listRenderedViews = trackRenderedViews();
+
+  resolveHiscores(respondWithAgility(60, 273_742)());
+  await screen.findByText(/^60 of 70/);
+
+  expect(listRenderedViews().includes(screen.getByText('Herb run'))).toBe(false);
+});
+
+test('a drag handle draws one shape', async () => {
+  await renderList(['Buy seeds']);
+
+  const shapes = screen
+    .getByLabelText('Reorder Buy seeds')
+    .queryAll(({ type }) => type === 'RNSVGPath' || type === 'RNSVGCircle');
+
+  expect(shapes).toHaveLength(1);
 });
