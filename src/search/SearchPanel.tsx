@@ -1,5 +1,5 @@
 import clipboardPasteIcon from '@iconify-icons/lucide/clipboard-paste';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { useClipboardReader } from '../features/clipboard/useClipboardReader';
 import { useToolHeader } from '../host/useToolHeader';
@@ -48,10 +48,13 @@ export function SearchPanel({ onOpenRoute, accessory, children }: SearchPanelPro
     else setText(clipboardText);
   }
 
-  function openRoute(route: ToolRoute): void {
-    inputRef.current?.blur();
-    onOpenRoute(route);
-  }
+  const openRoute = useCallback(
+    (route: ToolRoute) => {
+      inputRef.current?.blur();
+      onOpenRoute(route);
+    },
+    [onOpenRoute],
+  );
 
   const header = (
     <Row gap={SPACING.xs}>

@@ -1,25 +1,44 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
-import { useTheme } from './theme';
+import { createStylesHook } from './theme';
 
 const MAX_HIGHLIGHTED_TERM_COUNT = 12;
 
-/** Inline content for a `Text` or a `ListRow` title: colours each word prefix that `query` names. */
-export function HighlightedText({ text, query }: { text: string; query: string }): ReactNode {
-  const { colors } = useTheme();
-  if (query === '') return text;
-  const terms = query.toLowerCase().split(/[^a-z0-9']+/, MAX_HIGHLIGHTED_TERM_COUNT);
-  return text.split(/([^A-Za-z0-9']+)/).map((word, index) => {
-    const lowerCaseWord = word.toLowerCase();
-    const matchLength = Math.max(
-      ...terms.map((term) => (lowerCaseWord.startsWith(term) ? term.length : 0)),
-    );
-    if (matchLength === 0) return word;
-    return (
-      <NativeText key={index}>
-        <NativeText style={{ color: colors.accent }}>{word.slice(0, matchLength)}</NativeText>
-        {word.slice(matchLength)}
-      </NativeText>
-    );
-  });
+/** The query of a result list. A change renders each `HighlightedText`, but not its memoised row. */
+export const HighlightQueryContext = createContext('');
+
+/** Splits `text` around the word prefixes that `query` names. The odd indexes hold the prefixes. */
+function splitAtMatches(text: string, query: string): string[] {
+  const terms = query
+    .toLowerCase()
+    .split(/[^a-z0-9']+/, MAX_HIGHLIGHTED_TERM_COUNT)
+    .filter((term) => term !== '')
+    .sort((first, second) => second.length - first.length);
+  if (terms.length === 0) return [text];
+  return text.split(new RegExp(`(?<![a-z0-9'])(${terms.join('|')})`, 'i'));
 }
+
+interface HighlightedTextProps {
+  text: string;
+  /** Defaults to the value of `HighlightQueryContext`. */
+  query?: string;
+}
+
+/** Inline content for a `Text` or a `ListRow` title: colours each word prefix that `query` names. */
+export function HighlightedText({ text, query }: HighlightedTextProps): ReactNode {
+  const styles = useStyles();
+  const listQuery = useContext(HighlightQueryContext);
+  const parts = splitAtMatches(text, query ?? listQuery);
+  if (parts.length === 1) return text;
+  return parts.map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={styles.match}>
+        {part}
+      </NativeText>
+    ),
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({ match: { color: colors.accent } }));

@@ -14,6 +14,8 @@ import { createStylesHook, useTheme } from './theme';
 
 /** In dp. FlashList's default of 250 draws more rows ahead than a window shows. */
 const WINDOW_DRAW_DISTANCE = 100;
+/** FlashList's default keeps the first visible row in place, which hides new results above it. */
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 type ListRef = RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>;
 
@@ -57,8 +59,7 @@ export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<
         CellRendererComponent={ListCell}
         drawDistance={isCompact ? WINDOW_DRAW_DISTANCE : undefined}
         keyboardShouldPersistTaps="handled"
-        // The default keeps the first visible row in place, which hides new results above it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={useStyles().content}
         {...props}
       />

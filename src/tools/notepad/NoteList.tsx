@@ -6,10 +6,9 @@ import {
   useDeferredValue,
   useMemo,
   useSyncExternalStore,
+  type ReactElement,
   type ReactNode,
 } from 'react';
-import { formatAge } from '../../features/clock/formatAge';
-import { useNow } from '../../features/clock/useNow';
 import { notesCollection } from '../../features/notes/notesCollection';
 import {
   createNoteSearch,
@@ -23,6 +22,7 @@ import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useRuntime, useSingleton } from '../../services/runtime';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { HighlightQueryContext } from '../../ui/HighlightedText';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
@@ -48,6 +48,14 @@ function useNotesWhileVisible(): readonly NoteRecord[] {
   return useSyncExternalStore(subscribe, notes.getRecords);
 }
 
+function getNoteId({ id }: NoteRecord): string {
+  return id;
+}
+
+function renderNote({ item }: { item: NoteRecord }): ReactElement {
+  return <NoteRow record={item} />;
+}
+
 export function NoteList(): ReactNode {
   const runtime = useRuntime();
   const { navigateToTool } = useToolHost();
@@ -59,7 +67,6 @@ export function NoteList(): ReactNode {
     () => (query === '' ? sortNotesByUpdateTime(allRecords) : searchNotes(query)),
     [allRecords, query, searchNotes],
   );
-  const nowMs = useNow();
   const hasFooter = useIsTallScreen();
   const newNoteAction = {
     label: 'New note',
@@ -97,15 +104,15 @@ export function NoteList(): ReactNode {
   return (
     <Screen header={header} footer={hasFooter && <Button {...newNoteAction} />}>
       {records.length > 0 ? (
-        <ListBody
-          scrollResetKey={query}
-          drawDistance={DRAW_DISTANCE}
-          data={records}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <NoteRow record={item} query={query} ageLabel={formatAge(nowMs - item.updatedAtMs)} />
-          )}
-        />
+        <HighlightQueryContext value={query}>
+          <ListBody
+            scrollResetKey={query}
+            drawDistance={DRAW_DISTANCE}
+            data={records}
+            keyExtractor={getNoteId}
+            renderItem={renderNote}
+          />
+        </HighlightQueryContext>
       ) : (
         <ScrollBody>
           <EmptyState icon={searchXIcon} title="No matching note" message="Try fewer words." />

@@ -1,10 +1,11 @@
 import searchXIcon from '@iconify-icons/lucide/search-x';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolState } from '../../../features/storage/toolState';
 import type { Clue } from '../../../game/clue';
 import { EmptyState } from '../../../ui/EmptyState';
+import { HighlightQueryContext } from '../../../ui/HighlightedText';
 import { ListBody } from '../../../ui/ListBody';
 import { ScrollBody } from '../../../ui/Screen';
 import { Skeleton, SkeletonRows } from '../../../ui/Skeleton';
@@ -29,6 +30,10 @@ export function ClueResults({ results, isNarrow, onSelect }: ClueResultsProps): 
   const styles = useStyles();
   const [{ query, type }, setSearch] = useToolState(clueSearchState);
   const [{ tier }] = useDocument(clueTierDocument);
+  const renderClue = useCallback(
+    ({ item }: { item: Clue }) => <ClueRow clue={item} onSelect={onSelect} />,
+    [onSelect],
+  );
 
   if (results === null) {
     return (
@@ -68,13 +73,15 @@ export function ClueResults({ results, isNarrow, onSelect }: ClueResultsProps): 
     </View>
   );
   return (
-    <ListBody
-      scrollResetKey={`${type} ${tier} ${query}`}
-      data={results.clues}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={header}
-      renderItem={({ item }) => <ClueRow clue={item} query={query} onSelect={onSelect} />}
-    />
+    <HighlightQueryContext value={query}>
+      <ListBody
+        scrollResetKey={`${type} ${tier} ${query}`}
+        data={results.clues}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        renderItem={renderClue}
+      />
+    </HighlightQueryContext>
   );
 }
 

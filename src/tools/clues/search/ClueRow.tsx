@@ -12,19 +12,14 @@ import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
 
 interface ClueRowProps {
   clue: Clue;
-  query?: string;
   onSelect: (clue: Clue) => void;
 }
 
 /** In a window the row has two single lines, so that three rows fit below the search field. */
-export const ClueRow = memo(function ClueRow({
-  clue,
-  query = '',
-  onSelect,
-}: ClueRowProps): ReactNode {
+export const ClueRow = memo(function ClueRow({ clue, onSelect }: ClueRowProps): ReactNode {
   const { isCompact } = useTheme();
   const hasStackedLayout = useHasStackedLayout();
-  const title = <HighlightedText text={getClueTitle(clue)} query={query} />;
+  const title = <HighlightedText text={getClueTitle(clue)} />;
   const onPress = (): void => onSelect(clue);
   if (isCompact) {
     return <ListRow title={title} subtitle={clue.solution} lineCount={1} onPress={onPress} />;

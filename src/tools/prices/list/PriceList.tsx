@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Market } from '../../../features/market/useMarket';
 import type { NamedItem } from '../../../features/search/items/itemDocument';
+import { HighlightQueryContext } from '../../../ui/HighlightedText';
 import { Divider, SectionHeading } from '../../../ui/layout';
 import { ListBody } from '../../../ui/ListBody';
 import { createStylesHook, SPACING } from '../../../ui/theme';
@@ -42,28 +43,31 @@ export function PriceList({
   query,
 }: PriceListProps): ReactNode {
   const styles = useStyles();
-
-  function renderEntry({ item: entry }: { item: ListEntry }): ReactElement {
-    if (typeof entry !== 'string') {
-      return <PriceRow item={entry} market={market} searchText={searchText} />;
-    }
-    return (
-      <View style={styles.heading}>
-        <SectionHeading title={entry} />
-      </View>
-    );
-  }
+  const isSearchResult = searchText !== undefined;
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: ListEntry }) =>
+      typeof entry === 'string' ? (
+        <View style={styles.heading}>
+          <SectionHeading title={entry} />
+        </View>
+      ) : (
+        <PriceRow item={entry} market={market} isSearchResult={isSearchResult} />
+      ),
+    [styles, market, isSearchResult],
+  );
 
   return (
     <>
-      <ListBody
-        scrollResetKey={searchText}
-        data={entries}
-        keyExtractor={(entry) => (typeof entry === 'string' ? entry : String(entry.id))}
-        getItemType={(entry) => typeof entry}
-        renderItem={renderEntry}
-        ItemSeparatorComponent={Divider}
-      />
+      <HighlightQueryContext value={searchText ?? ''}>
+        <ListBody
+          scrollResetKey={searchText}
+          data={entries}
+          keyExtractor={(entry) => (typeof entry === 'string' ? entry : String(entry.id))}
+          getItemType={(entry) => typeof entry}
+          renderItem={renderEntry}
+          ItemSeparatorComponent={Divider}
+        />
+      </HighlightQueryContext>
       <View style={styles.footer}>
         <PriceAgeLabel
           subject={getMarketNotice(market.id) ?? subject}

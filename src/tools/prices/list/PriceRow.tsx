@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemIcon } from '../../../features/icons/ItemIcon';
 import { useOpenItem, useToggleWatchedItem } from '../../../features/market/itemLists';
@@ -14,24 +14,22 @@ import { BuyPrice, MarginOrAge, RowSubtitle } from './rowFigures';
 interface PriceRowProps {
   item: NamedItem;
   market: Market;
-  /** Set for a search result, which shows its age where a watched item shows its margin. */
-  searchText?: string;
+  /** A search result shows its age where a watched item shows its margin. */
+  isSearchResult: boolean;
 }
 
 /** A press opens the item; a long press adds it to the watchlist or removes it. */
 export const PriceRow = memo(function PriceRow({
   item,
   market,
-  searchText,
+  isSearchResult,
 }: PriceRowProps): ReactNode {
   const { showToast } = useToolHost();
   const isStacked = useHasStackedLayout();
   const openItem = useOpenItem();
   const toggleWatchedItem = useToggleWatchedItem();
   const price = useSeenQuote(market, item.id)?.data;
-  const margin = price && searchText === undefined ? getMarginAfterTax(item.id, price) : null;
-  // A keystroke changes only the highlighted part of the name.
-  const icon = useMemo(() => <ItemIcon itemId={item.id} />, [item.id]);
+  const margin = price && !isSearchResult ? getMarginAfterTax(item.id, price) : null;
 
   function toggleWithToast(): void {
     showToast({
@@ -42,8 +40,8 @@ export const PriceRow = memo(function PriceRow({
 
   return (
     <ListRow
-      leading={icon}
-      title={<HighlightedText text={item.name} query={searchText ?? ''} />}
+      leading={<ItemIcon itemId={item.id} />}
+      title={<HighlightedText text={item.name} />}
       subtitle={
         price ? (
           <RowSubtitle price={price} margin={margin} isStacked={isStacked} />

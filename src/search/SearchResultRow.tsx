@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ItemIcon } from '../features/icons/ItemIcon';
+import { SkillIcon } from '../features/icons/SkillIcon';
+import type { ToolRoute } from '../host/toolRoutes';
+import { useRuntime } from '../services/runtime';
+import { ToolIcon } from '../tools/ToolIcon';
+import { getTool } from '../tools/toolRegistry';
+import { useHasStackedLayout } from '../ui/adaptiveLayout';
+import { HighlightedText } from '../ui/HighlightedText';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { addRecentResult } from './recentResults';
+import type { SearchResult } from './SearchResult';
+
+function ResultIcon({ result: { icon, route } }: { result: SearchResult }): ReactNode {
+  const { plateSize } = useTheme();
+  if (icon && 'itemId' in icon) return <ItemIcon itemId={icon.itemId} />;
+  if (icon) return <SkillIcon skillId={icon.skillId} />;
+  return (
+    <View style={[styles.toolIcon, { width: plateSize }]}>
+      <ToolIcon tool={getTool(route.toolId)} size={plateSize * 0.7} />
+    </View>
+  );
+}
+
+function ResultAnswer({ text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+  return (
+    <View style={styles.answer}>
+      <Text variant="strong" color="accent">
+        {text}
+      </Text>
+      {note ? (
+        <Text variant="small" color="textMuted">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface SearchResultRowProps {
+  result: SearchResult;
+  onOpenRoute: (route: ToolRoute) => void;
+}
+
+/** Each query creates new result objects, so they are compared by value. */
+function arePropsEqual(previous: SearchResultRowProps, next: SearchResultRowProps): boolean {
+  return (
+    previous.onOpenRoute === next.onOpenRoute &&
+    JSON.stringify(previous.result) === JSON.stringify(next.result)
+  );
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  result,
+  onOpenRoute,
+}: SearchResultRowProps): ReactNode {
+  const runtime = useRuntime();
+  const hasStackedLayout = useHasStackedLayout();
+  const { title, subtitle, answer, route, isTransient } = result;
+  return (
+    <ListRow
+      title={route.toolId === 'calculator' ? title : <HighlightedText text={title} />}
+      subtitle={subtitle}
+      lineCount={(route.toolId === 'clues' ? 2 : 1) * (hasStackedLayout ? 3 : 1)}
+      leading={<ResultIcon result={result} />}
+      trailing={answer && <ResultAnswer {...answer} />}
+      onPress={() => {
+        if (!isTransient) addRecentResult(runtime, result);
+        onOpenRoute(route);
+      }}
+    />
+  );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  toolIcon: { alignItems: 'center' },
+  answer: { alignItems: 'flex-end' },
+});
