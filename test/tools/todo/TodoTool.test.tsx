@@ -9,6 +9,10 @@ import { trackRenderedViews } from '../../support/trackRenderedViews';
 
 const route = { toolId: 'todo' } as const;
 
+// With real timers, FlashList's first animation frame can update its state outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const readTexts = (runtime) => readTodos(runtime).map(({ value }) => value.text);
 
