@@ -108,6 +108,7 @@ function InstalledMapPreview({
         release={release}
         controller={controller}
         markers={markers}
+        hasRegionNames={false}
         isInteractive={isInteractive}
         onPressPoint={onPressPoint}
       />

@@ -26,7 +26,7 @@ export function MapBottomBar({
   const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();
-  const isOnSurface = useStore(controller.store, (state) => state.isOnSurface);
+  const isOnSurface = useStore(controller.store, (state) => state.region.isOnSurface);
 
   function returnToSurface(): void {
     const { center, scale } = controller.getCamera();

@@ -14,8 +14,18 @@ export interface VisibleRegion {
   zoom: number;
   /** The camera's scale, rounded down to a power of √2. */
   scaleStep: number;
-  /** Aligned to the tiles of `zoom`, but without the realms north and south of the surface while on it. */
+  /** Aligned to the tiles of `zoom`, but limited to the surface while `isOnSurface`. */
   bounds: MapBounds;
+  isOnSurface: boolean;
+}
+
+function intersectBounds(first: MapBounds, second: MapBounds): MapBounds {
+  return {
+    minX: Math.max(first.minX, second.minX),
+    maxX: Math.min(first.maxX, second.maxX),
+    minY: Math.max(first.minY, second.minY),
+    maxY: Math.min(first.maxY, second.maxY),
+  };
 }
 
 export function getVisibleRegion(
@@ -29,24 +39,25 @@ export function getVisibleRegion(
   const squaresPerTile = getSquaresPerTile(zoom);
   const halfWidth = (viewport.width / 2 + PRELOAD_MARGIN_DP) / scale;
   const halfHeight = (viewport.height / 2 + PRELOAD_MARGIN_DP) / scale;
-  const northLimit = isOnSurface ? SURFACE_BOUNDS.maxY : Infinity;
-  const southLimit = isOnSurface ? SURFACE_BOUNDS.minY : -Infinity;
   const roundDown = (value: number): number => Math.floor(value / squaresPerTile) * squaresPerTile;
+  const tileBounds = {
+    minX: roundDown(center.x - halfWidth),
+    maxX: roundDown(center.x + halfWidth) + squaresPerTile,
+    minY: roundDown(center.y - halfHeight),
+    maxY: roundDown(center.y + halfHeight) + squaresPerTile,
+  };
   return {
     zoom,
     scaleStep: 2 ** (Math.floor(exponent * 2) / 2),
-    bounds: {
-      minX: roundDown(center.x - halfWidth),
-      maxX: roundDown(center.x + halfWidth) + squaresPerTile,
-      minY: roundDown(Math.max(center.y - halfHeight, southLimit)),
-      maxY: Math.min(roundDown(center.y + halfHeight) + squaresPerTile, northLimit),
-    },
+    bounds: isOnSurface ? intersectBounds(tileBounds, SURFACE_BOUNDS) : tileBounds,
+    isOnSurface,
   };
 }
 
 export function isSameRegion(first: VisibleRegion, second: VisibleRegion): boolean {
   return (
     first.zoom === second.zoom &&
+    first.isOnSurface === second.isOnSurface &&
     first.scaleStep === second.scaleStep &&
     first.bounds.minX === second.bounds.minX &&
     first.bounds.maxX === second.bounds.maxX &&

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useStore } from 'zustand';
 import type { MapRelease } from '../../../services/MapApi';
 import { useRuntime } from '../../../services/runtime';
 import { COLORS } from '../../../ui/colors';
@@ -11,7 +12,8 @@ import { AnnotationLayer } from './AnnotationLayer';
 import type { CameraController } from './cameraController';
 import type { GestureOptions } from './gestureTracker';
 import { MapTheme } from './mapControls';
-import { EMPTY_MAP_COLOR, TileLayer } from './TileLayer';
+import { REGION_LABEL_SIZE } from './placeAnnotations';
+import { EMPTY_MAP_COLOR, OPEN_SEA_COLOR, TileLayer } from './TileLayer';
 import { useMapGestures } from './useMapGestures';
 
 const NO_ANNOTATIONS: readonly never[] = [];
@@ -21,6 +23,8 @@ interface MapViewerProps extends GestureOptions {
   controller: CameraController;
   markers: readonly MapMarker[];
   badges?: readonly MapBadge[];
+  /** False omits the names of kingdoms and oceans, which are too long for a small map. */
+  hasRegionNames?: boolean;
 }
 
 function useMetadata(reader: ArchiveReader): MapMetadata | 'loading' | 'unreadable' {
@@ -48,10 +52,16 @@ export function MapViewer({
   controller,
   markers,
   badges = NO_ANNOTATIONS,
+  hasRegionNames = true,
   ...gestureOptions
 }: MapViewerProps): ReactNode {
   const reader = getArchiveReader(useRuntime(), release);
   const metadata = useMetadata(reader);
+  const labels = useMemo(() => {
+    if (typeof metadata === 'string') return NO_ANNOTATIONS;
+    return metadata.labels.filter(({ size }) => hasRegionNames || size !== REGION_LABEL_SIZE);
+  }, [metadata, hasRegionNames]);
+  const isOnSurface = useStore(controller.store, (state) => state.region.isOnSurface);
   const panHandlers = useMapGestures(controller, gestureOptions);
   const worldStyle = useMemo(() => {
     const { offsetX, offsetY, scale } = controller.values;
@@ -84,20 +94,25 @@ export function MapViewer({
         role="img"
         aria-label={describeMap(markers)}
         onLayout={handleLayout}
-        style={styles.viewport}
+        style={[styles.viewport, isOnSurface && styles.openSea]}
       >
         <Animated.View style={worldStyle}>
           <TileLayer controller={controller} reader={reader} />
           <AnnotationLayer
             controller={controller}
-            labels={metadata === 'loading' ? NO_ANNOTATIONS : metadata.labels}
+            labels={labels}
             badges={badges}
             markers={markers}
             isInteractive={gestureOptions.isInteractive}
           />
         </Animated.View>
         {metadata !== 'loading' && (
-          <Text numberOfLines={1} allowFontScaling={false} style={styles.attribution}>
+          <Text
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            allowFontScaling={false}
+            style={styles.attribution}
+          >
             {metadata.attribution}
           </Text>
         )}
@@ -113,6 +128,7 @@ const styles = StyleSheet.create({
     backgroundColor: EMPTY_MAP_COLOR,
     pointerEvents: 'box-only',
   },
+  openSea: { backgroundColor: OPEN_SEA_COLOR },
   message: { justifyContent: 'center', padding: SPACING.xl },
   world: {
     position: 'absolute',

@@ -13,7 +13,9 @@ import {
 import type { VisibleRegion } from '../geometry/visibleRegion';
 import type { CameraController } from './cameraController';
 
+/** The tiles' own colours around a dungeon and around the surface. */
 export const EMPTY_MAP_COLOR = '#000000';
+export const OPEN_SEA_COLOR = '#222F3E';
 /** Neighbours overlap by this much, which hides the seams of a fractional scale. */
 const TILE_OVERLAP = 0.5;
 
@@ -50,11 +52,17 @@ const Tile = memo(function Tile({
   );
 });
 
-/** Hides the part of the top row of tiles that lies north of `bounds`. */
-function NorthCover({ zoom, bounds }: Omit<VisibleRegion, 'scaleStep'>): ReactNode {
-  const { x: left, y: bottom } = projectPosition({ x: bounds.minX, y: bounds.maxY }, 2 ** zoom);
-  const width = (bounds.maxX - bounds.minX) * 2 ** zoom + TILE_OVERLAP;
-  return <View style={[styles.tile, styles.emptyTile, { left, top: bottom - TILE_SIZE, width }]} />;
+/** Draws open sea over the parts of the outermost tiles that lie beyond `bounds`. */
+function SeaFrame({ zoom, bounds }: Pick<VisibleRegion, 'zoom' | 'bounds'>): ReactNode {
+  const topLeft = projectPosition({ x: bounds.minX, y: bounds.maxY }, 2 ** zoom);
+  const bottomRight = projectPosition({ x: bounds.maxX, y: bounds.minY }, 2 ** zoom);
+  const frame = {
+    left: topLeft.x - TILE_SIZE,
+    top: topLeft.y - TILE_SIZE,
+    width: bottomRight.x - topLeft.x + 2 * TILE_SIZE,
+    height: bottomRight.y - topLeft.y + 2 * TILE_SIZE,
+  };
+  return <View style={[styles.seaFrame, frame]} />;
 }
 
 interface TileLayerProps {
@@ -65,7 +73,7 @@ interface TileLayerProps {
 const TileLevel = memo(function TileLevel({
   controller,
   reader,
-  region: { zoom, bounds },
+  region: { zoom, bounds, isOnSurface },
 }: TileLayerProps & { region: VisibleRegion }): ReactNode {
   const style = useMemo(() => {
     const scale = Animated.multiply(controller.values.scale, 2 ** -zoom);
@@ -76,7 +84,7 @@ const TileLevel = memo(function TileLevel({
       {listTiles(bounds, zoom).map((tile) => (
         <Tile key={formatTileKey(tile)} reader={reader} {...tile} />
       ))}
-      <NorthCover zoom={zoom} bounds={bounds} />
+      {isOnSurface && <SeaFrame zoom={zoom} bounds={bounds} />}
     </Animated.View>
   );
 });
@@ -104,5 +112,6 @@ const styles = StyleSheet.create({
   // A level has no size, so it scales about the world's origin.
   level: { position: 'absolute', width: 0, height: 0 },
   tile: { position: 'absolute', width: TILE_SIZE + TILE_OVERLAP, height: TILE_SIZE + TILE_OVERLAP },
+  seaFrame: { position: 'absolute', borderWidth: TILE_SIZE, borderColor: OPEN_SEA_COLOR },
   emptyTile: { backgroundColor: EMPTY_MAP_COLOR },
 });

@@ -11,6 +11,7 @@ import {
   DOT_SIZE,
   LABEL_STYLES,
   MAX_LABEL_WIDTH,
+  REGION_LABEL_SIZE,
   TEXT_BADGE_WIDTH,
   type PlacedLabel,
 } from './placeAnnotations';
@@ -34,11 +35,12 @@ function centerBox(width: number, height: number): ViewStyle {
 
 export function LabelSymbol({ label: { name, size }, offsetY }: PlacedLabel): ReactNode {
   const { fontSize } = LABEL_STYLES[size];
+  const isRegion = size === REGION_LABEL_SIZE;
   return (
     <View style={[styles.labelBox, { marginTop: offsetY }]}>
       <Text
-        variant={size === 2 ? 'title' : 'strong'}
-        color={size === 2 ? 'accent' : 'text'}
+        variant={isRegion ? 'title' : 'strong'}
+        color={isRegion ? 'accent' : 'text'}
         align="center"
         allowFontScaling={false}
         style={[styles.label, { fontSize, lineHeight: fontSize + 2 }]}

@@ -25,7 +25,6 @@ interface ViewState {
   region: VisibleRegion;
   /** The last region of the previous zoom level, which stays underneath while tiles load. */
   previousRegion: VisibleRegion | null;
-  isOnSurface: boolean;
   canZoomIn: boolean;
   canZoomOut: boolean;
 }
@@ -56,7 +55,6 @@ function getViewState(camera: Camera, viewport: Size, lastState?: ViewState): Vi
     viewport,
     region: isSameRegion(region, lastRegion) ? lastRegion : region,
     previousRegion: region.zoom === lastRegion.zoom ? previousRegion : lastRegion,
-    isOnSurface: camera.isOnSurface,
     canZoomIn: camera.scale < MAX_SCALE,
     canZoomOut: camera.scale > getMinScale(viewport),
   };

@@ -53,6 +53,12 @@ test('a label moves below a badge on the same square', () => {
   expect(placed.labels[0]?.offsetY).toBeGreaterThan(0);
 });
 
+test('a view of the whole surface has no badges', () => {
+  expect(placeAnnotations({ badges: [BADGE], labels: [] }, [], getRegion(0.125)).badges).toEqual(
+    [],
+  );
+});
+
 test('a realm north of the surface has no label while the camera is on the surface', () => {
   expect(listNames([{ name: 'Zanaris', x: 2412, y: 4434, size: 2 }], 0.25)).toEqual([]);
 });
