@@ -7,8 +7,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Card, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Screen, ScrollBody } from '../../ui/Screen';
-import { ProHero } from './ProHero';
+import { ProScreen } from './ProScreen';
 import { UpgradeNoticeBanner } from './UpgradeNoticeBanner';
 import type { UpgradeFlow } from './useUpgradeFlow';
 
@@ -25,25 +24,22 @@ export function ProActive({ flow }: { flow: UpgradeFlow }): ReactNode {
     </>
   );
   return (
-    <Screen footer={footer}>
-      <ScrollBody>
-        <ProHero title="You have Pro" message="Thank you for supporting Runeside." />
-        <Card isPadded={false}>
-          <ListRow
-            leading={<Icon icon={infinityIcon} size={24} color="accent" />}
-            title="Unlimited floating windows"
-            subtitle="Long-press any tool on Home to float it."
-            lineCount={0}
-          />
-          <Divider />
-          <ListRow
-            leading={<Icon icon={smartphoneIcon} size={24} color="accent" />}
-            title="Yours on any phone"
-            subtitle={`Choose Restore purchase in Settings and enter ${restoreAddress}.`}
-            lineCount={0}
-          />
-        </Card>
-      </ScrollBody>
-    </Screen>
+    <ProScreen title="You have Pro" message="Thank you for supporting Runeside." footer={footer}>
+      <Card isPadded={false}>
+        <ListRow
+          leading={<Icon icon={infinityIcon} size={24} color="accent" />}
+          title="Unlimited floating windows"
+          subtitle="Long-press any tool on Home to float it."
+          lineCount={0}
+        />
+        <Divider />
+        <ListRow
+          leading={<Icon icon={smartphoneIcon} size={24} color="accent" />}
+          title="Yours on any phone"
+          subtitle={`Choose Restore purchase in Settings and enter ${restoreAddress}.`}
+          lineCount={0}
+        />
+      </Card>
+    </ProScreen>
   );
 }
