@@ -3,10 +3,12 @@ import path from 'node:path';
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { BUILD_DIRECTORY } from '../../scripts/projectPaths';
+import type { Size } from '../../src/host/ToolHost';
 import type { AppDestination, ToolRoute } from '../../src/host/toolRoutes';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
 import { emulateFontScale } from './emulateFontScale';
+import { findLayoutDefects } from './findLayoutDefects';
 
 export interface Scene {
   /** The state that the scene shows, such as `filled` or `offline`. */
@@ -26,7 +28,7 @@ interface Capture {
   top: number;
 }
 
-const SHEET_SIZE = { width: 2365, height: 860 };
+const SHEET_SIZE = { width: 2365, height: 960 };
 const SETTLE_DELAY_MS = 450;
 const WINDOW_COLUMN_LEFT = 1565;
 const LARGE_TEXT_COLUMN_LEFT = 1190;
@@ -38,26 +40,49 @@ const SCREEN_VARIANTS = [
   { width: 800, height: 360, colorScheme: 'light', left: WINDOW_COLUMN_LEFT },
 ] as const;
 
+/** Takes a screenshot of `surface`. A layout defect fails the test, but the sheet is still written. */
+async function captureSurface(surface: Locator, variantName: string): Promise<Buffer> {
+  await surface.page().waitForTimeout(SETTLE_DELAY_MS);
+  const screenshot = await surface.screenshot();
+  expect.soft(await surface.evaluate(findLayoutDefects), variantName).toEqual([]);
+  return screenshot;
+}
+
+/** `resize` makes the app render again, and so read the new font scale. */
+async function enlargeText(app: PreviewApp, resize: () => Promise<void>): Promise<void> {
+  await app.page.evaluate(() => window.preview.setFontScale(2));
+  await resize();
+  await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  await app.page.evaluate(emulateFontScale, 2);
+}
+
 async function captureScreens(app: PreviewApp, scene: Scene): Promise<Capture[]> {
   await app.open(scene.destination);
   await scene.act?.(app.screen, app, false);
+  const phone = app.page.locator('#phone');
   const captures: Capture[] = [];
   for (const { width, height, colorScheme, left } of SCREEN_VARIANTS) {
     await app.page.emulateMedia({ colorScheme });
     await app.setDisplaySize(width, height);
-    await app.page.waitForTimeout(SETTLE_DELAY_MS);
-    captures.push({ input: await app.page.locator('#phone').screenshot(), left, top: 0 });
+    captures.push({ input: await captureSurface(phone, `${width} dp`), left, top: 0 });
   }
 
-  await app.page.evaluate(() => window.preview.setFontScale(2));
-  await app.setDisplaySize(360, 860);
-  await app.page.waitForTimeout(SETTLE_DELAY_MS);
-  await app.page.evaluate(emulateFontScale, 2);
-  await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  await enlargeText(app, () => app.setDisplaySize(360, 860));
   return [
     ...captures,
-    { input: await app.page.locator('#phone').screenshot(), left: LARGE_TEXT_COLUMN_LEFT, top: 0 },
+    { input: await captureSurface(phone, '200% text'), left: LARGE_TEXT_COLUMN_LEFT, top: 0 },
   ];
+}
+
+/** Gives every window `size`, or its minimum size. */
+async function resizeWindows(app: PreviewApp, size?: Size): Promise<void> {
+  await app.page.evaluate((requestedSize) => {
+    const { overlay } = window.preview.services;
+    for (const { id, x, y, minWidth, minHeight } of overlay.store.getState().windows) {
+      const { width = minWidth, height = minHeight } = requestedSize ?? {};
+      overlay.emit('onWindowBoundsChanged', { windowId: id, x, y, width, height });
+    }
+  }, size);
 }
 
 async function captureWindows(app: PreviewApp, scene: Scene, route: ToolRoute): Promise<Capture[]> {
@@ -65,31 +90,25 @@ async function captureWindows(app: PreviewApp, scene: Scene, route: ToolRoute): 
   await app.setDisplaySize(860, 412);
   const surface = await app.openWindow(route);
   await scene.act?.(surface, app, true);
-  await app.page.waitForTimeout(SETTLE_DELAY_MS);
-  const defaultSize = { input: await surface.screenshot(), left: WINDOW_COLUMN_LEFT, top: 380 };
+  const defaultSizeImage = await captureSurface(surface, 'default size');
+  const defaultSize = await surface.boundingBox();
 
-  await app.page.evaluate(() => {
-    const { overlay } = window.preview.services;
-    for (const { id, x, y, minWidth, minHeight } of overlay.store.getState().windows) {
-      overlay.emit('onWindowBoundsChanged', {
-        windowId: id,
-        x,
-        y,
-        width: minWidth,
-        height: minHeight,
-      });
-    }
-  });
-  await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  await resizeWindows(app);
+  const minSizeImage = await captureSurface(surface, 'minimum size');
+
+  await enlargeText(app, () => resizeWindows(app, defaultSize));
+  const largeTextImage = await captureSurface(surface, 'window with large text');
   return [
-    defaultSize,
-    { input: await surface.screenshot(), left: WINDOW_COLUMN_LEFT + 460, top: 380 },
+    { input: defaultSizeImage, left: WINDOW_COLUMN_LEFT, top: 370 },
+    { input: minSizeImage, left: WINDOW_COLUMN_LEFT + 470, top: 370 },
+    { input: largeTextImage, left: WINDOW_COLUMN_LEFT, top: 675 },
   ];
 }
 
 /**
  * Writes one contact sheet per scene to `build/screenshots/<groupName>-<scene>.png`: 412 dp dark and
- * light, 320 dp, 200% text, landscape, and a tool's window at its default and minimum size.
+ * light, 320 dp, 200% text, landscape, and a tool's window at its default size, at its minimum size
+ * and with large text.
  */
 export function defineScenes(groupName: string, scenes: Scene[], sceneTest = test): void {
   for (const scene of scenes) {

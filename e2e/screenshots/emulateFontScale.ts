@@ -11,17 +11,19 @@ export function emulateFontScale(fontScale: number) {
   }
 
   for (const element of document.querySelectorAll(
-    '#root [dir="auto"], #root input, #root textarea',
+    ':is(#root, .floating-window) :is([dir="auto"], input, textarea)',
   )) {
     const { maxFontSizeMultiplier, allowFontScaling, adjustsFontSizeToFit } = getTextProps(element);
-    const { fontSize, lineHeight } = getComputedStyle(element);
+    const originalSizes = [element, ...element.querySelectorAll('span')].map((textElement) => {
+      const { fontSize, lineHeight } = getComputedStyle(textElement);
+      return { textElement, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
     let scale =
       allowFontScaling === false ? 1 : Math.min(fontScale, maxFontSizeMultiplier || Infinity);
     do {
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-      for (const nestedText of element.querySelectorAll('span')) {
-        Object.assign(nestedText.style, { fontSize: 'inherit', lineHeight: 'inherit' });
+      for (const { textElement, fontSize, lineHeight } of originalSizes) {
+        textElement.style.fontSize = `${fontSize * scale}px`;
+        textElement.style.lineHeight = `${lineHeight * scale}px`;
       }
       scale -= 0.1;
     } while (adjustsFontSizeToFit && scale > 0.6 && element.scrollWidth > element.clientWidth);

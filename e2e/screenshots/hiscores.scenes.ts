@@ -40,6 +40,42 @@ defineScenes('hiscores', [
     },
   },
   {
+    name: 'menu',
+    destination: getRoute('Oak Tree'),
+    act: (surface) => surface.getByRole('button', { name: 'More options' }).click(),
+  },
+  {
+    name: 'skill-list',
+    destination: getRoute('Oak Tree'),
+    async act(surface) {
+      await surface.getByRole('button', { name: 'More options' }).click();
+      await surface.getByText('List skills with XP and rank').click();
+    },
+  },
+  {
+    name: 'modes',
+    destination: { toolId: 'hiscores' },
+    act: (surface) => surface.getByRole('button', { name: /: Normal$/ }).click(),
+  },
+  {
+    name: 'invalid-name',
+    destination: { toolId: 'hiscores' },
+    async act(surface) {
+      await surface.getByLabel('Player name').fill('Oak Tree the Third!');
+      await surface.getByLabel('Player name').press('Enter');
+    },
+  },
+  {
+    name: 'offline-no-data',
+    destination: { toolId: 'hiscores' },
+    async act(surface, app) {
+      await app.setOnline(false);
+      await surface.getByLabel('Player name').fill('Oak Tree');
+      await surface.getByLabel('Player name').press('Enter');
+      await surface.getByText('Offline – no saved data').waitFor();
+    },
+  },
+  {
     name: 'not-found',
     destination: getRoute('Oak Tree', 'ultimate'),
     act: (surface) => surface.getByText('Try Normal').waitFor(),
