@@ -1,11 +1,12 @@
 /** The Grand Exchange takes one coin in 50 from the seller: 2%. */
 const COINS_PER_TAX_COIN = 50;
 export const MAX_SALE_TAX = 5_000_000;
+export const BOND_ITEM_ID = 13190;
 
 /** The prices API has no exemption flag. See https://oldschool.runescape.wiki/w/Grand_Exchange. */
 const EXEMPT_ITEM_IDS = new Set(
   Object.values({
-    bond: [13190],
+    bond: [BOND_ITEM_ID],
     energyPotions: [3008, 3010, 3012, 3014],
     ammunitionAndRunes: [558, 806, 807, 808, 882, 884, 886],
     food: [315, 329, 347, 351, 355, 361, 365, 379, 1891, 2140, 2142, 2309, 2327],

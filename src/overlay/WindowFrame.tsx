@@ -97,13 +97,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   resizeGrip: {
     position: 'absolute',
-    right: 2,
-    bottom: 2,
-    width: 12,
-    height: 12,
-    borderRightWidth: 2,
-    borderBottomWidth: 2,
-    borderBottomRightRadius: 11,
+    // It follows the outline, outside the gutter, so that it covers no content.
+    right: -1,
+    bottom: -1,
+    width: RADIUS.card + 4,
+    height: RADIUS.card + 4,
+    borderRightWidth: 3,
+    borderBottomWidth: 3,
+    borderBottomRightRadius: RADIUS.card,
     borderColor: colors.textMuted,
   },
 }));

@@ -9,10 +9,11 @@ interface ChipProps {
   /** Set it for a filter; omit it for a chip that starts an action. */
   isSelected?: boolean;
   leading?: ReactNode;
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, leading, onPress }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, leading, trailing, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,6 +27,7 @@ export function Chip({ label, isSelected, leading, onPress }: ChipProps): ReactN
         <Text variant="smallStrong" color={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
           {label}
         </Text>
+        {trailing}
       </View>
     </Touchable>
   );

@@ -13,10 +13,12 @@ interface EmptyStateProps {
   /** Names the cause or the next action. */
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** Further choices, below the action. */
+  children?: ReactNode;
 }
 
 /** An empty, first-use or error state. It centres itself in the free space of its parent. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const { isCompact } = useTheme();
   const hasRoomForIcon = useIsTallScreen();
   const styles = useStyles();
@@ -41,6 +43,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Text>
       ) : null}
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {children}
     </View>
   );
 }
@@ -63,5 +66,5 @@ const useStyles = createStylesHook(({ colors, isCompact }) => ({
     justifyContent: 'center',
   },
   message: { maxWidth: 320 },
-  action: { marginTop: isCompact ? SPACING.xs : SPACING.md, paddingHorizontal: SPACING.xl },
+  action: { marginTop: isCompact ? 6 : SPACING.md, paddingHorizontal: SPACING.xl },
 }));

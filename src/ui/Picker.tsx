@@ -11,6 +11,8 @@ interface PickerProps<Value> {
   label: string;
   options: readonly ChoiceOption<Value>[];
   selectedValue: Value;
+  /** False omits the pill, for a bar of unfilled controls. */
+  isFilled?: boolean;
   onSelect: (value: Value) => void;
 }
 
@@ -19,6 +21,7 @@ export function Picker<Value>({
   label,
   options,
   selectedValue,
+  isFilled = true,
   onSelect,
 }: PickerProps<Value>): ReactNode {
   const { requestChoice } = useToolHost();
@@ -34,7 +37,7 @@ export function Picker<Value>({
     <Touchable
       aria-label={`${label}: ${selectedLabel}`}
       onPress={() => void openOptions()}
-      style={styles.pill}
+      style={[styles.pill, isFilled && styles.filled]}
     >
       <Text variant="smallStrong" numberOfLines={1} style={styles.label}>
         {selectedLabel}
@@ -55,7 +58,7 @@ const useStyles = createStylesHook(({ colors, touchSize, isCompact }) => ({
     justifyContent: 'space-between',
     gap: SPACING.xs,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceRaised,
   },
+  filled: { backgroundColor: colors.surfaceRaised },
   label: { flexShrink: 1 },
 }));

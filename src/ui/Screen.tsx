@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
 
 interface ScreenProps {
   /** Fixed above the body: search fields, tabs and filters. */
@@ -24,10 +24,13 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
 
 /** Scrolling content inside the gutter, with the theme's gap between its children. */
 export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const { isCompact } = useTheme();
   const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // A window's edge can fall between two rows, and nothing else then shows that more follow.
+      persistentScrollbar={isCompact}
       {...props}
       contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
     />

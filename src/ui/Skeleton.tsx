@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
+import { useHasTwoPanes } from './adaptiveLayout';
 import { Fill, Row } from './layout';
 import { RADIUS, SPACING, useTheme } from './theme';
 
@@ -46,4 +47,26 @@ export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
       </Fill>
     </Row>
   ));
+}
+
+interface SkeletonPanesProps {
+  summary: ReactNode;
+  children: ReactNode;
+}
+
+/** Puts `summary` above `children`, or beside them on a screen that has two panes. */
+export function SkeletonPanes({ summary, children }: SkeletonPanesProps): ReactNode {
+  const { gap } = useTheme();
+  const hasTwoPanes = useHasTwoPanes();
+  return hasTwoPanes ? (
+    <Row gap={gap} style={{ alignItems: 'flex-start' }}>
+      <Fill style={{ gap }}>{summary}</Fill>
+      <Fill style={{ gap }}>{children}</Fill>
+    </Row>
+  ) : (
+    <>
+      {summary}
+      {children}
+    </>
+  );
 }

@@ -35,14 +35,15 @@ export function Stat({
   );
 }
 
-/** A label on the left and its value on the right. */
+/** A label on the left and its value on the right, or on the next line when the two do not fit. */
 export function ValueRow({ label, value, color }: FigureProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Row accessible style={useStyles().valueRow}>
-      <Fill>
+    <Row accessible style={styles.valueRow}>
+      <View style={styles.valueLabel}>
         <Text color="textMuted">{label}</Text>
-      </Fill>
-      <Text variant="strong" color={color} align="right">
+      </View>
+      <Text variant="strong" color={color} align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -77,6 +78,11 @@ const useStyles = createStylesHook(({ gutter, isCompact }) => ({
     minHeight: isCompact ? 28 : 48,
     paddingHorizontal: gutter,
     paddingVertical: SPACING.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
   },
+  valueLabel: { flexShrink: 1 },
+  value: { flexGrow: 1 },
   badge: { borderRadius: RADIUS.pill, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
 }));

@@ -1,5 +1,6 @@
 import searchIcon from '@iconify-icons/lucide/search';
 import type { ReactNode } from 'react';
+import type { ColorName } from '../../ui/colors';
 import { Icon } from '../../ui/Icon';
 import { Fill } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -9,11 +10,17 @@ import { Touchable } from '../../ui/Touchable';
 interface PlayerButtonProps {
   title: string;
   subtitle: string;
+  subtitleColor?: ColorName;
   onPress: () => void;
 }
 
 /** Stands in for the name field in a window, where the answer needs the field's room. */
-export function PlayerButton({ title, subtitle, onPress }: PlayerButtonProps): ReactNode {
+export function PlayerButton({
+  title,
+  subtitle,
+  subtitleColor = 'textMuted',
+  onPress,
+}: PlayerButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}. Change player`}
@@ -25,7 +32,7 @@ export function PlayerButton({ title, subtitle, onPress }: PlayerButtonProps): R
         <Text variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="small" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="small" color={subtitleColor} numberOfLines={1} adjustsFontSizeToFit>
           {subtitle}
         </Text>
       </Fill>

@@ -60,6 +60,7 @@ export function PlayerPicker(): ReactNode {
       <ListRow
         title={profile.player?.name ?? 'Set your player'}
         subtitle={useProfileStatus(profile)}
+        lineCount={0}
         leading={<Icon icon={userIcon} color="accent" />}
         trailing={<Icon icon={chevronDownIcon} size={18} />}
         onPress={() => void switchPlayer()}

@@ -5,11 +5,14 @@ import usersIcon from '@iconify-icons/lucide/users-round';
 import type { ReactNode } from 'react';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { cleanPlayerName, getPlayerNameError, normalizePlayerName } from '../../game/playerName';
+import { useRuntime } from '../../services/runtime';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { IconPlate } from '../../ui/IconPlate';
 import { ListRow } from '../../ui/ListRow';
 import { ListBody } from '../../ui/ListBody';
 import { ScrollBody } from '../../ui/Screen';
+import { getCollection } from '../storage/collection';
 import { getValuesNewestFirst } from '../storage/recentRecords';
 import { useRecords } from '../storage/storageHooks';
 import { useDefaultPlayer } from './defaultPlayer';
@@ -59,6 +62,8 @@ export function PlayerSuggestionList({
   const isDraftOffered =
     getPlayerNameError(draft.name) === null &&
     !suggestions.some(({ player }) => getPlayerId(player) === getPlayerId(draft));
+  const recentPlayers = getCollection(useRuntime(), recentPlayersCollection);
+  const hasRecentPlayers = suggestions.some(({ source }) => source === 'recent');
   if (!isDraftOffered && suggestions.length === 0) return <ScrollBody>{emptyState}</ScrollBody>;
 
   return (
@@ -75,6 +80,15 @@ export function PlayerSuggestionList({
               </IconPlate>
             }
             onPress={() => onSelect(draft)}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        hasRecentPlayers ? (
+          <Button
+            variant="text"
+            label="Clear recent players"
+            onPress={() => recentPlayers.getRecords().forEach(({ id }) => recentPlayers.remove(id))}
           />
         ) : null
       }

@@ -44,7 +44,7 @@ export function ToolGrid(): ReactNode {
   const gridWidth = contentSize.width - 2 * gutter;
   const groupWidth =
     contentSize.width >= WIDE_LAYOUT_MIN_WIDTH
-      ? Math.floor((gridWidth - SPACING.lg) / 2)
+      ? Math.floor((gridWidth - SPACING.xl) / 2)
       : gridWidth;
   const columnCount = clamp(
     Math.floor((groupWidth + TILE_GAP) / (MIN_TILE_WIDTH * PixelRatio.getFontScale() + TILE_GAP)),

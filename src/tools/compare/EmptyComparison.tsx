@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryFallback } from '../../features/query/QueryFallback';
 import { EmptyState } from '../../ui/EmptyState';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Row } from '../../ui/layout';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { useTheme } from '../../ui/theme';
 import type { ComparisonView } from './useComparison';
+
+const SKELETON_ROW_COUNT = 8;
 
 /** The loading, offline, unavailable or all-tied state of a comparison without rows. */
 export function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
@@ -25,7 +28,15 @@ export function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
   const skeleton = (
     <View style={{ paddingHorizontal: gutter }}>
       <Skeleton>
-        <SkeletonRows rowCount={8} />
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <Row key={index} style={{ justifyContent: 'space-between' }}>
+            <SkeletonBlock width={40} height={16} />
+            <View style={{ width: '56%' }}>
+              <SkeletonRows rowCount={1} />
+            </View>
+            <SkeletonBlock width={40} height={16} />
+          </Row>
+        ))}
       </Skeleton>
     </View>
   );

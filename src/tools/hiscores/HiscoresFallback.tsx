@@ -1,14 +1,16 @@
 import userSearchIcon from '@iconify-icons/lucide/user-round-search';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Player } from '../../features/player/player';
 import { QueryFallback } from '../../features/query/QueryFallback';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
+import { SKILL_GRID_ORDER } from '../../game/skills';
 import { isServiceError } from '../../services/ServiceError';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fill, Row } from '../../ui/layout';
 import { ScrollBody } from '../../ui/Screen';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonPanes } from '../../ui/Skeleton';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useSkillColumnCount } from './SkillGrid';
 
@@ -21,18 +23,23 @@ interface HiscoresFallbackProps {
 function HiscoresSkeleton(): ReactNode {
   const { isCompact, touchSize } = useTheme();
   const columnCount = useSkillColumnCount();
+  // A window's name field takes the room of one row.
+  const rowCount = isCompact ? 3 : SKILL_GRID_ORDER.length / columnCount;
   return (
     <Skeleton>
-      {!isCompact && <SkeletonBlock height={124} />}
-      {Array.from({ length: isCompact ? 3 : 7 }, (_, rowIndex) => (
-        <Row key={rowIndex} gap={SPACING.xs}>
-          {Array.from({ length: columnCount }, (_, columnIndex) => (
-            <Fill key={columnIndex}>
-              <SkeletonBlock height={touchSize} />
-            </Fill>
+      <SkeletonPanes summary={!isCompact && <SkeletonBlock height={124} />}>
+        <View style={{ gap: SPACING.xs }}>
+          {Array.from({ length: rowCount }, (_, rowIndex) => (
+            <Row key={rowIndex} gap={SPACING.xs}>
+              {Array.from({ length: columnCount }, (_, columnIndex) => (
+                <Fill key={columnIndex}>
+                  <SkeletonBlock height={touchSize} />
+                </Fill>
+              ))}
+            </Row>
           ))}
-        </Row>
-      ))}
+        </View>
+      </SkeletonPanes>
     </Skeleton>
   );
 }

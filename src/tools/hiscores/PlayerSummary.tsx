@@ -35,6 +35,7 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
   const ageLabel = useDataAgeLabel(query);
   const combat = getPlayerCombatLevel(getPlayerSkills(hiscores));
   const hasNarrowStats = useHasNarrowStats();
+  const hasTwoPanes = useHasTwoPanes();
   const stats = [
     { label: 'Total level', value: formatNumber(overall?.value) },
     combat.isLowerBound && !hasNarrowStats
@@ -43,7 +44,7 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
     { label: 'Total XP', value: formatQuantity(overall?.xp) },
   ];
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasTwoPanes && styles.cardInPane]}>
       <Row style={styles.heading}>
         <Fill>
           <Text role="heading" variant="title">
@@ -65,5 +66,6 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, gap: SPACING.xs },
+  cardInPane: { paddingVertical: SPACING.sm },
   heading: { marginRight: -SPACING.md },
 });

@@ -41,6 +41,7 @@ function PlayerBar({
       />
       <Picker
         label="Show"
+        isFilled={false}
         options={HISCORES_GROUPS}
         selectedValue={view.group}
         onSelect={view.selectGroup}

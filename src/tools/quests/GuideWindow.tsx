@@ -7,10 +7,13 @@ import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { EmptyState } from '../../ui/EmptyState';
+import { Fill } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { StepStrip } from './StepStrip';
 import type { GuideProgress } from './useGuideProgress';
 import { VariantChooser } from './VariantChooser';
+
+const UNDO_TOAST_HEIGHT = 48;
 
 interface GuideWindowProps {
   quest: Quest;
@@ -42,12 +45,14 @@ export function GuideWindow({ quest, progress }: GuideWindowProps): ReactNode {
   if (progress.needsVariant) return <VariantScreen quest={quest} progress={progress} />;
   if (hasPressedFinish && isFinished) {
     return (
-      <EmptyState
-        icon={trophyIcon}
-        title="Quest complete"
-        message={quest.name}
-        action={{ label: 'All quests', onPress: navigateToToolRoot }}
-      />
+      <Fill style={{ paddingBottom: UNDO_TOAST_HEIGHT }}>
+        <EmptyState
+          icon={trophyIcon}
+          title="Quest complete"
+          message={quest.name}
+          action={{ label: 'All quests', onPress: navigateToToolRoot }}
+        />
+      </Fill>
     );
   }
   return <StepStrip quest={quest} progress={progress} onFinish={finishQuest} />;

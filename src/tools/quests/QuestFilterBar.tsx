@@ -50,7 +50,7 @@ function ChoiceChip<Value extends string>({
     <Chip
       label={value === 'all' ? title : names[value]}
       isSelected={isHighlighted || undefined}
-      leading={
+      trailing={
         <Icon icon={chevronDownIcon} size={14} color={isHighlighted ? 'onAccent' : 'textMuted'} />
       }
       onPress={() => void openChoices()}

@@ -24,7 +24,7 @@ export function QuestTotals({ account }: { account: Account }): ReactNode {
   return (
     <Card>
       <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
-        <View accessible>
+        <View accessible style={{ flexShrink: 1 }}>
           <Text variant="figure" color="accent">
             {account.questPoints}{' '}
             <Text variant="small" color="textMuted">

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { QueryFallback } from '../../features/query/QueryFallback';
 import { isServiceError } from '../../services/ServiceError';
 import { EmptyState } from '../../ui/EmptyState';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonPanes, SkeletonRows } from '../../ui/Skeleton';
 import { useTheme } from '../../ui/theme';
 import { describeRefusal, UNAVAILABLE_TITLE } from './trackerErrors';
 import type { PlayerUpdate } from './usePlayerUpdate';
@@ -21,8 +21,9 @@ export function GainsFallback({ name, query, update }: GainsFallbackProps): Reac
   const { isCompact } = useTheme();
   const skeleton = (
     <Skeleton>
-      {!isCompact && <SkeletonBlock height={320} />}
-      <SkeletonRows rowCount={3} />
+      <SkeletonPanes summary={!isCompact && <SkeletonBlock height={320} />}>
+        <SkeletonRows rowCount={3} />
+      </SkeletonPanes>
     </Skeleton>
   );
   if (update.isPending) return skeleton;

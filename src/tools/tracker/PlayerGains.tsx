@@ -15,6 +15,7 @@ import { isServiceError } from '../../services/ServiceError';
 import type { TrackerPeriod, TrackerResult } from '../../services/TrackerApi';
 import { useHasStackedLayout, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Banner } from '../../ui/Banner';
+import { getChangeColor } from '../../ui/figures';
 import { Fill, Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
 import { ScrollBody } from '../../ui/Screen';
@@ -69,14 +70,19 @@ export function PlayerGains({ player, onChangePlayer }: PlayerGainsProps): React
     selectedValue: period,
     onSelect: (nextPeriod: TrackerPeriod) => setState({ period: nextPeriod }),
   };
-  const totalLabel = result ? `${formatChange(getTotalGain(result).xpGained)} XP` : 'Change player';
+  const xpGained = result ? getTotalGain(result).xpGained : null;
 
   return (
     <>
       {isCompact && (
         <Row gap={0} style={!result && styles.barWithoutUpdate}>
-          <PlayerButton title={player.name} subtitle={totalLabel} onPress={onChangePlayer} />
-          {!isUntracked && <Picker label="Period" {...periodProps} />}
+          <PlayerButton
+            title={player.name}
+            subtitle={xpGained === null ? 'Change player' : `${formatChange(xpGained)} XP`}
+            subtitleColor={getChangeColor(xpGained)}
+            onPress={onChangePlayer}
+          />
+          {!isUntracked && <Picker label="Period" isFilled={false} {...periodProps} />}
           {result && <UpdateButton update={update} />}
         </Row>
       )}

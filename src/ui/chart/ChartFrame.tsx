@@ -34,7 +34,7 @@ export function ChartFrame({ label, state, height }: ChartFrameProps): ReactNode
   }
   return (
     <View aria-live="polite" style={[styles.notice, { minHeight: height }]}>
-      <Text variant="small" color="textMuted" align="center">
+      <Text variant="small" color="textMuted" align="center" style={styles.message}>
         {state.message}
       </Text>
       {state.status === 'failed' && (
@@ -45,5 +45,6 @@ export function ChartFrame({ label, state, height }: ChartFrameProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  notice: { alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  message: { maxWidth: 280 },
 });

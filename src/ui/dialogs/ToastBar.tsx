@@ -67,6 +67,7 @@ const useStyles = createStylesHook(({ colors, gutter, touchSize, isCompact }) =>
     borderWidth: 1,
     borderColor: colors.textMuted,
     backgroundColor: colors.surface,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
   },
   untouchable: { pointerEvents: 'none' },
   message: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },

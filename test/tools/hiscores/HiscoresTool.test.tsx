@@ -238,3 +238,14 @@ test('a window opens a favourite without typing', async () => {
 
   expect(await findSkillCells(50)).toHaveLength(24);
 });
+
+test('the recent players can be cleared', async () => {
+  await renderHiscores();
+  await lookUp('Oak Tree');
+  await findSkillCells(50);
+  await fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Clear recent players' }));
+
+  expect(await screen.findByText('Look up any player')).toBeOnTheScreen();
+});

@@ -45,6 +45,12 @@ test('says that an item is exempt from tax', async () => {
   await expectFigure('After tax (exempt)', '+100,000');
 });
 
+test('names the fee for reselling a bond', async () => {
+  await renderItem(BOND_ID);
+
+  expect(await screen.findByText(/costs 10% of its value/)).toBeOnTheScreen();
+});
+
 test('says that the tax is capped', async () => {
   await renderItem(WHIP_ID, createPricesApiMock([[WHIP_ID, createPrice(300e6, 290e6)]]));
 

@@ -2,6 +2,7 @@ import mapPinIcon from '@iconify-icons/lucide/map-pin';
 import searchXIcon from '@iconify-icons/lucide/search-x';
 import { useEffect, type ReactNode } from 'react';
 import { useSingleton } from '../../../services/runtime';
+import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { EmptyState } from '../../../ui/EmptyState';
 import { HighlightedText } from '../../../ui/HighlightedText';
 import { Icon } from '../../../ui/Icon';
@@ -17,6 +18,7 @@ import type { Solver } from './useSolver';
 /** Marks the player's position by name, which needs no map. */
 export function PlaceList({ query, solver }: { query: string; solver: Solver }): ReactNode {
   const { isCompact } = useTheme();
+  const isStacked = useHasStackedLayout();
   const searchPlaces = useSingleton(createPlaceSearch);
   useEffect(() => void searchPlaces.warmUp(), [searchPlaces]);
   return (
@@ -24,6 +26,7 @@ export function PlaceList({ query, solver }: { query: string; solver: Solver }):
       header={
         <SearchField
           label="Teleport, ring or spot"
+          placeholder={isStacked ? 'Teleport or ring' : 'Teleport, ring or spot'}
           value={query}
           onChangeText={solver.setPlaceQuery}
         />

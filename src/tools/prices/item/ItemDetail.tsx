@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { PriceQuote } from '../../../features/market/savedPrices';
 import type { Market } from '../../../features/market/useMarket';
 import { useIsOnline } from '../../../features/query/useDataAgeLabel';
+import { BOND_ITEM_ID } from '../../../game/saleTax';
 import { useToolHost } from '../../../host/ToolHost';
 import type { Item } from '../../../services/PricesApi';
 import { useHasTwoPanes } from '../../../ui/adaptiveLayout';
+import { Banner } from '../../../ui/Banner';
 import { Fill, Row } from '../../../ui/layout';
 import { Screen, ScrollBody } from '../../../ui/Screen';
 import { SPACING, useTheme } from '../../../ui/theme';
@@ -22,6 +24,8 @@ import { usePriceHistory } from './usePriceHistory';
 
 /** Below this content height, the prices precede the chart so that they need no scrolling. */
 const CHART_FIRST_MIN_HEIGHT = 500;
+const BOND_FEE_MESSAGE =
+  'Reselling a bought bond costs 10% of its value. The margins leave that fee out.';
 
 interface ItemDetailProps {
   item: Item;
@@ -74,6 +78,7 @@ export function ItemDetail({ item, quote, market, query }: ItemDetailProps): Rea
             {isChartFirst ? tiles : chart}
           </>
         )}
+        {item.id === BOND_ITEM_ID && <Banner tone="warning" message={BOND_FEE_MESSAGE} />}
         <FlipFigures item={item} price={price} />
         <BuyLimitTimerButton item={item} />
         <ItemFigures item={item} price={price} market={market} history={history} range={range} />

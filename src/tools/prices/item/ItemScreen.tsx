@@ -5,7 +5,7 @@ import { useMarket } from '../../../features/market/useMarket';
 import { useToolHost } from '../../../host/ToolHost';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen, ScrollBody } from '../../../ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '../../../ui/Skeleton';
+import { SkeletonBlock, SkeletonPanes, SkeletonRows } from '../../../ui/Skeleton';
 import { useTheme } from '../../../ui/theme';
 import { PricesFallback } from '../PricesFallback';
 import { ItemDetail } from './ItemDetail';
@@ -36,9 +36,16 @@ export function ItemScreen({ itemId }: { itemId: string }): ReactNode {
   return (
     <Screen>
       <PricesFallback queries={[itemsQuery, query]}>
-        <SkeletonRows rowCount={1} />
-        <SkeletonBlock width="50%" height={36} />
-        <SkeletonBlock height={isCompact ? 96 : 260} />
+        <SkeletonPanes
+          summary={
+            <>
+              <SkeletonRows rowCount={1} />
+              <SkeletonBlock width="50%" height={36} />
+            </>
+          }
+        >
+          <SkeletonBlock height={isCompact ? 96 : 260} />
+        </SkeletonPanes>
         {!isCompact && <SkeletonBlock height={88} />}
       </PricesFallback>
     </Screen>

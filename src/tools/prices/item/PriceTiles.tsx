@@ -5,7 +5,7 @@ import { useNow } from '../../../features/clock/useNow';
 import { getMarginAfterTax, isPriceStale } from '../../../features/market/priceFigures';
 import { formatChange } from '../../../game/quantity';
 import type { ItemPrice } from '../../../services/PricesApi';
-import { useScaledContentSize } from '../../../ui/adaptiveLayout';
+import { useHasStackedLayout, useScaledContentSize } from '../../../ui/adaptiveLayout';
 import type { ChartLine } from '../../../ui/chart/chartData';
 import { getChangeColor } from '../../../ui/figures';
 import { Card, Fill, Row } from '../../../ui/layout';
@@ -30,9 +30,10 @@ function SideTile({ side, figure, figureVariant, tradedAtMs }: SideTileProps): R
   const { colors, isCompact } = useTheme();
   const styles = useStyles();
   const nowMs = useNow();
+  const isStacked = useHasStackedLayout();
   const Container = isCompact ? Fill : Card;
   return (
-    <Container accessible style={styles.tile}>
+    <Container accessible style={[styles.tile, !isStacked && styles.tileInRow]}>
       <Row gap={SPACING.xs}>
         <View style={[styles.dot, { backgroundColor: colors[side.color] }]} />
         <Text variant="small" color="textMuted" style={styles.label}>
@@ -58,6 +59,7 @@ function SideTile({ side, figure, figureVariant, tradedAtMs }: SideTileProps): R
 export function PriceTiles({ itemId, price }: { itemId: number; price: ItemPrice }): ReactNode {
   const { isCompact, gap } = useTheme();
   const styles = useStyles();
+  const isStacked = useHasStackedLayout();
   const margin = getMarginAfterTax(itemId, price);
   const isNarrowWindow = useScaledContentSize().width < MIN_WIDTH_FOR_EXACT_BILLIONS && isCompact;
   const minAbbreviatedValue = isNarrowWindow ? BILLION : Infinity;
@@ -67,7 +69,7 @@ export function PriceTiles({ itemId, price }: { itemId: number; price: ItemPrice
   const maxFigureLength = Math.max(buyFigure.length, sellFigure.length, marginFigure.length);
   const figureVariant = maxFigureLength > MAX_LARGE_FIGURE_LENGTH ? 'strong' : 'figure';
   return (
-    <Row gap={gap} style={styles.row}>
+    <Row gap={gap} style={isStacked ? styles.column : styles.row}>
       <SideTile
         side={BUY_SIDE}
         figure={buyFigure}
@@ -104,7 +106,9 @@ export function PriceTiles({ itemId, price }: { itemId: number; price: ItemPrice
 
 const useStyles = createStylesHook(({ isCompact }) => ({
   row: { alignItems: 'stretch' },
-  tile: { flex: 1, gap: 0, paddingVertical: isCompact ? 0 : SPACING.md },
+  column: { flexDirection: 'column', alignItems: 'stretch' },
+  tileInRow: { flex: 1 },
+  tile: { gap: 0, paddingVertical: isCompact ? 0 : SPACING.md },
   label: { flexShrink: 1 },
   dot: { width: 7, height: 7, borderRadius: RADIUS.pill },
 }));
