@@ -1,5 +1,5 @@
 import type { Runtime } from '../../services/runtime';
-import { setDefaultPlayer } from '../player/defaultPlayer';
+import { moveGuestRecords } from '../player/defaultPlayer';
 import { settingsDocument } from '../settings/settings';
 import { reloadCollections } from '../storage/collection';
 import { readDocument } from '../storage/document';
@@ -35,6 +35,6 @@ export function importBackup(runtime: Runtime, backup: Backup): void {
   reloadCollections(runtime);
 
   // Progress that was made on this phone without a player moves to the imported one.
-  const { defaultPlayer, defaultMode } = readDocument(runtime, settingsDocument);
-  if (defaultPlayer !== null) setDefaultPlayer(runtime, { name: defaultPlayer, mode: defaultMode });
+  const { defaultPlayer } = readDocument(runtime, settingsDocument);
+  if (defaultPlayer !== null) moveGuestRecords(runtime, defaultPlayer);
 }

@@ -3,7 +3,7 @@ import { normalizePlayerName } from '../../game/playerName';
 import type { Runtime } from '../../services/runtime';
 import { settingsDocument } from '../settings/settings';
 import { getCollection, reloadCollections } from '../storage/collection';
-import { updateDocument } from '../storage/document';
+import { readDocument, updateDocument } from '../storage/document';
 import { useDocument } from '../storage/storageHooks';
 import { readUserValues, writeUserValue } from '../storage/userStorageWrites';
 import { favouritePlayersCollection } from './favouritePlayers';
@@ -19,7 +19,9 @@ export function getPlayerKey(playerName: string | null): string {
   return playerName === null ? GUEST_PLAYER_KEY : normalizePlayerName(playerName);
 }
 
-function moveGuestRecords(runtime: Runtime, playerKey: string): void {
+/** Gives the progress that was made without a player to `playerName`. */
+export function moveGuestRecords(runtime: Runtime, playerName: string): void {
+  const playerKey = getPlayerKey(playerName);
   let hasMovedRecords = false;
   for (const [key, text] of readUserValues(runtime, PLAYER_COLLECTION_PREFIX)) {
     const [collectionName, ownerKey, ...idSegments] = key.split('/');
@@ -35,7 +37,8 @@ function moveGuestRecords(runtime: Runtime, playerKey: string): void {
 
 /** Sets or clears the default player. Progress made without a player moves to `player`. */
 export function setDefaultPlayer(runtime: Runtime, player: Player | null): void {
-  if (player !== null) moveGuestRecords(runtime, getPlayerKey(player.name));
+  const isGuest = readDocument(runtime, settingsDocument).defaultPlayer === null;
+  if (isGuest && player !== null) moveGuestRecords(runtime, player.name);
   updateDocument(runtime, settingsDocument, {
     defaultPlayer: player?.name ?? null,
     defaultMode: player?.mode ?? 'normal',

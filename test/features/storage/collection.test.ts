@@ -104,3 +104,15 @@ test('progress made without a player moves to the first one chosen', () => {
 
   expect(readAfterRestart(runtime, progress)).toEqual({ 'oak tree/quest': 'done' });
 });
+
+test('a guest record that the first player already has does not move to the second', () => {
+  const progress = definePlayerCollection(config);
+  const runtime = createTestRuntime();
+  getCollection(runtime, progress).put('_/quest', { text: 'started' });
+  getCollection(runtime, progress).put('oak tree/quest', { text: 'done' });
+
+  setDefaultPlayer(runtime, { name: 'Oak Tree', mode: 'normal' });
+  setDefaultPlayer(runtime, { name: 'Iron Birch', mode: 'ironman' });
+
+  expect(readAfterRestart(runtime, progress)).not.toHaveProperty(['iron birch/quest']);
+});
