@@ -8,6 +8,10 @@ import { pressControl, typeOnKeypad } from '../../support/pressControls';
 import { renderApp } from '../../support/renderApp';
 import { renderWindow } from '../../support/renderWindow';
 
+// A query notifies from a timeout, and a real one can fire outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 const route = { toolId: 'combat' } as const;
 
 describe('in a window', () => {

@@ -4,6 +4,10 @@ import { createTestServices } from '../../support/createTestRuntime';
 import { renderApp } from '../../support/renderApp';
 import { renderWindow } from '../../support/renderWindow';
 
+// A query notifies from a timeout, and a real one can fire outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 const ARTICLES = ['First', 'Second'].map((title) => ({
   url: `https://secure.runescape.com/m=news/${title}?oldschool=1`,
   title,

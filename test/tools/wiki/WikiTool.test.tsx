@@ -4,6 +4,10 @@ import { switchWindowTool } from '../../../src/overlay/windowActions';
 import { createTestServices } from '../../support/createTestRuntime';
 import { renderWindow } from '../../support/renderWindow';
 
+// A query notifies from a timeout, and a real one can fire outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 const MAIN_PAGE_URL = 'https://oldschool.runescape.wiki/';
 const ZULRAH_URL = getWikiArticleUrl('Zulrah');
 

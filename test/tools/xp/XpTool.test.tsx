@@ -4,6 +4,10 @@ import { typeOnKeypad } from '../../support/pressControls';
 import { renderApp } from '../../support/renderApp';
 import { renderWindow } from '../../support/renderWindow';
 
+// A query notifies from a timeout, and a real one can fire outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 const slayerRoute = { toolId: 'xp', params: { skillId: 'slayer' } } as const;
 
 describe('in a window', () => {
