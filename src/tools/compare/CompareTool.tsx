@@ -17,9 +17,10 @@ export function CompareTool({ params }: ToolProps<'compare'>): ReactNode {
   const runtime = useRuntime();
   const [matchup, setMatchup] = useMatchup(params);
   const [drafts, setDrafts] = useToolState(draftsState);
-  const routeKey = JSON.stringify([params.name ?? '', params.otherName ?? '']);
-  const draft = drafts[routeKey];
   const { left, right, mode } = matchup;
+  // A change of mode rewrites the parameters, but keeps the names that they resolve to.
+  const routeKey = JSON.stringify([params.name === undefined, left, right]);
+  const draft = drafts[routeKey];
   const editName = (side: Side, name = ''): void => setDrafts({ [routeKey]: { side, name } });
   const clearDraft = (): void => setDrafts({ [routeKey]: undefined });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
 import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
 import { getCollection } from '../../../src/features/storage/collection';
@@ -110,4 +110,18 @@ test('pressing a name replaces that player only', async () => {
   await enterName('First player', 'Oak');
 
   expect(await screen.findByLabelText('Wins: 1 to 0')).toBeOnTheScreen();
+});
+
+test('a change of mode keeps the name that is being typed', async () => {
+  await renderCompare({ name: 'Elm' }, (runtime) =>
+    setDefaultPlayer(runtime, { name: 'Oak', mode: 'normal' }),
+  );
+  await fireEvent.press(await screen.findByText('Oak'));
+  await fireEvent.changeText(await screen.findByLabelText('Second player'), 'Ash');
+
+  await fireEvent.press(screen.getByRole('button', { name: /: Normal$/ }));
+  await fireEvent.press(await screen.findByText('Ironman'));
+
+  await waitFor(() => expect(screen.getByRole('button', { name: /: Ironman$/ })).toBeOnTheScreen());
+  expect(screen.getByLabelText('Second player')).toHaveDisplayValue('Ash');
 });
