@@ -4,6 +4,7 @@ import { getCollection } from '../../../src/features/storage/collection';
 import { timersCollection } from '../../../src/features/timers/timersCollection';
 import { openWindows } from '../../../src/overlay/openWindows';
 import { ServiceError } from '../../../src/services/ServiceError';
+import { DEFAULT_LOOKBACK } from '../../../src/tools/prices/pricesState';
 import { createTestServices } from '../../support/createTestRuntime';
 import {
   BOND_ID,
@@ -150,4 +151,34 @@ test.each(['999999', 'abc', '-1'])('shows "Item not found" for the id %s', async
   await renderItem(itemId);
 
   expect(await screen.findByText('Item not found')).toBeOnTheScreen();
+});
+
+describe('a saved chart that is a month older than the price', () => {
+  async function renderWithSavedChart() {
+    const pricesApi = createPricesApiMock();
+    pricesApi.getPriceHistory.mockRejectedValue(new ServiceError('timeout', 'Timed out'));
+    const updatedAt = Date.now() - 30 * 24 * 60 * 60_000;
+    await renderApp(`/tools/prices?itemId=${WHIP_ID}`, {
+      services: createTestServices({ pricesApi }),
+      arrange: ({ queryClient }) =>
+        queryClient.setQueryData(
+          ['price-history', 'main', WHIP_ID, DEFAULT_LOOKBACK],
+          createHistory(),
+          { updatedAt },
+        ),
+    });
+  }
+
+  test('shows its age', async () => {
+    await renderWithSavedChart();
+
+    expect(await screen.findByText(/^Chart saved .* ago$/)).toBeOnTheScreen();
+  });
+
+  test('gives no change in percent', async () => {
+    await renderWithSavedChart();
+    await screen.findByText(/^Chart saved/);
+
+    expect(screen.queryByText(/\d%$/)).not.toBeOnTheScreen();
+  });
 });

@@ -24,6 +24,7 @@ import { usePriceHistory } from './usePriceHistory';
 
 /** Below this content height, the prices precede the chart so that they need no scrolling. */
 const CHART_FIRST_MIN_HEIGHT = 500;
+const MAX_CHART_LAG_MS = 60 * 60_000;
 const BOND_FEE_MESSAGE =
   'Reselling a bought bond costs 10% of its value. The margins leave that fee out.';
 
@@ -38,7 +39,11 @@ export function ItemDetail({ item, quote, market, query }: ItemDetailProps): Rea
   const { contentSize } = useToolHost();
   const { isCompact, gap } = useTheme();
   const { range, historyQuery } = usePriceHistory(market.id, item.id);
-  const history = historyQuery.data;
+  // A saved chart can be weeks older than the price, so no figure combines the two.
+  const isChartOutdated =
+    historyQuery.data !== undefined &&
+    quote.fetchedAtMs - historyQuery.dataUpdatedAt > MAX_CHART_LAG_MS;
+  const history = isChartOutdated ? undefined : historyQuery.data;
   const price = quote.data;
   useEffect(() => market.saveQuote(item.id), [market, item.id]);
   const isOutdated = !useIsOnline() || query.isError;
@@ -52,7 +57,9 @@ export function ItemDetail({ item, quote, market, query }: ItemDetailProps): Rea
   const isChartFirst = !isCompact && contentSize.height >= CHART_FIRST_MIN_HEIGHT;
   const hasTwoPanes = useHasTwoPanes();
   const tiles = <PriceTiles itemId={item.id} price={price} />;
-  const chart = <PriceChartCard historyQuery={historyQuery} range={range} />;
+  const chart = (
+    <PriceChartCard historyQuery={historyQuery} range={range} isOutdated={isChartOutdated} />
+  );
   const heading = (
     <>
       <ItemHeader item={item} marketId={market.id} notice={isOutdated && ageLabel} />

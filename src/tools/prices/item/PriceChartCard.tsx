@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatAge } from '../../../features/clock/formatAge';
+import { useNow } from '../../../features/clock/useNow';
 import { getPendingChartState } from '../../../features/query/getPendingChartState';
 import { useToolState } from '../../../features/storage/toolState';
 import { clamp } from '../../../game/clamp';
@@ -10,6 +12,7 @@ import type { ChartData } from '../../../ui/chart/chartData';
 import { ChartFrame, type ChartState } from '../../../ui/chart/ChartFrame';
 import { Card } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
 import { chartState } from '../pricesState';
 import { PRICE_RANGES, type PriceRange } from './priceRanges';
@@ -23,6 +26,8 @@ const WINDOW_SUMMARY_HEIGHT = 110;
 interface PriceChartCardProps {
   historyQuery: UseQueryResult<PriceHistory>;
   range: PriceRange;
+  /** Adds the chart's age, which then differs from that of the prices. */
+  isOutdated: boolean;
 }
 
 function toChartData({ points, startMs, endMs, stepMs }: PriceHistory): ChartData {
@@ -48,6 +53,15 @@ function getChartState(
   return getPendingChartState(historyQuery);
 }
 
+function ChartAge({ fetchedAtMs }: { fetchedAtMs: number }): ReactNode {
+  const nowMs = useNow();
+  return (
+    <Text variant="caption" color="accent">
+      {`Chart saved ${formatAge(nowMs - fetchedAtMs)}`}
+    </Text>
+  );
+}
+
 export function PriceChartCard(props: PriceChartCardProps): ReactNode {
   const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
@@ -60,6 +74,7 @@ export function PriceChartCard(props: PriceChartCardProps): ReactNode {
 
   return (
     <Container style={styles.card}>
+      {props.isOutdated && <ChartAge fetchedAtMs={props.historyQuery.dataUpdatedAt} />}
       <ChartFrame
         label="Price history"
         state={getChartState(props, data)}
