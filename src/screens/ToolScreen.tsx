@@ -1,8 +1,10 @@
 import pictureInPictureIcon from '@iconify-icons/lucide/picture-in-picture-2';
 import { useRoute } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import type { ToolRoute } from '../host/toolRoutes';
+import { isRootRoute, type ToolRoute } from '../host/toolRoutes';
 import { useIsOverlaySupported, useOpenWindows } from '../overlay/useOpenWindows';
+import { popToToolRoot } from '../overlay/windowNavigation';
+import { useRuntime } from '../services/runtime';
 import { getTool, isToolId } from '../tools/toolRegistry';
 import { ToolView } from '../tools/ToolView';
 import { IconButton } from '../ui/IconButton';
@@ -11,13 +13,17 @@ import { NotFoundScreen } from './NotFoundScreen';
 
 function OpenAsWindowButton({ route }: { route: ToolRoute }): ReactNode {
   const openWindows = useOpenWindows();
+  const runtime = useRuntime();
   if (!useIsOverlaySupported()) return null;
+
+  function floatScreen(): void {
+    // A root route would otherwise resume the window's last screen instead of this one.
+    if (isRootRoute(route)) popToToolRoot(runtime, route.toolId, route.toolId);
+    void openWindows(route);
+  }
+
   return (
-    <IconButton
-      icon={pictureInPictureIcon}
-      label="Open as floating window"
-      onPress={() => void openWindows(route)}
-    />
+    <IconButton icon={pictureInPictureIcon} label="Open as floating window" onPress={floatScreen} />
   );
 }
 

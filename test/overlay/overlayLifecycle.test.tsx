@@ -97,3 +97,13 @@ test('Overlay control explains a missing permission', async () => {
 
   expect(services.overlay.store.getState().isPermissionPageOpen).toBe(true);
 });
+
+test('the header floats the first screen of a tool instead of the last screen of its window', async () => {
+  const { runtime } = await renderApp('/tools/fairy-rings');
+  await act(() => openWindows(runtime, { toolId: 'fairy-rings', params: { code: 'AJP' } }));
+  await screen.findByRole('button', { name: 'Show on map' });
+
+  await pressButton('Open as floating window');
+
+  expect(screen.queryByRole('button', { name: 'Show on map' })).toBeNull();
+});
