@@ -249,3 +249,13 @@ test('the recent players can be cleared', async () => {
 
   expect(await screen.findByText('Look up any player')).toBeOnTheScreen();
 });
+
+test('a player who left the table is not found, although an earlier response is cached', async () => {
+  const { runtime, services } = await renderHiscores(undefined, OAK_TREE_URL);
+  await findSkillCells(50);
+  services.hiscoresApi.getHiscores = () => Promise.reject(new ServiceError('notFound', 'HTTP 404'));
+
+  await act(() => runtime.queryClient.invalidateQueries());
+
+  expect(await screen.findByText(NOT_FOUND_MESSAGE)).toBeOnTheScreen();
+});
