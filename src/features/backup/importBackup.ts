@@ -1,5 +1,5 @@
 import type { Runtime } from '../../services/runtime';
-import { moveGuestRecords } from '../player/defaultPlayer';
+import { moveProgress } from '../player/playerProgress';
 import { settingsDocument } from '../settings/settings';
 import { reloadCollections } from '../storage/collection';
 import { readDocument } from '../storage/document';
@@ -36,5 +36,5 @@ export function importBackup(runtime: Runtime, backup: Backup): void {
 
   // Progress that was made on this phone without a player moves to the imported one.
   const { defaultPlayer } = readDocument(runtime, settingsDocument);
-  if (defaultPlayer !== null) moveGuestRecords(runtime, defaultPlayer);
+  if (defaultPlayer !== null) moveProgress(runtime, null, defaultPlayer);
 }

@@ -1,4 +1,5 @@
-import { getPlayerKey, useDefaultPlayer } from '../player/defaultPlayer';
+import { useDefaultPlayer } from '../player/defaultPlayer';
+import { getPlayerKey } from '../player/playerProgress';
 import { defineToolState, useToolState } from '../storage/toolState';
 
 /** Typed text by field name. A field without an entry shows its prefilled value. */

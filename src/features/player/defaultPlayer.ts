@@ -1,44 +1,17 @@
 import { useMemo } from 'react';
-import { normalizePlayerName } from '../../game/playerName';
 import type { Runtime } from '../../services/runtime';
 import { settingsDocument } from '../settings/settings';
-import { getCollection, reloadCollections } from '../storage/collection';
+import { getCollection } from '../storage/collection';
 import { readDocument, updateDocument } from '../storage/document';
 import { useDocument } from '../storage/storageHooks';
-import { readUserValues, writeUserValue } from '../storage/userStorageWrites';
 import { favouritePlayersCollection } from './favouritePlayers';
 import { getPlayerId, type Player } from './player';
-
-/** Starts the name of every per-player collection. */
-export const PLAYER_COLLECTION_PREFIX = 'player.';
-/** Owns progress that is made while no player is set. No normalised name contains `_`. */
-const GUEST_PLAYER_KEY = '_';
-
-/** The key under which per-player data is stored. */
-export function getPlayerKey(playerName: string | null): string {
-  return playerName === null ? GUEST_PLAYER_KEY : normalizePlayerName(playerName);
-}
-
-/** Gives the progress that was made without a player to `playerName`. */
-export function moveGuestRecords(runtime: Runtime, playerName: string): void {
-  const playerKey = getPlayerKey(playerName);
-  let hasMovedRecords = false;
-  for (const [key, text] of readUserValues(runtime, PLAYER_COLLECTION_PREFIX)) {
-    const [collectionName, ownerKey, ...idSegments] = key.split('/');
-    if (ownerKey !== GUEST_PLAYER_KEY) continue;
-    const targetKey = [collectionName, playerKey, ...idSegments].join('/');
-    // The player's own record wins; the guest's then stays where it is.
-    if (runtime.services.userStorage.getString(targetKey) !== undefined) continue;
-    if (writeUserValue(runtime, targetKey, text)) writeUserValue(runtime, key, null);
-    hasMovedRecords = true;
-  }
-  if (hasMovedRecords) reloadCollections(runtime);
-}
+import { moveProgress } from './playerProgress';
 
 /** Sets or clears the default player. Progress made without a player moves to `player`. */
 export function setDefaultPlayer(runtime: Runtime, player: Player | null): void {
   const isGuest = readDocument(runtime, settingsDocument).defaultPlayer === null;
-  if (isGuest && player !== null) moveGuestRecords(runtime, player.name);
+  if (isGuest && player !== null) moveProgress(runtime, null, player.name);
   updateDocument(runtime, settingsDocument, {
     defaultPlayer: player?.name ?? null,
     defaultMode: player?.mode ?? 'normal',
@@ -51,6 +24,12 @@ export function saveDefaultPlayer(runtime: Runtime, player: Player): void {
   const id = getPlayerId(player);
   if (favourites.get(id) === undefined) favourites.put(id, player);
   setDefaultPlayer(runtime, player);
+}
+
+/** Gives the progress of `previousPlayer` to `name`, and removes the favourite of the previous name. */
+export function renamePlayer(runtime: Runtime, previousPlayer: Player, name: string): void {
+  moveProgress(runtime, previousPlayer.name, name);
+  getCollection(runtime, favouritePlayersCollection).remove(getPlayerId(previousPlayer));
 }
 
 export function useDefaultPlayer(): Player | null {

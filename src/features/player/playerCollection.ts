@@ -5,7 +5,8 @@ import {
   type CollectionDefinition,
 } from '../storage/collection';
 import { useCollection, useRecords } from '../storage/storageHooks';
-import { getPlayerKey, PLAYER_COLLECTION_PREFIX, useDefaultPlayer } from './defaultPlayer';
+import { useDefaultPlayer } from './defaultPlayer';
+import { getPlayerKey, PLAYER_COLLECTION_PREFIX } from './playerProgress';
 
 /** Defines a collection whose record ids have the form `<playerKey>/<id>`. */
 export function definePlayerCollection<Value>(

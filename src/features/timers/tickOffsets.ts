@@ -1,7 +1,7 @@
 import { number, object } from 'yup';
 import { MAX_TICK_OFFSET_MINUTES } from '../../game/growthTicks';
 import type { Runtime } from '../../services/runtime';
-import { getPlayerKey } from '../player/defaultPlayer';
+import { getPlayerKey } from '../player/playerProgress';
 import { definePlayerCollection } from '../player/playerCollection';
 import { settingsDocument } from '../settings/settings';
 import { getCollection } from '../storage/collection';

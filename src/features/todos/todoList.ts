@@ -1,5 +1,5 @@
 import type { Runtime } from '../../services/runtime';
-import { getPlayerKey } from '../player/defaultPlayer';
+import { getPlayerKey } from '../player/playerProgress';
 import { settingsDocument } from '../settings/settings';
 import { getCollection, type StoredRecord } from '../storage/collection';
 import { readDocument } from '../storage/document';

@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  renamePlayer,
   saveDefaultPlayer,
   setDefaultPlayer,
   useDefaultPlayer,
 } from '../../features/player/defaultPlayer';
 import { type Player } from '../../features/player/player';
 import { MAX_NAME_INPUT_LENGTH } from '../../features/player/PlayerNameField';
-import { defineToolState, useToolState } from '../../features/storage/toolState';
+import { hasProgress } from '../../features/player/playerProgress';
+import { defineDrafts, useDraft } from '../../features/storage/useDraft';
 import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
-import { useToolHost } from '../../host/ToolHost';
+import { useToolHost, type ChoiceRequest } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { useHasTwoPanes } from '../../ui/adaptiveLayout';
@@ -23,20 +25,42 @@ import { AccountModeField } from './AccountModeField';
 
 const EMPTY_PLAYER: Player = { name: '', mode: 'normal' };
 
-const formState = defineToolState<{ draft: Player | null }>({ draft: null });
+const playerDrafts = defineDrafts<Player>();
+
+function createRenameRequest(previousName: string): ChoiceRequest<'rename' | 'switch'> {
+  return {
+    title: 'Is this the same character?',
+    options: [
+      {
+        value: 'rename',
+        label: 'Yes, keep my progress',
+        description: 'Moves your quests, diaries and goals',
+      },
+      {
+        value: 'switch',
+        label: 'No, another character',
+        description: `They stay saved for ${previousName}`,
+      },
+    ],
+  };
+}
 
 /** Sets, changes or clears the default player. */
 export function DefaultPlayerForm(): ReactNode {
   const runtime = useRuntime();
-  const { navigateBack, requestConfirmation } = useToolHost();
+  const { navigateBack, requestChoice, requestConfirmation } = useToolHost();
   const { isCompact } = useTheme();
   const isLandscape = useHasTwoPanes();
   const defaultPlayer = useDefaultPlayer();
-  const [{ draft }, setState] = useToolState(formState);
+  const {
+    draft: player,
+    updateDraft,
+    clearDraft,
+    leave,
+  } = useDraft(playerDrafts, 'default', defaultPlayer ?? EMPTY_PLAYER);
   const [isErrorShown, setIsErrorShown] = useState(false);
-  const player = draft ?? defaultPlayer ?? EMPTY_PLAYER;
   const nameError = getPlayerNameError(player.name);
-  useToolHeader({ title: 'Your player' });
+  useToolHeader({ title: 'Your player', onBack: leave });
 
   function validateName(): boolean {
     setIsErrorShown(true);
@@ -44,13 +68,20 @@ export function DefaultPlayerForm(): ReactNode {
   }
 
   function closeForm(): void {
-    setState({ draft: null });
+    clearDraft();
     navigateBack();
   }
 
-  function savePlayer(): void {
+  async function savePlayer(): Promise<void> {
     if (!validateName()) return;
-    saveDefaultPlayer(runtime, { ...player, name: cleanPlayerName(player.name) });
+    const name = cleanPlayerName(player.name);
+    // A corrected typo or an in-game name change must not leave the progress behind.
+    if (defaultPlayer && hasProgress(runtime, defaultPlayer.name) && !hasProgress(runtime, name)) {
+      const choice = await requestChoice(createRenameRequest(defaultPlayer.name));
+      if (choice === null) return;
+      if (choice === 'rename') renamePlayer(runtime, defaultPlayer, name);
+    }
+    saveDefaultPlayer(runtime, { ...player, name });
     closeForm();
   }
 
@@ -76,7 +107,7 @@ export function DefaultPlayerForm(): ReactNode {
           style={styles.button}
         />
       )}
-      <Button label="Save" onPress={savePlayer} style={styles.button} />
+      <Button label="Save" onPress={() => void savePlayer()} style={styles.button} />
     </Row>
   );
 
@@ -99,13 +130,13 @@ export function DefaultPlayerForm(): ReactNode {
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
-          onChangeText={(name) => setState({ draft: { ...player, name } })}
+          onChangeText={(name) => updateDraft({ name })}
         />
         <AccountModeField
           key={player.name}
           player={player}
           validateName={validateName}
-          onChangeMode={(mode) => setState({ draft: { ...player, mode } })}
+          onChangeMode={(mode) => updateDraft({ mode })}
         />
       </ScrollBody>
     </Screen>

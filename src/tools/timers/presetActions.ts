@@ -1,4 +1,4 @@
-import { getPlayerKey } from '../../features/player/defaultPlayer';
+import { getPlayerKey } from '../../features/player/playerProgress';
 import { settingsDocument } from '../../features/settings/settings';
 import { getCollection } from '../../features/storage/collection';
 import { readDocument } from '../../features/storage/document';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
 import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
+import { questStatesCollection } from '../../../src/features/quests/questStates';
 import { settingsDocument } from '../../../src/features/settings/settings';
 import { getCollection } from '../../../src/features/storage/collection';
 import { readDocument } from '../../../src/features/storage/document';
@@ -111,4 +112,36 @@ describe('the default player form', () => {
 
     await waitFor(() => expect(readDocument(runtime, settingsDocument).defaultPlayer).toBeNull());
   });
+});
+
+describe('another name for a player with progress', () => {
+  async function saveName(choiceLabel) {
+    const { runtime } = await renderWithPlayer(OAK_TREE, FORM_URL);
+    const questStates = getCollection(runtime, questStatesCollection);
+    await act(async () => questStates.put('oak tree/cooks-assistant', 'finished'));
+    await fireEvent.changeText(await screen.findByLabelText('Player name'), 'Ash Tree');
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await fireEvent.press(await screen.findByText(choiceLabel));
+    await waitFor(() =>
+      expect(readDocument(runtime, settingsDocument).defaultPlayer).toBe('Ash Tree'),
+    );
+    return questStates.getRecords().map(({ id }) => id);
+  }
+
+  test('takes the progress when it is the same character', async () => {
+    expect(await saveName('Yes, keep my progress')).toEqual(['ash tree/cooks-assistant']);
+  });
+
+  test('leaves the progress when it is another character', async () => {
+    expect(await saveName('No, another character')).toEqual(['oak tree/cooks-assistant']);
+  });
+});
+
+test('leaving the default player form with changes asks before discarding them', async () => {
+  await renderWithPlayer(OAK_TREE, FORM_URL);
+  await fireEvent.changeText(await screen.findByLabelText('Player name'), 'Ash Tree');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
