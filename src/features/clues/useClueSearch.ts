@@ -1,11 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { Clue } from '../../game/clue';
 import { useSingleton, type Runtime } from '../../services/runtime';
-import { createClueSearch } from '../search/clueSearch';
-import type { TextSearch } from '../search/textSearch';
+import { createClueSearch, type ClueMatches, type ClueSearch } from '../search/clueSearch';
 import { cluesContent } from './cluesContent';
 
-export function createSharedClueSearch(runtime: Runtime): TextSearch<Clue> {
+export function createSharedClueSearch(runtime: Runtime): ClueSearch {
   return createClueSearch(runtime.getSingleton(cluesContent).records);
 }
 
@@ -13,11 +11,14 @@ export function createSharedClueSearch(runtime: Runtime): TextSearch<Clue> {
  * The clues that match `query`, best first. The first use loads the content and builds the index in
  * chunks; the result is null until then.
  */
-export function useClueSearch(query: string): Clue[] | null {
+export function useClueSearch(query: string): ClueMatches | null {
   const searchClues = useSingleton(createSharedClueSearch);
   const [isIndexed, setIsIndexed] = useState(false);
   useEffect(() => {
     void searchClues.warmUp().then(() => setIsIndexed(true));
   }, [searchClues]);
-  return useMemo(() => (isIndexed ? searchClues(query) : null), [isIndexed, searchClues, query]);
+  return useMemo(
+    () => (isIndexed ? searchClues.findMatches(query) : null),
+    [isIndexed, searchClues, query],
+  );
 }

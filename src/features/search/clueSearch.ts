@@ -25,6 +25,14 @@ const MAX_SCANNED_QUERY_LENGTH = 24;
 /** The weight of MiniSearch's relative score beside the similarity. */
 const WORD_SCORE_WEIGHT = 0.3;
 
+export interface ClueMatches {
+  clues: Clue[];
+  /** True when no clue contains the query, so that later matches can be far weaker than the first. */
+  isApproximate: boolean;
+}
+
+export type ClueSearch = TextSearch<Clue> & { findMatches: (text: string) => ClueMatches };
+
 interface ScoredDocument {
   document: ClueDocument;
   score: number;
@@ -80,7 +88,7 @@ function findByLeadIn(documents: readonly ClueDocument[], query: string): Clue[]
  * first of these steps that has results decides: coordinates, literal text, a lead-in, and
  * MiniSearch's candidates ordered by their similarity to the query.
  */
-export function createClueSearch(clues: readonly Clue[]): TextSearch<Clue> {
+export function createClueSearch(clues: readonly Clue[]): ClueSearch {
   const documents: ClueDocument[] = [];
   const wordIndex = createWordIndex(['words', 'solutionWords']);
   const indexing = createChunkedTask(
@@ -132,16 +140,17 @@ export function createClueSearch(clues: readonly Clue[]): TextSearch<Clue> {
       .map(({ document }) => document.clue);
   }
 
-  function searchClues(text: string): Clue[] {
+  function findMatches(text: string): ClueMatches {
     const query = removeLeadIn(normalizeClueText(text.slice(0, MAX_QUERY_LENGTH)));
-    if (query === '') return [];
+    if (query === '') return { clues: [], isApproximate: false };
     indexing.complete();
     for (const findClues of [findByCoordinates, findLiterally, findByLeadIn]) {
       const matches = findClues(documents, query);
-      if (matches.length > 0) return matches;
+      if (matches.length > 0) return { clues: matches, isApproximate: false };
     }
-    return findApproximately(query);
+    return { clues: findApproximately(query), isApproximate: true };
   }
 
-  return Object.assign(searchClues, { warmUp: indexing.completeInChunks });
+  const searchClues = (text: string): Clue[] => findMatches(text).clues;
+  return Object.assign(searchClues, { findMatches, warmUp: indexing.completeInChunks });
 }

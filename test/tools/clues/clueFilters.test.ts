@@ -1,3 +1,4 @@
+import { createClueSearch } from '../../../src/features/search/clueSearch';
 import { filterClues } from '../../../src/tools/clues/clueFilters';
 import { CLUES, getClueByText } from '../../support/clues';
 
@@ -21,4 +22,13 @@ test('a tier that would hide every match is ignored, and reported', () => {
     clues: [mediumClue],
     isTierIgnored: true,
   });
+});
+
+test.each([
+  ['speak to hanz', /^Speak to Hans/],
+  ['a bakr', /^A BAKER$/],
+])('a remembered tier does not hide the clue for the typo "%s"', (query, expectedText) => {
+  const { clues, isApproximate } = createClueSearch(CLUES).findMatches(query);
+
+  expect(filterClues(clues, 'all', 'hard', isApproximate).clues[0]?.text).toMatch(expectedText);
 });

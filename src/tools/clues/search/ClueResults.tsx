@@ -3,7 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolState } from '../../../features/storage/toolState';
-import type { Clue } from '../../../game/clue';
+import { isClueOfTier, type Clue } from '../../../game/clue';
 import { EmptyState } from '../../../ui/EmptyState';
 import { HighlightQueryContext } from '../../../ui/HighlightedText';
 import { ListBody } from '../../../ui/ListBody';
@@ -62,12 +62,15 @@ export function ClueResults({ results, isNarrow, onSelect }: ClueResultsProps): 
     );
   }
 
+  const hasClueOfTier = tier !== 'all' && results.clues.some((clue) => isClueOfTier(clue, tier));
   const header = (
     <View style={styles.header}>
       {isCompact && type !== 'all' && <TypePicker />}
       {results.isTierIgnored && (
         <Text variant="small" color="accent" style={styles.notice}>
-          No {tier} clue matches. Other tiers:
+          {hasClueOfTier
+            ? 'Closest matches, from all tiers:'
+            : `No ${tier} clue matches. Other tiers:`}
         </Text>
       )}
     </View>

@@ -37,8 +37,8 @@ export function ClueSearchScreen(): ReactNode {
 
   const hasQuery = query.trim() !== '';
   const isAtStart = !hasQuery && type === 'all';
-  const listedClues = hasQuery ? matches : allClues;
-  const results = listedClues && filterClues(listedClues, type, tier);
+  const listed = hasQuery ? matches : { clues: allClues, isApproximate: false };
+  const results = listed && filterClues(listed.clues, type, tier, listed.isApproximate);
   const hasKeypad = isCompact && (type === 'all' || type === 'coordinate') && /^\d*$/.test(query);
 
   const selectClue = useCallback(
