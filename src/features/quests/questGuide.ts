@@ -27,6 +27,8 @@ export interface GuideSection {
   title: string;
   /** The label of the route, such as a gang, that the section belongs to. Absent when shared. */
   variant?: string;
+  /** Says how to tell the route, where the game assigns it. One section of a guide has it. */
+  variantHint?: string;
   items: GuideItem[];
   steps: GuideStep[];
 }

@@ -16,6 +16,14 @@ export function getPrerequisites(quest: Quest | undefined): QuestRequirement[] {
   return quest?.requirements.filter((requirement) => requirement.type === 'quest') ?? [];
 }
 
+/** A miniquest's prerequisites can apply to its later parts alone, so starting it implies none. */
+export function impliesPrerequisites(
+  { state }: QuestRequirement,
+  quest: Quest | undefined,
+): boolean {
+  return state === 'finished' || quest?.type !== 'miniquest';
+}
+
 /** A subquest counts until its parent, whose points include it, is finished. */
 export function getQuestPoints(quests: readonly Quest[], states: QuestStates): number {
   return quests
@@ -40,7 +48,8 @@ export function getMissingPrerequisites(
   const questIds = new Set([questId]);
   for (const id of questIds) {
     for (const prerequisite of getPrerequisites(questsById.get(id))) {
-      questIds.add(prerequisite.questId);
+      if (impliesPrerequisites(prerequisite, questsById.get(prerequisite.questId)))
+        questIds.add(prerequisite.questId);
       if (
         !isQuestStateReached(prerequisite, states) &&
         !isQuestStateReached(prerequisite, missingStates)

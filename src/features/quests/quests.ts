@@ -63,19 +63,32 @@ export function createQuestsById(runtime: Runtime): ReadonlyMap<string, Quest> {
   return new Map(runtime.getSingleton(questsContent).records.map((quest) => [quest.id, quest]));
 }
 
+const SEQUEL_NUMBERS: Record<string, string> = { I: '1', II: '2' };
+/** What players type for a part of a name. */
+const ALTERNATE_SPELLINGS: [RegExp, string][] = [
+  [/\bI\b/, '1'],
+  [/\bII\b/, '2'],
+  [/&/, 'and'],
+  [/Fairytale/, 'fairy tale'],
+  [/Dig Site/, 'digsite'],
+];
+
+function getAlternateSpellings(name: string): string[] {
+  return ALTERNATE_SPELLINGS.filter(([pattern]) => pattern.test(name)).map(([, text]) => text);
+}
+
 /** The initials that players use for a quest: "mm2" for Monkey Madness II, "rfd", "sote". */
 function getAbbreviation(name: string): string {
   const [title = ''] = name.split(' - ');
-  const sequelNumbers: Record<string, string> = { I: '1', II: '2' };
   return title
     .split(' ')
-    .map((word) => sequelNumbers[word] ?? word.charAt(0))
+    .map((word) => SEQUEL_NUMBERS[word] ?? word.charAt(0))
     .join('');
 }
 
 export function createQuestSearch(runtime: Runtime): TextSearch<Quest> {
   return createTextSearch(runtime.getSingleton(questsContent).records, ({ name, series = '' }) => ({
     name,
-    keywords: `${getAbbreviation(name)} ${series} ${/\bII\b/.test(name) ? '2' : ''}`,
+    keywords: [getAbbreviation(name), series, ...getAlternateSpellings(name)].join(' '),
   }));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
 import type { Quest } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
@@ -40,6 +40,15 @@ export function QuestScreen({ quest, progress, initialTab }: QuestScreenProps): 
   const tab = progress === null ? 'overview' : (tabsByScreenKey[screenKey] ?? initialTab);
   const state = account.questStates.get(quest.id);
   useToolHeader({ title: isCompact || tab === 'guide' ? quest.name : 'Quest' });
+
+  // "Continue" always opens at the step, whichever tab it was left on.
+  useEffect(() => {
+    if (initialTab !== 'guide') return undefined;
+    return () =>
+      setState((current) => ({
+        tabsByScreenKey: { ...current.tabsByScreenKey, [screenKey]: undefined },
+      }));
+  }, [initialTab, screenKey, setState]);
 
   function selectTab(selectedTab: QuestTab): void {
     setState({ tabsByScreenKey: { ...tabsByScreenKey, [screenKey]: selectedTab } });

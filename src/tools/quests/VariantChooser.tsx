@@ -14,7 +14,7 @@ export function VariantChooser({ progress }: { progress: GuideProgress }): React
       <EmptyState
         icon={signpostIcon}
         title="Which route are you taking?"
-        message="You can change it at the top of the full guide."
+        message={progress.variantHint ?? 'You can change it at the top of the full guide.'}
       >
         <View style={styles.variants}>
           {progress.variants.map((variant) => (

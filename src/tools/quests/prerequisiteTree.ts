@@ -1,4 +1,4 @@
-import { getPrerequisites } from '../../features/quests/questProgress';
+import { getPrerequisites, impliesPrerequisites } from '../../features/quests/questProgress';
 import type { Quest } from '../../features/quests/quests';
 import type { QuestRequirement } from '../../game/Requirement';
 
@@ -22,10 +22,13 @@ export function getPrerequisiteTree(
   function listChildren(parent: Quest | undefined, depth: number): PrerequisiteNode[] {
     const children = getPrerequisites(parent).filter((child) => !listedKeys.has(getKey(child)));
     children.forEach((child) => listedKeys.add(getKey(child)));
-    return children.flatMap((requirement) => [
-      { requirement, depth },
-      ...listChildren(questsById.get(requirement.questId), depth + 1),
-    ]);
+    return children.flatMap((requirement) => {
+      const child = questsById.get(requirement.questId);
+      const descendants = impliesPrerequisites(requirement, child)
+        ? listChildren(child, depth + 1)
+        : [];
+      return [{ requirement, depth }, ...descendants];
+    });
   }
   return listChildren(quest, 0);
 }

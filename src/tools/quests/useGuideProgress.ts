@@ -17,6 +17,7 @@ export interface GuideProgress {
   /** Undefined for a guide with one route, and until the player has chosen one. */
   variant: string | undefined;
   needsVariant: boolean;
+  variantHint: string | undefined;
   steps: RouteStep[];
   stepIndex: number;
   /** Saves the position, and marks a quest that has no state as started. */
@@ -46,6 +47,7 @@ export function useGuideProgress(questId: string): GuideProgress | null {
     variants,
     variant,
     needsVariant: variants.length > 0 && variant === undefined,
+    variantHint: guide.records.find((section) => section.variantHint)?.variantHint,
     steps,
     stepIndex: getStepIndex(steps, position),
     goToStep(stepIndex) {

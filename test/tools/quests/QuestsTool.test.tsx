@@ -159,3 +159,9 @@ describe('the strip', () => {
     expect(screen.getByText(/^Shield of Arrav · 1 of/)).toBeOnTheScreen();
   });
 });
+
+test('a route that the game assigns comes with the way to tell it', async () => {
+  await renderWindow(getRoute('curse-of-the-empty-lord', 'steps'));
+
+  expect(screen.getByText(/Pick where he sends you/)).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ export const guideSectionSchema: ObjectSchema<GuideSection> = object({
   id: textSchema.required(),
   title: textSchema.required(),
   variant: textSchema,
+  variantHint: textSchema,
   items: itemsSchema.required(),
   steps: array(stepSchema).min(1).required(),
 });
