@@ -1,13 +1,11 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { formatAge } from '../features/clock/formatAge';
 import { useNow } from '../features/clock/useNow';
-import { getLastTradeTimeMs } from '../features/market/priceFigures';
-import { useQuotedItems, type QuotedItem } from '../features/market/useQuotedItems';
+import { useQuotedItems } from '../features/market/useQuotedItems';
 import { MAX_QUERY_LENGTH, normalizeSearchText } from '../features/search/normalizeSearchText';
-import { formatNumber } from '../game/quantity';
 import { useToolHost } from '../host/ToolHost';
 import { useRuntime, useSingleton, type Runtime } from '../services/runtime';
+import { toItemResult } from './itemResult';
 import { rankResults } from './rankResults';
 import type { SearchResult, SearchSource } from './SearchResult';
 import { MAX_RESULTS_PER_SOURCE, SEARCH_SOURCE_FACTORIES } from './searchSources';
@@ -43,20 +41,6 @@ function useIndexedSources(): SearchSource[] {
 
 function skipSubscription(): () => void {
   return () => undefined;
-}
-
-function toItemResult({ item, price }: QuotedItem, nowMs: number): SearchResult {
-  const tradedAtMs = price ? getLastTradeTimeMs(price) : null;
-  return {
-    title: item.name,
-    subtitle: price ? `Sell ${formatNumber(price.low)}` : 'Item',
-    answer: price && {
-      text: formatNumber(price.high),
-      note: tradedAtMs === null ? undefined : formatAge(nowMs - tradedAtMs),
-    },
-    icon: { itemId: item.id },
-    route: { toolId: 'prices', params: { itemId: String(item.id) } },
-  };
 }
 
 /** The results for `text`, which is trimmed and not empty. The first call starts the indexing. */

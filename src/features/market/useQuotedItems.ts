@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import type { Item, ItemPrice } from '../../services/PricesApi';
+import type { Item, ItemPrice, MarketId } from '../../services/PricesApi';
 import { isItemQuery, useItemSearch } from './useItemSearch';
 import { useMarket } from './useMarket';
 
@@ -7,6 +7,7 @@ export interface QuotedItem {
   item: Item;
   /** Undefined while prices load, and offline for an item without a saved price. */
   price: ItemPrice | undefined;
+  marketId: MarketId;
 }
 
 /**
@@ -21,7 +22,7 @@ export function useQuotedItems(text: string, maxCount: number): QuotedItem[] {
     () =>
       (matches ?? [])
         .slice(0, maxCount)
-        .map((item) => ({ item, price: market.getQuote(item.id)?.data })),
+        .map((item) => ({ item, price: market.getQuote(item.id)?.data, marketId: market.id })),
     [matches, maxCount, market],
   );
 

@@ -12,7 +12,7 @@ import { Banner } from '../../../ui/Banner';
 import { Fill, Row } from '../../../ui/layout';
 import { Screen, ScrollBody } from '../../../ui/Screen';
 import { SPACING, useTheme } from '../../../ui/theme';
-import { getMarketNotice } from '../markets';
+import { getMarketNotice } from '../../../features/market/markets';
 import { PriceAgeLabel } from '../PriceAgeLabel';
 import { HeadlinePrice } from './HeadlinePrice';
 import { BuyLimitTimerButton, WikiButton } from './ItemActions';

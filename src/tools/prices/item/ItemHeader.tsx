@@ -11,7 +11,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Fill, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING, useTheme } from '../../../ui/theme';
-import { getMarketNotice } from '../markets';
+import { getMarketNotice } from '../../../features/market/markets';
 
 const LARGE_ICON_SIZE = 60;
 

@@ -5,7 +5,7 @@ import { useDocument } from '../../../features/storage/storageHooks';
 import { useToolHost } from '../../../host/ToolHost';
 import { IconButton } from '../../../ui/IconButton';
 import { Picker } from '../../../ui/Picker';
-import { MARKET_OPTIONS } from '../markets';
+import { MARKET_OPTIONS } from '../../../features/market/markets';
 
 const LABEL = 'Market';
 

@@ -7,7 +7,7 @@ import { HighlightQueryContext } from '../../../ui/HighlightedText';
 import { Divider, SectionHeading } from '../../../ui/layout';
 import { ListBody } from '../../../ui/ListBody';
 import { createStylesHook, SPACING } from '../../../ui/theme';
-import { getMarketNotice } from '../markets';
+import { getMarketNotice } from '../../../features/market/markets';
 import { PriceAgeLabel } from '../PriceAgeLabel';
 import { PriceRow } from './PriceRow';
 
