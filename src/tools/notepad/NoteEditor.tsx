@@ -81,6 +81,7 @@ export function NoteEditor({ noteId, title, body, onBeforeDelete }: NoteEditorPr
       [titleRef, bodyRef].some(({ current }) => current?.isFocused()),
     );
     if (text === '') return showToast({ message: 'There’s no text to paste' });
+    if (titleRef.current?.isFocused()) return saveField('title', title + text.replace(/\s+/g, ' '));
     const currentBody = notes.get(noteId)?.body ?? '';
     const { start, end } = getSelection(currentBody.length);
     saveField('body', currentBody.slice(0, start) + text + currentBody.slice(end));
@@ -165,5 +166,5 @@ const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   titleRow: { alignItems: 'flex-start' },
   titleInput: { fontFamily: FONT_FAMILIES.semibold },
   body: { paddingHorizontal: gutter, paddingTop: isCompact ? SPACING.xs : 0 },
-  statusRow: { paddingLeft: SPACING.xs, paddingVertical: isCompact ? 2 : SPACING.xs },
+  statusRow: { paddingVertical: isCompact ? 2 : SPACING.xs },
 }));
