@@ -20,7 +20,7 @@ interface ToolParamNames {
   todo: 'todoId' | 'view';
   notepad: 'noteId';
   calculator: 'expression';
-  wiki: 'url' | 'view';
+  wiki: 'url' | 'visitId';
   news: never;
 }
 
