@@ -24,3 +24,15 @@ export function isGameMode(value: unknown): value is GameMode {
 export function isIronmanMode(mode: GameMode): boolean {
   return mode === 'ironman' || mode === 'hardcore' || mode === 'ultimate' || mode === 'seasonal';
 }
+
+const SEPARATE_CHARACTER_MODES: GameMode[] = [
+  'deadman',
+  'seasonal',
+  'tournament',
+  'hardcoreWorlds',
+];
+
+/** Whether the mode's worlds give an account a character with its own levels and quests. */
+export function hasSeparateCharacter(mode: GameMode): boolean {
+  return SEPARATE_CHARACTER_MODES.includes(mode);
+}

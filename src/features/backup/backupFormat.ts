@@ -1,7 +1,7 @@
 import type { CollectionDefinition, StoredRecord } from '../storage/collection';
 
 export const BACKUP_FORMAT = 'runeside-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 export interface BackupRecord extends StoredRecord<unknown> {

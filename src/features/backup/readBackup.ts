@@ -18,6 +18,7 @@ const WRONG_FILE_MESSAGE =
   'This file isn’t a Runeside backup. Choose the .json file that Export made.';
 
 export interface Backup {
+  version: number;
   exportedAtMs: number;
   collections: { collection: BackupCollection; records: BackupRecord[] }[];
 }
@@ -102,13 +103,14 @@ export async function readBackup(
   if (format !== BACKUP_FORMAT) throw new BackupError(WRONG_FILE_MESSAGE);
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new BackupError(NEWER_VERSION_MESSAGE);
-  if (version !== BACKUP_VERSION) throw createFieldError('version', 'its header');
+  if (version !== 1 && version !== BACKUP_VERSION) throw createFieldError('version', 'its header');
   if (typeof exportedAtMs !== 'number') throw createFieldError('exportedAtMs', 'its header');
   if (typeof collections !== 'object' || !collections) {
     throw createFieldError('collections', 'its header');
   }
 
   return {
+    version,
     exportedAtMs,
     collections: Object.entries(collections).map(([name, records]) => {
       const collection = backupCollections.find(({ definition }) => definition.name === name);

@@ -16,7 +16,7 @@ interface NumberDraftsApi {
 
 /** What the default player has typed into the form `formId`. Another player has separate drafts. */
 export function useNumberDrafts(formId: string): NumberDraftsApi {
-  const key = `${getPlayerKey(useDefaultPlayer()?.name ?? null)}/${formId}`;
+  const key = `${getPlayerKey(useDefaultPlayer())}/${formId}`;
   const [draftsByKey, setState] = useToolState(draftsState);
   return {
     drafts: draftsByKey[key] ?? {},

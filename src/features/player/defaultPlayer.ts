@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Runtime } from '../../services/runtime';
-import { settingsDocument } from '../settings/settings';
+import { settingsDocument, type Settings } from '../settings/settings';
 import { getCollection } from '../storage/collection';
 import { readDocument, updateDocument } from '../storage/document';
 import { useDocument } from '../storage/storageHooks';
@@ -8,10 +8,20 @@ import { favouritePlayersCollection } from './favouritePlayers';
 import { getPlayerId, type Player } from './player';
 import { moveProgress } from './playerProgress';
 
+export function toDefaultPlayer({
+  defaultPlayer,
+  defaultMode,
+}: Pick<Settings, 'defaultPlayer' | 'defaultMode'>): Player | null {
+  return defaultPlayer === null ? null : { name: defaultPlayer, mode: defaultMode };
+}
+
+export function readDefaultPlayer(runtime: Runtime): Player | null {
+  return toDefaultPlayer(readDocument(runtime, settingsDocument));
+}
+
 /** Sets or clears the default player. Progress made without a player moves to `player`. */
 export function setDefaultPlayer(runtime: Runtime, player: Player | null): void {
-  const isGuest = readDocument(runtime, settingsDocument).defaultPlayer === null;
-  if (isGuest && player !== null) moveProgress(runtime, null, player.name);
+  if (player !== null && readDefaultPlayer(runtime) === null) moveProgress(runtime, null, player);
   updateDocument(runtime, settingsDocument, {
     defaultPlayer: player?.name ?? null,
     defaultMode: player?.mode ?? 'normal',
@@ -26,13 +36,16 @@ export function saveDefaultPlayer(runtime: Runtime, player: Player): void {
   setDefaultPlayer(runtime, player);
 }
 
-/** Gives the progress of `previousPlayer` to `name`, and removes the favourite of the previous name. */
-export function renamePlayer(runtime: Runtime, previousPlayer: Player, name: string): void {
-  moveProgress(runtime, previousPlayer.name, name);
+/** Gives the progress of `previousPlayer` to `player`, and removes the former from the favourites. */
+export function renamePlayer(runtime: Runtime, previousPlayer: Player, player: Player): void {
+  moveProgress(runtime, previousPlayer, player);
   getCollection(runtime, favouritePlayersCollection).remove(getPlayerId(previousPlayer));
 }
 
 export function useDefaultPlayer(): Player | null {
-  const [{ defaultPlayer: name, defaultMode: mode }] = useDocument(settingsDocument);
-  return useMemo(() => (name === null ? null : { name, mode }), [name, mode]);
+  const [{ defaultPlayer, defaultMode }] = useDocument(settingsDocument);
+  return useMemo(
+    () => toDefaultPlayer({ defaultPlayer, defaultMode }),
+    [defaultPlayer, defaultMode],
+  );
 }

@@ -25,7 +25,7 @@ interface PlayerRecords<Value> {
 export function usePlayerRecords<Value>(
   definition: CollectionDefinition<Value>,
 ): PlayerRecords<Value> {
-  const idPrefix = `${getPlayerKey(useDefaultPlayer()?.name ?? null)}/`;
+  const idPrefix = `${getPlayerKey(useDefaultPlayer())}/`;
   const collection = useCollection(definition);
   const records = useRecords(definition);
   return useMemo(() => {

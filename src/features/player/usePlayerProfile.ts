@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { GameMode } from '../../game/gameModes';
 import type { Hiscores } from '../../services/HiscoresApi';
 import { useDefaultPlayer } from './defaultPlayer';
 import type { Player } from './player';
@@ -13,6 +14,15 @@ export interface PlayerProfile {
   query: UseQueryResult<Hiscores>;
 }
 
+/** For each restricted table, the one that also lists its players. */
+const WIDER_MODES: Partial<Record<GameMode, GameMode>> = {
+  hardcore: 'ironman',
+  ultimate: 'ironman',
+  ironman: 'normal',
+  skiller: 'normal',
+  oneDefence: 'normal',
+};
+
 function getOverallXp(hiscores: Hiscores | undefined): number {
   return hiscores?.skills.find(({ skill }) => skill === 'overall')?.xp ?? -1;
 }
@@ -21,12 +31,11 @@ function getOverallXp(hiscores: Hiscores | undefined): number {
 export function usePlayerProfile(): PlayerProfile {
   const player = useDefaultPlayer();
   const modeQuery = useHiscores(player);
-  // The hardcore table freezes at the player's death, while the ironman table continues.
-  const ironmanQuery = useHiscores(
-    player?.mode === 'hardcore' ? { ...player, mode: 'ironman' } : null,
-  );
+  // A restricted table freezes when the account loses its status, while the wider one continues.
+  const widerMode = player && WIDER_MODES[player.mode];
+  const widerQuery = useHiscores(widerMode ? { ...player, mode: widerMode } : null);
   const query =
-    getOverallXp(ironmanQuery.data) > getOverallXp(modeQuery.data) ? ironmanQuery : modeQuery;
+    getOverallXp(widerQuery.data) > getOverallXp(modeQuery.data) ? widerQuery : modeQuery;
   const skills = useMemo(() => getPlayerSkills(query.data), [query.data]);
   return { player, skills, query };
 }

@@ -7,7 +7,7 @@ export const MAX_OVERLAY_OPACITY = 100;
 
 export type ThemePreference = 'system' | 'dark' | 'light';
 
-interface Settings {
+export interface Settings {
   /** Changed only through `setDefaultPlayer`, which also moves per-player data. */
   defaultPlayer: string | null;
   defaultMode: GameMode;

@@ -1,28 +1,24 @@
 import type { Runtime } from '../../services/runtime';
+import { readDefaultPlayer } from '../player/defaultPlayer';
+import type { Player } from '../player/player';
 import { getPlayerKey } from '../player/playerProgress';
-import { settingsDocument } from '../settings/settings';
 import { getCollection, type StoredRecord } from '../storage/collection';
-import { readDocument } from '../storage/document';
 import { levelGoalsCollection, todosCollection, type Todo } from './todoCollections';
 
 export type TodoRecord = StoredRecord<Todo>;
 export type TodoInput = Pick<Todo, 'text' | 'skillId' | 'targetLevel'>;
 
-function getGoalIdPrefix(playerName: string | null): string {
-  return `${getPlayerKey(playerName)}/`;
+function getGoalIdPrefix(player: Player | null): string {
+  return `${getPlayerKey(player)}/`;
 }
 
-function readDefaultPlayerName(runtime: Runtime): string | null {
-  return readDocument(runtime, settingsDocument).defaultPlayer;
-}
-
-/** The shared items and the goals of `playerName`, in list order. The ids omit the player key. */
+/** The shared items and the goals of `player`, in list order. The ids omit the player key. */
 export function mergeTodoRecords(
   sharedRecords: readonly TodoRecord[],
   goalRecords: readonly TodoRecord[],
-  playerName: string | null,
+  player: Player | null,
 ): TodoRecord[] {
-  const idPrefix = getGoalIdPrefix(playerName);
+  const idPrefix = getGoalIdPrefix(player);
   const ownGoals = goalRecords
     .filter(({ id }) => id.startsWith(idPrefix))
     .map((record) => ({ ...record, id: record.id.slice(idPrefix.length) }));
@@ -42,7 +38,7 @@ export function readTodos(runtime: Runtime): TodoRecord[] {
   return mergeTodoRecords(
     getCollection(runtime, todosCollection).getRecords(),
     getCollection(runtime, levelGoalsCollection).getRecords(),
-    readDefaultPlayerName(runtime),
+    readDefaultPlayer(runtime),
   );
 }
 
@@ -51,7 +47,7 @@ export function saveTodo(runtime: Runtime, todoId: string, todo: Todo): void {
   const sharedSlot = { collection: getCollection(runtime, todosCollection), id: todoId };
   const goalSlot = {
     collection: getCollection(runtime, levelGoalsCollection),
-    id: getGoalIdPrefix(readDefaultPlayerName(runtime)) + todoId,
+    id: getGoalIdPrefix(readDefaultPlayer(runtime)) + todoId,
   };
   const [target, other] =
     todo.targetLevel === null ? [sharedSlot, goalSlot] : [goalSlot, sharedSlot];
@@ -75,6 +71,6 @@ export function addTodos(runtime: Runtime, inputs: readonly TodoInput[]): void {
 export function deleteTodo(runtime: Runtime, todoId: string): void {
   getCollection(runtime, todosCollection).remove(todoId);
   getCollection(runtime, levelGoalsCollection).remove(
-    getGoalIdPrefix(readDefaultPlayerName(runtime)) + todoId,
+    getGoalIdPrefix(readDefaultPlayer(runtime)) + todoId,
   );
 }

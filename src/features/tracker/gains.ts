@@ -1,12 +1,10 @@
-import type { GameMode } from '../../game/gameModes';
+import { hasSeparateCharacter, type GameMode } from '../../game/gameModes';
 import type { SkillGain, TrackerResult } from '../../services/TrackerApi';
 import { OVERALL_ID } from '../player/hiscoresRows';
 
-/** These modes have a separate profile, whose gains are not those that the tracker records. */
-const SEPARATE_GAME_MODES: GameMode[] = ['deadman', 'seasonal', 'tournament', 'hardcoreWorlds'];
-
+/** The tracker records only the main game's character. */
 export function isTrackedMode(mode: GameMode): boolean {
-  return !SEPARATE_GAME_MODES.includes(mode);
+  return !hasSeparateCharacter(mode);
 }
 
 /** The skills with a known gain, largest first. */

@@ -10,6 +10,7 @@ import { type Player } from '../../features/player/player';
 import { MAX_NAME_INPUT_LENGTH } from '../../features/player/PlayerNameField';
 import { hasProgress } from '../../features/player/playerProgress';
 import { defineDrafts, useDraft } from '../../features/storage/useDraft';
+import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
 import { useToolHost, type ChoiceRequest } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
@@ -27,7 +28,7 @@ const EMPTY_PLAYER: Player = { name: '', mode: 'normal' };
 
 const playerDrafts = defineDrafts<Player>();
 
-function createRenameRequest(previousName: string): ChoiceRequest<'rename' | 'switch'> {
+function createRenameRequest({ name, mode }: Player): ChoiceRequest<'rename' | 'switch'> {
   return {
     title: 'Is this the same character?',
     options: [
@@ -39,7 +40,7 @@ function createRenameRequest(previousName: string): ChoiceRequest<'rename' | 'sw
       {
         value: 'switch',
         label: 'No, another character',
-        description: `They stay saved for ${previousName}`,
+        description: `They stay saved for ${name} (${GAME_MODE_NAMES[mode]})`,
       },
     ],
   };
@@ -74,14 +75,18 @@ export function DefaultPlayerForm(): ReactNode {
 
   async function savePlayer(): Promise<void> {
     if (!validateName()) return;
-    const name = cleanPlayerName(player.name);
+    const savedPlayer = { ...player, name: cleanPlayerName(player.name) };
     // A corrected typo or an in-game name change must not leave the progress behind.
-    if (defaultPlayer && hasProgress(runtime, defaultPlayer.name) && !hasProgress(runtime, name)) {
-      const choice = await requestChoice(createRenameRequest(defaultPlayer.name));
+    if (
+      defaultPlayer &&
+      hasProgress(runtime, defaultPlayer) &&
+      !hasProgress(runtime, savedPlayer)
+    ) {
+      const choice = await requestChoice(createRenameRequest(defaultPlayer));
       if (choice === null) return;
-      if (choice === 'rename') renamePlayer(runtime, defaultPlayer, name);
+      if (choice === 'rename') renamePlayer(runtime, defaultPlayer, savedPlayer);
     }
-    saveDefaultPlayer(runtime, { ...player, name });
+    saveDefaultPlayer(runtime, savedPlayer);
     closeForm();
   }
 

@@ -1,4 +1,3 @@
-import { getPlayerKey } from '../../features/player/playerProgress';
 import { settingsDocument } from '../../features/settings/settings';
 import { getCollection } from '../../features/storage/collection';
 import { readDocument } from '../../features/storage/document';
@@ -6,6 +5,7 @@ import { recentPresetsCollection } from '../../features/timers/recentPresets';
 import { createTimer, restartTimer } from '../../features/timers/timerActions';
 import { timersCollection, type TimerPreset } from '../../features/timers/timersCollection';
 import { getRemainingMs, isTimerInProgress } from '../../features/timers/timerState';
+import { normalizePlayerName } from '../../game/playerName';
 import type { Runtime } from '../../services/runtime';
 import type { TimerRecord } from './timerOrder';
 
@@ -15,14 +15,16 @@ export function findPresetTimer(
   presetId: string,
 ): { timerId: string; isInProgress: boolean } | undefined {
   const nowMs = Date.now();
-  const playerKey = getPlayerKey(readDocument(runtime, settingsDocument).defaultPlayer);
+  const playerName = normalizePlayerName(
+    readDocument(runtime, settingsDocument).defaultPlayer ?? '',
+  );
   const isInProgress = ({ value }: TimerRecord): boolean => isTimerInProgress(value, nowMs);
   const records = getCollection(runtime, timersCollection)
     .getRecords()
     .filter(
       ({ value: { preset } }) =>
         preset?.id === presetId &&
-        (preset.playerName === null || getPlayerKey(preset.playerName) === playerKey),
+        (preset.playerName === null || normalizePlayerName(preset.playerName) === playerName),
     )
     .sort(
       (first, second) => getRemainingMs(first.value, nowMs) - getRemainingMs(second.value, nowMs),

@@ -8,12 +8,12 @@ import { mergeTodoRecords, type TodoRecord } from '../../features/todos/todoList
 export function useTodos(): { records: TodoRecord[]; otherGoalCount: number } {
   const sharedRecords = useRecords(todosCollection);
   const goalRecords = useRecords(levelGoalsCollection);
-  const playerName = useDefaultPlayer()?.name ?? null;
+  const player = useDefaultPlayer();
   return useMemo(
     () => ({
-      records: mergeTodoRecords(sharedRecords, goalRecords, playerName),
-      otherGoalCount: goalRecords.length - mergeTodoRecords([], goalRecords, playerName).length,
+      records: mergeTodoRecords(sharedRecords, goalRecords, player),
+      otherGoalCount: goalRecords.length - mergeTodoRecords([], goalRecords, player).length,
     }),
-    [sharedRecords, goalRecords, playerName],
+    [sharedRecords, goalRecords, player],
   );
 }

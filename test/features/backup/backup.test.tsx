@@ -166,7 +166,7 @@ describe('a refused file names its cause:', () => {
     ['null', 'null', 'isn’t a Runeside backup'],
     ['truncated', editBackup(() => undefined).slice(0, -20), 'incomplete or damaged'],
     ['UTF-16', Buffer.from(`\uFEFF${editBackup(() => undefined)}`, 'utf16le'), 'UTF-8'],
-    ['newer format', editBackup((file) => (file.version = 2)), 'newer version'],
+    ['newer format', editBackup((file) => (file.version = 3)), 'newer version'],
     [
       'newer record',
       editBackup((file) => (file.collections.notes[0].version = 2)),

@@ -21,6 +21,7 @@ function renderWithPlayer(player, url = '/') {
   const services = createTestServices({
     hiscoresApi: createFakeHiscoresApi({
       'normal:oak tree': createHiscores({ level: 80 }),
+      'ironman:oak tree': createHiscores({ level: 30 }),
       'normal:iron birch': createHiscores({ level: 60 }),
       'ironman:iron birch': createHiscores({ level: 60 }),
       'hardcore:iron birch': createHiscores({ level: 40 }),
@@ -69,6 +70,12 @@ describe('Home', () => {
     await renderWithPlayer({ ...IRON_BIRCH, mode: 'hardcore' });
 
     expect(await screen.findByText(/Total 1,440/)).toBeOnTheScreen();
+  });
+
+  test('uses the normal values of a former ironman', async () => {
+    await renderWithPlayer({ ...OAK_TREE, mode: 'ironman' });
+
+    expect(await screen.findByText(/Total 1,920/)).toBeOnTheScreen();
   });
 
   test('switches to a favourite', async () => {
