@@ -7,7 +7,7 @@ import { SkillIcon } from '../icons/SkillIcon';
 import { NumberField } from '../numberEntry/NumberField';
 import type { NumberInput } from '../numberEntry/numberInput';
 
-const MIN_FIELD_WIDTH = 96;
+const MIN_FIELD_WIDTH = 94;
 const MIN_COLUMN_COUNT = 2;
 const COMPACT_COLUMN_COUNT = 4;
 

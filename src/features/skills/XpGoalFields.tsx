@@ -9,10 +9,17 @@ import type { XpGoal } from './xpGoal';
 
 const ONE_ROW_MIN_WIDTH = 600;
 
+interface XpGoalFieldsProps {
+  goal: XpGoal;
+  /** True when the fields have only a part of a wide screen. */
+  isInPane?: boolean;
+}
+
 /** The four linked fields of a goal. They need a `NumberForm` with the goal's inputs. */
-export function XpGoalFields({ goal }: { goal: XpGoal }): ReactNode {
+export function XpGoalFields({ goal, isInPane = false }: XpGoalFieldsProps): ReactNode {
   const { isCompact } = useTheme();
-  const isOneRow = useToolHost().contentSize.width >= ONE_ROW_MIN_WIDTH || isCompact;
+  const isWide = useToolHost().contentSize.width >= ONE_ROW_MIN_WIDTH && !isInPane;
+  const isOneRow = isWide || isCompact;
   const hasStackedLayout = useHasStackedLayout();
   const gap = isCompact ? SPACING.xs : SPACING.sm;
   const points = [

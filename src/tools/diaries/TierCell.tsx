@@ -24,7 +24,7 @@ export function TierCell({
   account: Account;
 }): ReactNode {
   const { navigateToTool } = useToolHost();
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const styles = useStyles();
   const { tier, isComplete, completedTaskCount } = evaluation;
   const { label, headline, color } = summarizeTier(evaluation, account);
@@ -55,7 +55,7 @@ export function TierCell({
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              maxFontSizeMultiplier={isCompact ? 1 : MAX_CELL_FONT_SCALE}
               style={styles.unit}
             >
               {unit}

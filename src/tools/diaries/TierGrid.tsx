@@ -6,7 +6,7 @@ import type { Account } from '../../game/evaluateRequirement';
 import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import { MAX_CELL_FONT_SCALE, TierCell } from './TierCell';
 
 /** One row per region and one column per difficulty. */
@@ -18,6 +18,7 @@ export function TierGrid({
   account: Account;
 }): ReactNode {
   const hasStackedLayout = useHasStackedLayout();
+  const { isCompact } = useTheme();
   const regionNames = [...new Set(evaluations.map(({ tier }) => tier.regionName))];
   return (
     <View style={styles.grid}>
@@ -31,7 +32,7 @@ export function TierGrid({
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              maxFontSizeMultiplier={isCompact ? 1 : MAX_CELL_FONT_SCALE}
             >
               {name}
             </Text>
@@ -52,7 +53,7 @@ export function TierGrid({
       ))}
       <Text variant="small" color="textMuted" style={styles.legend}>
         Each tier shows the skills left to train or, once your levels are enough, the quests you
-        haven’t ticked.
+        haven’t ticked. While a requirement is unknown, it shows its number of tasks.
       </Text>
     </View>
   );

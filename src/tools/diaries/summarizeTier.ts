@@ -30,7 +30,8 @@ export function summarizeTier(evaluation: TierEvaluation, account: Account): Tie
     return { label, headline: `${label} to train`, color: 'negative' };
   }
   if (status === 'unknown' || hasUnknownLevel(evaluation, account)) {
-    return { label: '?', headline: 'Some requirements unknown', color: 'textMuted' };
+    const label = formatCount(evaluation.tier.tasks.length, 'task');
+    return { label, headline: 'Some requirements unknown', color: 'textMuted' };
   }
   const label = formatCount(unmetRequirements.length, 'quest');
   return { label, headline: `${label} not marked done`, color: 'accent' };

@@ -1,6 +1,6 @@
 import searchIcon from '@iconify-icons/lucide/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { NumberForm } from '../../features/numberEntry/NumberForm';
 import { RateField } from '../../features/numberEntry/RateField';
 import { useDraftInput } from '../../features/numberEntry/useDraftInput';
@@ -9,7 +9,9 @@ import { describeXpGoal } from '../../features/skills/xpGoal';
 import { useToolState } from '../../features/storage/toolState';
 import { MAX_XP } from '../../game/experience';
 import type { SkillId } from '../../game/skills';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { EmptyState } from '../../ui/EmptyState';
+import { Fill } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
@@ -41,21 +43,23 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
   const customAnswer = isCustomXpShown ? `\nActions needed: ${customCount}` : '';
 
   // Search results need the room, above all while the keyboard is open.
-  const isGoalCollapsed = isCompact ? areOptionsOpen : query !== '';
+  const hasTwoPanes = useHasTwoPanes();
+  const isGoalCollapsed = isCompact ? areOptionsOpen : query !== '' && !hasTwoPanes;
 
   function showAllActions(): void {
     setQueries({ [skillId]: '' });
     setState({ isFreeOnly: false, isAvailableOnly: false });
   }
 
-  const listHeader = (
-    <View style={styles.header}>
+  const filters = <ActionFilters skillId={skillId} />;
+  const form = (
+    <View style={styles.form}>
       {isGoalCollapsed ? (
         !isCompact && <GoalLine goal={goal} />
       ) : (
-        <GoalSummary skillId={skillId} goal={goal} />
+        <GoalSummary skillId={skillId} goal={goal} isInPane={hasTwoPanes} />
       )}
-      {(!isCompact || areOptionsOpen) && <ActionFilters skillId={skillId} />}
+      {!hasTwoPanes && (!isCompact || areOptionsOpen) && filters}
       {isCustomXpShown && (
         <RateField
           input={customXpInput}
@@ -80,21 +84,36 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
       answer={describeXpGoal(goal) + customAnswer}
     >
       <Screen header={<ActionsHeader skillId={skillId} />}>
-        <ListBody
-          scrollResetKey={`${areOptionsOpen}/${query}`}
-          data={rows}
-          keyExtractor={({ action }) => action.id}
-          renderItem={({ item }) => (
-            <ActionRow {...item} isPinned={item.action.id === pinnedActionId} />
+        <View style={styles.panes}>
+          {hasTwoPanes && (
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.formPane}>
+              {form}
+            </ScrollView>
           )}
-          ListHeaderComponent={listHeader}
-          ListEmptyComponent={emptyState}
-        />
+          <Fill>
+            <ListBody
+              scrollResetKey={`${areOptionsOpen}/${query}`}
+              data={rows}
+              keyExtractor={({ action }) => action.id}
+              renderItem={({ item }) => (
+                <ActionRow {...item} isPinned={item.action.id === pinnedActionId} />
+              )}
+              ListHeaderComponent={
+                hasTwoPanes ? <View style={styles.filters}>{filters}</View> : form
+              }
+              ListEmptyComponent={emptyState}
+            />
+          </Fill>
+        </View>
       </Screen>
     </NumberForm>
   );
 }
 
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
-  header: { paddingHorizontal: gutter, paddingTop: SPACING.xs, gap: isCompact ? 2 : SPACING.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  // Both panes line up with the header's two halves, which are less than two gutters apart.
+  formPane: { flexGrow: 0, width: '50%', marginRight: SPACING.xs - gutter },
+  filters: { paddingHorizontal: gutter },
+  form: { paddingHorizontal: gutter, paddingTop: SPACING.xs, gap: isCompact ? 2 : SPACING.sm },
 }));

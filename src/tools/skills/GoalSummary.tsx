@@ -10,12 +10,19 @@ import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 
 export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
+  const { isCompact } = useTheme();
   return (
     <Row gap={0}>
       <Fill>
-        <Text variant="smallStrong" color="textMuted" align="right">
+        <Text
+          variant={isCompact ? 'smallStrong' : 'figure'}
+          color="accent"
+          maxFontSizeMultiplier={1.3}
+          align={isCompact ? 'right' : 'left'}
+        >
           {describeXpGoal(goal)}
         </Text>
       </Fill>
@@ -28,9 +35,11 @@ export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
 export function GoalSummary({
   skillId,
   goal,
+  isInPane,
 }: {
   skillId: SkillId;
   goal: EditableXpGoal;
+  isInPane?: boolean;
 }): ReactNode {
   const isTallScreen = useIsTallScreen();
   return (
@@ -38,7 +47,7 @@ export function GoalSummary({
       {isTallScreen && (
         <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />
       )}
-      <XpGoalFields goal={goal} />
+      <XpGoalFields goal={goal} isInPane={isInPane} />
       {!isTallScreen && <GoalLine goal={goal} />}
     </>
   );

@@ -70,6 +70,7 @@ const useStyles = createStylesHook(({ cardColor, isCompact }) => ({
   tile: {
     minHeight: isCompact ? 44 : 60,
     paddingLeft: isCompact ? 0 : 6,
+    paddingVertical: isCompact ? 0 : SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
