@@ -1,9 +1,12 @@
+import searchXIcon from '@iconify-icons/lucide/search-x';
 import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import type { ToolRoute } from '../host/toolRoutes';
+import { EmptyState } from '../ui/EmptyState';
 import { HighlightQueryContext } from '../ui/HighlightedText';
 import { ListBody } from '../ui/ListBody';
 import type { SearchResult } from './SearchResult';
 import { SearchResultRow } from './SearchResultRow';
+import { getLookupResults } from './textResults';
 import { useSearchResults } from './useSearchResults';
 
 export interface SearchResultListProps {
@@ -16,11 +19,22 @@ function getResultKey({ route, subtitle }: SearchResult): string {
   return JSON.stringify([route, subtitle]);
 }
 
+function NoMatchNotice(): ReactNode {
+  return (
+    <EmptyState
+      icon={searchXIcon}
+      title="Nothing else matches"
+      message="Try fewer letters of an item, clue, quest or place."
+    />
+  );
+}
+
 const ResultRows = memo(function ResultRows({
   text,
   onOpenRoute,
 }: SearchResultListProps): ReactNode {
-  const results = useSearchResults(text);
+  const { results, isComplete } = useSearchResults(text);
+  const hasOnlyLookups = isComplete && results.length === getLookupResults(text).length;
   const renderResult = useCallback(
     ({ item }: { item: SearchResult }) => (
       <SearchResultRow result={item} onOpenRoute={onOpenRoute} />
@@ -34,6 +48,7 @@ const ResultRows = memo(function ResultRows({
         data={results}
         keyExtractor={getResultKey}
         renderItem={renderResult}
+        ListFooterComponent={hasOnlyLookups ? <NoMatchNotice /> : null}
       />
     </HighlightQueryContext>
   );

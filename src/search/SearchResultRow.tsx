@@ -2,26 +2,30 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemIcon } from '../features/icons/ItemIcon';
 import { SkillIcon } from '../features/icons/SkillIcon';
-import type { ToolRoute } from '../host/toolRoutes';
+import type { ToolId, ToolRoute } from '../host/toolRoutes';
 import { useRuntime } from '../services/runtime';
 import { ToolIcon } from '../tools/ToolIcon';
 import { getTool } from '../tools/toolRegistry';
 import { useHasStackedLayout } from '../ui/adaptiveLayout';
 import { HighlightedText } from '../ui/HighlightedText';
+import { IconPlate } from '../ui/IconPlate';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { addRecentResult } from './recentResults';
 import type { SearchResult } from './SearchResult';
 
+/** The titles of these tools' results repeat or evaluate the query, so they have no match to mark. */
+const ECHOING_TOOL_IDS: ToolId[] = ['calculator', 'hiscores', 'wiki'];
+
 function ResultIcon({ result: { icon, route } }: { result: SearchResult }): ReactNode {
   const { plateSize } = useTheme();
   if (icon && 'itemId' in icon) return <ItemIcon itemId={icon.itemId} />;
   if (icon) return <SkillIcon skillId={icon.skillId} />;
   return (
-    <View style={[styles.toolIcon, { width: plateSize }]}>
-      <ToolIcon tool={getTool(route.toolId)} size={plateSize * 0.7} />
-    </View>
+    <IconPlate>
+      <ToolIcon tool={getTool(route.toolId)} size={plateSize * 0.65} />
+    </IconPlate>
   );
 }
 
@@ -62,7 +66,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { title, subtitle, answer, route, isTransient } = result;
   return (
     <ListRow
-      title={route.toolId === 'calculator' ? title : <HighlightedText text={title} />}
+      title={ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />}
       subtitle={subtitle}
       lineCount={(route.toolId === 'clues' ? 2 : 1) * (hasStackedLayout ? 3 : 1)}
       leading={<ResultIcon result={result} />}
@@ -76,6 +80,5 @@ export const SearchResultRow = memo(function SearchResultRow({
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  toolIcon: { alignItems: 'center' },
   answer: { alignItems: 'flex-end' },
 });

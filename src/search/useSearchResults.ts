@@ -43,8 +43,14 @@ function skipSubscription(): () => void {
   return () => undefined;
 }
 
+interface SearchResults {
+  results: SearchResult[];
+  /** True when every source was searched. */
+  isComplete: boolean;
+}
+
 /** The results for `text`, which is trimmed and not empty. The first call starts the indexing. */
-export function useSearchResults(text: string): SearchResult[] {
+export function useSearchResults(text: string): SearchResults {
   const runtime = useRuntime();
   const nowMs = useNow();
   const sources = useIndexedSources();
@@ -55,7 +61,7 @@ export function useSearchResults(text: string): SearchResult[] {
     () => (isSingleLetter(text) ? [] : sources.map((source) => source.findResults(text))),
     [sources, text],
   );
-  return useMemo(() => {
+  const results = useMemo(() => {
     const [toolResults = [], ...otherResults] = sourceResults;
     const itemResults = quotedItems.map((quotedItem) => toItemResult(quotedItem, nowMs));
     return [
@@ -63,4 +69,5 @@ export function useSearchResults(text: string): SearchResult[] {
       ...rankResults([toolResults, itemResults, ...otherResults], text, getLookupResults(text)),
     ];
   }, [sourceResults, quotedItems, nowMs, text]);
+  return { results, isComplete: sourceResults.length === SEARCH_SOURCE_FACTORIES.length };
 }
