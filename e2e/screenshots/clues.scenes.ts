@@ -75,4 +75,13 @@ defineScenes('clues', [
       await surface.getByRole('button', { name: 'Warm' }).click();
     },
   },
+  {
+    name: 'other-tier',
+    destination: { toolId: 'clues' },
+    arrange: (app) => app.seedRecord('clue-tier/default', { tier: 'hard' }),
+    async act(surface) {
+      await surface.getByRole('textbox').fill('speak to hanz');
+      await surface.getByText('Closest matches').waitFor();
+    },
+  },
 ]);

@@ -28,7 +28,7 @@ interface Capture {
   top: number;
 }
 
-const SHEET_SIZE = { width: 2365, height: 960 };
+const SHEET_SIZE = { width: 2365, height: 1050 };
 const SETTLE_DELAY_MS = 450;
 const WINDOW_COLUMN_LEFT = 1565;
 const LARGE_TEXT_COLUMN_LEFT = 1190;
@@ -101,7 +101,7 @@ async function captureWindows(app: PreviewApp, scene: Scene, route: ToolRoute): 
   return [
     { input: defaultSizeImage, left: WINDOW_COLUMN_LEFT, top: 370 },
     { input: minSizeImage, left: WINDOW_COLUMN_LEFT + 470, top: 370 },
-    { input: largeTextImage, left: WINDOW_COLUMN_LEFT, top: 675 },
+    { input: largeTextImage, left: WINDOW_COLUMN_LEFT, top: 712 },
   ];
 }
 

@@ -32,6 +32,8 @@ export function findLayoutDefects(surface: HTMLElement): string[] {
   }
 
   function hasBrokenWord(element: Element) {
+    // A URL may break anywhere.
+    if (element.textContent.includes('://')) return false;
     const textNodes = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
     const range = document.createRange();
     while (textNodes.nextNode()) {
@@ -47,8 +49,7 @@ export function findLayoutDefects(surface: HTMLElement): string[] {
 
   function isTruncatedFigure(element: Element) {
     return (
-      /^\P{L}*\d\P{L}*\p{L}?$/u.test(element.textContent) &&
-      element.scrollWidth > element.clientWidth
+      /^[^\p{L}\s]*\d\S*$/u.test(element.textContent) && element.scrollWidth > element.clientWidth
     );
   }
 

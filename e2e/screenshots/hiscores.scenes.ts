@@ -95,6 +95,18 @@ defineScenes('hiscores', [
     },
   },
   {
+    name: 'renamed-player',
+    destination: { toolId: 'hiscores', params: { view: 'default-player' } },
+    async arrange(app) {
+      await app.seedDefaultPlayer('Oak Tre');
+      await app.seedRecord('player.quest-states/oak tre/cooks-assistant', 'finished');
+    },
+    async act(surface) {
+      await surface.getByLabel('Player name').fill('Oak Tree');
+      await surface.getByRole('button', { name: 'Save' }).click();
+    },
+  },
+  {
     name: 'unavailable',
     destination: getRoute('Oak Tree'),
     arrange: async (app) =>

@@ -77,4 +77,5 @@ defineScenes('quests', [
   },
   { name: 'not-found', destination: getDetail('unknown') },
   { name: 'routes', destination: getSteps('shield-of-arrav') },
+  { name: 'assigned-route', destination: getSteps('curse-of-the-empty-lord') },
 ]);

@@ -47,6 +47,7 @@ defineScenes('search', [
   },
   ...createSearchScene('mixed', 'zul'),
   ...createSearchScene('clue', 'search the crates in'),
+  ...createSearchScene('stale-price', '3rd age pick'),
   ...createSearchScene('sum', '2.5m/840'),
   {
     name: 'no-match',
