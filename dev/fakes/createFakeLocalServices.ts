@@ -65,7 +65,7 @@ export function createFakeLocalServices(): FakeLocalServices {
     isOnline: createFakeFlag(true),
     isAppActive,
     device: {
-      appVersion: '1.0.0',
+      appVersion: '1.1.0',
       systemDescription: 'Preview',
       getRegionCode: () => system.regionCode,
       createUuid: () => crypto.randomUUID(),
