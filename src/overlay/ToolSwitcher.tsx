@@ -6,6 +6,7 @@ import { SearchPanel } from '../search/SearchPanel';
 import { useRuntime } from '../services/runtime';
 import { ToolIcon } from '../tools/ToolIcon';
 import { TOOLS } from '../tools/toolRegistry';
+import { useScaledContentSize } from '../ui/adaptiveLayout';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { createStylesHook, RADIUS, SPACING } from '../ui/theme';
@@ -13,16 +14,17 @@ import { Touchable } from '../ui/Touchable';
 import { getOverlayStore, updateWindow, type FloatingWindow } from './overlayStore';
 import { useOpenWindows } from './useOpenWindows';
 
-const MIN_TILE_WIDTH = 58;
+const MIN_TILE_WIDTH = 57;
 
 /** Changes this window's tool, or opens another window, by the grid or by the search. */
 export function ToolSwitcher({ floatingWindow }: { floatingWindow: FloatingWindow }): ReactNode {
   const runtime = useRuntime();
-  const { navigateToTool, contentSize } = useToolHost();
+  const { navigateToTool } = useToolHost();
+  const { width } = useScaledContentSize();
   const openWindows = useOpenWindows();
   const styles = useStyles();
   const [isNewWindow, setIsNewWindow] = useState(false);
-  const columnCount = Math.floor((contentSize.width - 2 * SPACING.sm) / MIN_TILE_WIDTH);
+  const columnCount = Math.floor((width - 2 * SPACING.sm) / MIN_TILE_WIDTH);
 
   async function openNewWindow(route: ToolRoute): Promise<void> {
     await openWindows(route);

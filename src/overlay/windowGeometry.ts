@@ -3,7 +3,6 @@ import type { Size } from '../host/ToolHost';
 import type { DisplayArea, WindowBounds } from '../services/OverlayService';
 
 export const TITLE_BAR_HEIGHT = 40;
-export const RESIZE_HANDLE_SIZE = 24;
 export const BUBBLE_SIZE = 48;
 
 const EDGE_MARGIN = 8;

@@ -2,13 +2,13 @@ import type { Size } from '../host/ToolHost';
 import type { DisplayArea, WindowBounds, WindowSpec } from '../services/OverlayService';
 import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE } from '../tools/ToolDescriptor';
 import { getTool } from '../tools/toolRegistry';
+import { RESIZE_HANDLE_SIZE } from '../ui/resizeHandle';
 import type { FloatingWindow, SavedWindow } from './overlayStore';
 import {
   BUBBLE_SIZE,
   clampBounds,
   findFreeBubbleBounds,
   getDefaultPlacement,
-  RESIZE_HANDLE_SIZE,
   TITLE_BAR_HEIGHT,
   type Placement,
 } from './windowGeometry';

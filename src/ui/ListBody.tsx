@@ -10,6 +10,7 @@ import {
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { RESIZE_HANDLE_SIZE } from './resizeHandle';
 import { createStylesHook, useTheme } from './theme';
 
 /** In dp. FlashList's default of 250 draws more rows ahead than a window shows. */
@@ -41,7 +42,12 @@ interface ListBodyProps<Item> extends FlashListProps<Item> {
 }
 
 /** A virtualised list without a gutter: `ListRow`s pad themselves. */
-export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<Item>): ReactNode {
+export function ListBody<Item>({
+  scrollResetKey,
+  ref,
+  contentContainerStyle,
+  ...props
+}: ListBodyProps<Item>): ReactNode {
   const { isCompact } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
@@ -60,11 +66,15 @@ export function ListBody<Item>({ scrollResetKey, ref, ...props }: ListBodyProps<
         drawDistance={isCompact ? WINDOW_DRAW_DISTANCE : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        contentContainerStyle={useStyles().content}
+        persistentScrollbar={isCompact}
+        contentContainerStyle={[useStyles().content, contentContainerStyle]}
         {...props}
       />
     </ListRefContext>
   );
 }
 
-const useStyles = createStylesHook(({ gap }) => ({ content: { paddingBottom: gap } }));
+const useStyles = createStylesHook(({ gap, isCompact }) => ({
+  // A window's last row can scroll above the resize handle.
+  content: { paddingBottom: isCompact ? RESIZE_HANDLE_SIZE : gap },
+}));

@@ -64,6 +64,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactNode {
   const { colors, isCompact } = useTheme();
@@ -72,8 +73,12 @@ export function Text({
   const hasShadow = color !== 'onAccent' && color !== 'onParchment';
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? MAX_WINDOW_FONT_SCALE : undefined}
       {...props}
+      maxFontSizeMultiplier={
+        isCompact
+          ? Math.min(maxFontSizeMultiplier ?? Infinity, MAX_WINDOW_FONT_SCALE)
+          : maxFontSizeMultiplier
+      }
       style={[
         hasShadow && styles.base,
         styles[variant],

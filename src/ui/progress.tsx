@@ -43,7 +43,8 @@ export function ProgressBar({
   );
 }
 
-const RING_WIDTH = 3;
+const MIN_RING_WIDTH = 3;
+const RING_WIDTH_RATIO = 1 / 40;
 
 /** A ring that fills clockwise from the top, around `children`. */
 export function ProgressRing({
@@ -53,9 +54,10 @@ export function ProgressRing({
   children,
 }: ProgressProps & { size: number; children?: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const radius = (size - RING_WIDTH) / 2;
+  const strokeWidth = Math.max(size * RING_WIDTH_RATIO, MIN_RING_WIDTH);
+  const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth: RING_WIDTH };
+  const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth };
   return (
     <View style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
       <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import type { Density } from '../host/ToolHost';
 import { applyAlpha, COLORS, type Colors, type ColorScheme } from './colors';
 
@@ -65,7 +65,7 @@ export function createStylesHook<Styles extends Record<string, ViewStyle | TextS
 ): () => Styles {
   const stylesByTheme = new Map<Theme, Styles>();
   function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? createStyles(theme);
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(createStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { applyAlpha } from '../../ui/colors';
 import { Keypad, type KeypadKey } from '../../ui/Keypad';
 import { Fill, Row } from '../../ui/layout';
+import { useResizeHandleMargin } from '../../ui/resizeHandle';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
-import { useResizeHandleStyles } from '../resizeHandle/useResizeHandleStyles';
 import { BACKSPACE_KEY, editNumberText } from './editNumberText';
 import { isSmallRange, type NumberInput } from './numberInput';
 
@@ -55,7 +55,7 @@ interface KeypadEditorProps {
 
 export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProps): ReactNode {
   const styles = useStyles();
-  const { besideHandle } = useResizeHandleStyles();
+  const handleMargin = useResizeHandleMargin();
   const [isSelected, setIsSelected] = useState(true);
 
   function pressKey(key: string): void {
@@ -67,7 +67,7 @@ export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProp
 
   return (
     <View style={styles.editor}>
-      <Row style={[styles.display, besideHandle]}>
+      <Row style={[styles.display, handleMargin]}>
         <View accessible style={styles.entry}>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {input.label}
@@ -93,7 +93,7 @@ export function KeypadEditor({ input, answer, onNext, onDone }: KeypadEditorProp
       <Keypad
         rows={createKeyRows(input, onNext !== undefined)}
         onPressKey={pressKey}
-        style={[styles.keypad, besideHandle]}
+        style={[styles.keypad, handleMargin]}
       />
     </View>
   );

@@ -38,7 +38,13 @@ function KeypadField({
     >
       {leading}
       <Fill>
-        <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
+        >
           {compactLabel}
         </Text>
         <Text variant="strong" color={text === '' ? 'textMuted' : filledColor} numberOfLines={1}>

@@ -5,16 +5,14 @@ import usersIcon from '@iconify-icons/lucide/users-round';
 import type { ReactNode } from 'react';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { cleanPlayerName, getPlayerNameError, normalizePlayerName } from '../../game/playerName';
-import { useRuntime } from '../../services/runtime';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { IconPlate } from '../../ui/IconPlate';
 import { ListRow } from '../../ui/ListRow';
 import { ListBody } from '../../ui/ListBody';
 import { ScrollBody } from '../../ui/Screen';
-import { getCollection } from '../storage/collection';
-import { getValuesNewestFirst } from '../storage/recentRecords';
-import { useRecords } from '../storage/storageHooks';
+import { clearRecentRecords, getValuesNewestFirst } from '../storage/recentRecords';
+import { useCollection, useRecords } from '../storage/storageHooks';
 import { useDefaultPlayer } from './defaultPlayer';
 import { FavouriteButton } from './FavouriteButton';
 import { useFavouritePlayers } from './favouritePlayers';
@@ -62,7 +60,7 @@ export function PlayerSuggestionList({
   const isDraftOffered =
     getPlayerNameError(draft.name) === null &&
     !suggestions.some(({ player }) => getPlayerId(player) === getPlayerId(draft));
-  const recentPlayers = getCollection(useRuntime(), recentPlayersCollection);
+  const recentPlayers = useCollection(recentPlayersCollection);
   const hasRecentPlayers = suggestions.some(({ source }) => source === 'recent');
   if (!isDraftOffered && suggestions.length === 0) return <ScrollBody>{emptyState}</ScrollBody>;
 
@@ -88,7 +86,7 @@ export function PlayerSuggestionList({
           <Button
             variant="text"
             label="Clear recent players"
-            onPress={() => recentPlayers.getRecords().forEach(({ id }) => recentPlayers.remove(id))}
+            onPress={() => clearRecentRecords(recentPlayers)}
           />
         ) : null
       }

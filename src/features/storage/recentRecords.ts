@@ -23,3 +23,7 @@ export function putRecentRecord<Value>(
     collection.remove(record.id);
   }
 }
+
+export function clearRecentRecords<Value>(collection: Collection<Value>): void {
+  for (const { id } of collection.getRecords()) collection.remove(id);
+}

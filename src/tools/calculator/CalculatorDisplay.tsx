@@ -27,6 +27,8 @@ export function CalculatorDisplay({
   const hasShortForm = result !== null && Math.abs(result) >= MIN_ABBREVIATED_RESULT;
   const fullText = formatExpression(expression) || 'Try 2.5m − 340k';
   const isShortened = isTall && fullText.length > MAX_WRAPPED_LENGTH;
+  // Beside a wide keypad, a taller display would push the last row of keys out of view.
+  const maxFontScale = isTall ? undefined : 1;
   return (
     <Fill>
       <Text
@@ -34,7 +36,7 @@ export function CalculatorDisplay({
         color="textMuted"
         align="right"
         numberOfLines={isTall ? undefined : 1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScale ?? 1.3}
         ellipsizeMode="head"
       >
         {isShortened ? `…${fullText.slice(-MAX_WRAPPED_LENGTH)}` : fullText}
@@ -48,6 +50,7 @@ export function CalculatorDisplay({
           align="right"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={maxFontScale}
         >
           {formatResult(result ?? 0)}
         </Text>

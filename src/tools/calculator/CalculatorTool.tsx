@@ -1,7 +1,6 @@
 import calculatorIcon from '@iconify-icons/lucide/calculator';
 import historyIcon from '@iconify-icons/lucide/history';
 import type { ReactNode } from 'react';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useToolState } from '../../features/storage/toolState';
 import { useToolHost } from '../../host/ToolHost';
 import type { ToolProps } from '../../host/toolRoutes';
@@ -9,6 +8,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { IconButton } from '../../ui/IconButton';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
+import { useResizeHandleMargin } from '../../ui/resizeHandle';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { CalculatorDisplay } from './CalculatorDisplay';
@@ -24,7 +24,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   const [{ isHistoryOpen }, setState] = useToolState(calculatorState);
   const { pressKey, ...displayProps } = useCalculator();
   const styles = useStyles();
-  const { besideHandle } = useResizeHandleStyles();
+  const handleMargin = useResizeHandleMargin();
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
   useRouteExpression(params);
   useToolHeader(
@@ -32,7 +32,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   );
 
   const display = (
-    <Row style={[isTall ? styles.tallDisplay : styles.wideDisplay, besideHandle]}>
+    <Row style={[isTall ? styles.tallDisplay : styles.wideDisplay, handleMargin]}>
       <IconButton
         icon={isHistoryOpen ? calculatorIcon : historyIcon}
         label={isHistoryOpen ? 'Keypad' : 'History'}
@@ -55,7 +55,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
         <Keypad
           rows={isTall ? TALL_KEYPAD : WIDE_KEYPAD}
           onPressKey={pressKey}
-          style={[styles.keypad, besideHandle]}
+          style={[styles.keypad, handleMargin]}
         />
       </ScrollBody>
     </Screen>

@@ -1,3 +1,5 @@
+import userCheckIcon from '@iconify-icons/lucide/user-round-check';
+import usersIcon from '@iconify-icons/lucide/users-round';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -17,6 +19,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';
 import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -34,11 +37,13 @@ function createRenameRequest({ name, mode }: Player): ChoiceRequest<'rename' | '
     options: [
       {
         value: 'rename',
+        leading: <Icon icon={userCheckIcon} color="accent" />,
         label: 'Yes, keep my progress',
         description: 'Moves your quests, diaries and goals',
       },
       {
         value: 'switch',
+        leading: <Icon icon={usersIcon} />,
         label: 'No, another character',
         description: `They stay saved for ${name} (${GAME_MODE_NAMES[mode]})`,
       },

@@ -20,6 +20,7 @@ const HiscoresListRow = memo(function HiscoresListRow({ row }: { row: HiscoresRo
     <ListRow
       title={row.name}
       subtitle={getSubtitle(row)}
+      lineCount={0}
       leading={<HiscoresRowIcon row={row} />}
       trailing={
         <Text variant="figure" color={row.value === null ? 'textMuted' : 'text'}>
@@ -57,7 +58,7 @@ export function HiscoresList({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       // The grid fills a window exactly, and the default padding would make it scroll.
-      contentContainerStyle={undefined}
+      contentContainerStyle={{ paddingBottom: 0 }}
       {...refreshProps}
     />
   );

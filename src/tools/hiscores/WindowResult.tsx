@@ -1,5 +1,5 @@
+import chevronUpIcon from '@iconify-icons/lucide/chevron-up';
 import ellipsisIcon from '@iconify-icons/lucide/ellipsis-vertical';
-import xIcon from '@iconify-icons/lucide/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatLevelSummary } from '../../features/player/formatLevels';
@@ -66,7 +66,7 @@ export function WindowResult({ result, onChangePlayer }: WindowResultProps): Rea
             <SkillDetail skill={selectedSkill} hasVirtualLevels={view.hasVirtualLevels} />
           </Fill>
           <IconButton
-            icon={xIcon}
+            icon={chevronUpIcon}
             label="Hide details"
             onPress={() => view.toggleSkill(selectedSkill.id)}
           />

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { clamp } from '../../game/clamp';
 import { useToolHost } from '../../host/ToolHost';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
@@ -26,8 +25,7 @@ interface DialLayoutProps {
 export function DialLayout(props: DialLayoutProps): ReactNode {
   const { preset, figure, caption, fraction, colors, footer, children } = props;
   const { contentSize } = useToolHost();
-  const { isCompact, gap } = useTheme();
-  const { besideHandle } = useResizeHandleStyles();
+  const { isCompact } = useTheme();
   const isTall = useIsTallScreen();
   const sideRingSize = isCompact ? 56 : 96;
   const ringSize = isTall ? clamp(contentSize.height * 0.4, 232, 280) : sideRingSize;
@@ -43,7 +41,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
   );
 
   return (
-    <Screen footer={<View style={[{ gap }, besideHandle]}>{footer}</View>}>
+    <Screen footer={footer}>
       <ScrollBody>
         {isTall ? (
           <View style={styles.tallDial}>
@@ -64,7 +62,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
             </View>
           </Row>
         )}
-        {children ? <View style={besideHandle}>{children}</View> : null}
+        {children}
       </ScrollBody>
     </Screen>
   );

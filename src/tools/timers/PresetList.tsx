@@ -3,7 +3,6 @@ import searchXIcon from '@iconify-icons/lucide/search-x';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useContent } from '../../features/content/content';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
 import { createTimerPresetSearch, timerPresetsContent } from '../../features/timers/timerPresets';
 import type { TimerPreset } from '../../features/timers/timersCollection';
@@ -88,7 +87,6 @@ function useListedPresets(query: string, category: CategoryFilter): TimerPreset[
 export function PresetList(): ReactNode {
   const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
-  const { aboveHandle } = useResizeHandleStyles();
   const [{ query, category }, setState] = useToolState(presetListState);
   const presets = useListedPresets(query, category);
   useToolHeader({ title: 'Presets' });
@@ -131,7 +129,6 @@ export function PresetList(): ReactNode {
       {presets.length > 0 ? (
         <ListBody
           scrollResetKey={`${category} ${query}`}
-          contentContainerStyle={aboveHandle}
           data={presets}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={category === 'crop' ? CropListHeader : undefined}

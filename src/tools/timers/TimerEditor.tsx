@@ -2,13 +2,13 @@ import checkIcon from '@iconify-icons/lucide/check';
 import playIcon from '@iconify-icons/lucide/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { formatDuration, parseDuration } from '../../game/duration';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
+import { useResizeHandleMargin } from '../../ui/resizeHandle';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -30,7 +30,7 @@ function getTitle(durationText: string, isNew: boolean): string {
 export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'value'> }): ReactNode {
   const { isCompact, gap } = useTheme();
   const { draft, errors, updateDraft, submit, leave } = useTimerEditor(record);
-  const { besideHandle } = useResizeHandleStyles();
+  const handleMargin = useResizeHandleMargin();
   const isNew = record === undefined;
   const isTall = useIsTallScreen();
   const hasErrors = Object.values(errors).some(Boolean);
@@ -67,7 +67,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
   return (
     <Screen footer={!isCompact && footer}>
       <ScrollBody contentContainerStyle={styles.content}>
-        <View style={[styles.form, besideHandle]}>
+        <View style={[styles.form, handleMargin]}>
           <View style={[{ gap }, !isTall && styles.fieldRow]}>
             <TextField
               label="Name"
@@ -81,7 +81,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
             />
             <TextField
               label="Duration"
-              placeholder="80m, 1h20, 1:20:00"
+              placeholder={isCompact ? '80m or 1h20' : '80m, 1h20, 1:20:00'}
               isLabelVisible={isTall}
               maxFontSizeMultiplier={1.3}
               autoCapitalize="none"
@@ -100,7 +100,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
         <Keypad
           rows={isTall ? TALL_KEYPAD : wideKeypad}
           onPressKey={pressKey}
-          style={[styles.keypad, besideHandle]}
+          style={[styles.keypad, handleMargin]}
         />
       </ScrollBody>
     </Screen>

@@ -3,7 +3,6 @@ import plusIcon from '@iconify-icons/lucide/plus';
 import sproutIcon from '@iconify-icons/lucide/sprout';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useRecords } from '../../features/storage/storageHooks';
 import { timersCollection } from '../../features/timers/timersCollection';
 import { useToolHost } from '../../host/ToolHost';
@@ -44,7 +43,6 @@ const QuickPresets = memo(function QuickPresets(): ReactNode {
 });
 
 function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode {
-  const { aboveHandle } = useResizeHandleStyles();
   const nowMs = useTimerClock(
     records.map(({ value }) => value),
     getTickIntervalMs,
@@ -55,7 +53,7 @@ function TimerRows({ records }: { records: readonly TimerRecord[] }): ReactNode 
       keyExtractor={({ id }) => id}
       ListHeaderComponent={AlertBanner}
       renderItem={({ item }) => <TimerRow timerId={item.id} timer={item.value} nowMs={nowMs} />}
-      contentContainerStyle={[styles.listContent, aboveHandle]}
+      contentContainerStyle={styles.listContent}
     />
   );
 }

@@ -3,7 +3,6 @@ import pageIcon from '@iconify-icons/lucide/file-text';
 import historyIcon from '@iconify-icons/lucide/history';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { getValuesNewestFirst } from '../../features/storage/recentRecords';
 import { useCollection, useRecords } from '../../features/storage/storageHooks';
 import { useToolHost, type IconData } from '../../host/ToolHost';
@@ -48,7 +47,6 @@ function ClearRecentPagesButton(): ReactNode {
 /** Bookmarks, then the recent pages that are not bookmarked. */
 export function SavedPageList({ onOpen }: { onOpen: (url: string) => void }): ReactNode {
   const { gutter, gap } = useTheme();
-  const { aboveHandle } = useResizeHandleStyles();
   const bookmarks = getValuesNewestFirst(useRecords(wikiBookmarksCollection));
   const recentTitles = getValuesNewestFirst(useRecords(recentWikiPagesCollection)).filter(
     (title) => !bookmarks.includes(title),
@@ -71,7 +69,6 @@ export function SavedPageList({ onOpen }: { onOpen: (url: string) => void }): Re
   }
   return (
     <ListBody
-      contentContainerStyle={aboveHandle}
       data={entries}
       keyExtractor={({ title, icon }) => `${icon ? 'page' : 'heading'}:${title}`}
       getItemType={({ icon }) => (icon ? 'page' : 'heading')}

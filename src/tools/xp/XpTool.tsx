@@ -4,7 +4,6 @@ import { NumberForm } from '../../features/numberEntry/NumberForm';
 import { RateField } from '../../features/numberEntry/RateField';
 import { useDraftInput } from '../../features/numberEntry/useDraftInput';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
-import { useResizeHandleStyles } from '../../features/resizeHandle/useResizeHandleStyles';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
 import { useXpGoal } from '../../features/skills/useXpGoal';
 import { describeXpGoal } from '../../features/skills/xpGoal';
@@ -20,6 +19,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
+import { useResizeHandleMargin } from '../../ui/resizeHandle';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { formatTrainingTime } from './formatTrainingTime';
@@ -32,7 +32,7 @@ const xpToolState = defineToolState<{ skillId: SkillId }>({ skillId: 'attack' })
 export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
   const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
-  const { besideHandle } = useResizeHandleStyles();
+  const handleMargin = useResizeHandleMargin();
   const [state, setState] = useToolState(xpToolState);
   const skillId = isSkillId(params.skillId) ? params.skillId : state.skillId;
   const skills = useKnownSkills();
@@ -51,7 +51,7 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
   }
 
   const skillRow = (
-    <Row style={[{ flexWrap: 'wrap', justifyContent: 'space-between' }, besideHandle]}>
+    <Row style={[{ flexWrap: 'wrap', justifyContent: 'space-between' }, handleMargin]}>
       <Picker
         label="Skill"
         options={ALPHABETICAL_SKILL_IDS.map((id) => ({

@@ -1,10 +1,11 @@
+import chevronDownIcon from '@iconify-icons/lucide/chevron-down';
 import xIcon from '@iconify-icons/lucide/x';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout';
 import { Text } from '../Text';
-import { createStylesHook, SPACING } from '../theme';
+import { createStylesHook, SPACING, useTheme } from '../theme';
 
 interface SheetProps {
   title: string;
@@ -17,6 +18,7 @@ interface SheetProps {
 
 /** A bottom sheet inside the current surface. `Modal` would need an Activity. */
 export function Sheet({ title, onDismiss, bottomInset, footer, children }: SheetProps): ReactNode {
+  const { isCompact } = useTheme();
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
@@ -38,9 +40,14 @@ export function Sheet({ title, onDismiss, bottomInset, footer, children }: Sheet
               {title}
             </Text>
           </Fill>
-          <IconButton icon={xIcon} label="Dismiss" onPress={onDismiss} />
+          {/* In a window, a second cross would sit right below the one that closes the window. */}
+          <IconButton
+            icon={isCompact ? chevronDownIcon : xIcon}
+            label="Dismiss"
+            onPress={onDismiss}
+          />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+        <ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar style={styles.body}>
           {children}
         </ScrollView>
         {footer}

@@ -32,6 +32,17 @@ async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+test('the recent items can be cleared', async () => {
+  await renderPrices(createPricesApiMock(), (runtime) => {
+    watchWhip(runtime);
+    getCollection(runtime, recentItemsCollection).put(String(SHARK_ID), { name: 'Shark' });
+  });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Clear recent items' }));
+
+  expect(screen.queryByText('Shark')).not.toBeOnTheScreen();
+});
+
 describe('search', () => {
   test('requests nothing for one character', async () => {
     const { pricesApi } = await renderPrices();

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { Fill, Row } from '../../../ui/layout';
 import { Screen, ScrollBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { createStylesHook, SPACING } from '../../../ui/theme';
+import { createStylesHook } from '../../../ui/theme';
 import { useClueNavigation } from '../useClueNavigation';
 import { ClueHighlights, ClueNotes } from './ClueNotices';
 import { FactRow } from './FactRow';
@@ -21,13 +21,7 @@ export function CompactClueCard({ clue }: { clue: Clue }): ReactNode {
   const isMapReady = useIsMapReady();
   const mapPoint = isMapReady ? markers[0]?.point : undefined;
 
-  const nextButton = (
-    <Button
-      label="Next clue"
-      onPress={startNextClue}
-      style={!mapPoint && styles.besideResizeHandle}
-    />
-  );
+  const nextButton = <Button label="Next clue" onPress={startNextClue} />;
   return (
     <Row gap={0} style={styles.columns}>
       <Fill>
@@ -61,5 +55,4 @@ export function CompactClueCard({ clue }: { clue: Clue }): ReactNode {
 const useStyles = createStylesHook(() => ({
   columns: { flex: 1, alignItems: 'stretch' },
   map: { width: '40%', borderRadius: 0 },
-  besideResizeHandle: { marginRight: SPACING.lg },
 }));

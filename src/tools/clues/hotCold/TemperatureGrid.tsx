@@ -59,6 +59,12 @@ const useStyles = createStylesHook(({ touchSize, isCompact }) => {
     body: isCompact ? { paddingTop: 2, paddingBottom: 0 } : {},
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -keyMargin },
     cell: { width: '50%', minHeight: isCompact ? touchSize : touchSize + SPACING.sm, borderRadius },
-    key: { flexGrow: 1, margin: keyMargin, borderRadius, justifyContent: 'center' },
+    key: {
+      flexGrow: 1,
+      margin: keyMargin,
+      paddingHorizontal: SPACING.xs,
+      borderRadius,
+      justifyContent: 'center',
+    },
   };
 });

@@ -1,17 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Market } from '../../../features/market/useMarket';
 import type { NamedItem } from '../../../features/search/items/itemDocument';
 import { HighlightQueryContext } from '../../../ui/HighlightedText';
 import { Divider, SectionHeading } from '../../../ui/layout';
 import { ListBody } from '../../../ui/ListBody';
+import { RESIZE_HANDLE_SIZE } from '../../../ui/resizeHandle';
 import { createStylesHook, SPACING } from '../../../ui/theme';
 import { getMarketNotice } from '../../../features/market/markets';
 import { PriceAgeLabel } from '../PriceAgeLabel';
 import { PriceRow } from './PriceRow';
-
-const RESIZE_HANDLE_SIZE = 24;
 
 /** A string is the heading of a section. */
 type ListEntry = NamedItem | string;
@@ -22,6 +21,8 @@ interface PriceListProps {
   subject: string | null;
   /** Set for search results. */
   searchText?: string;
+  /** Scrolls with the list, below its last entry. */
+  listFooter?: ReactElement | null;
   market: Market;
   query: Pick<UseQueryResult, 'isError'>;
 }
@@ -39,6 +40,7 @@ export function PriceList({
   entries,
   subject,
   searchText,
+  listFooter,
   market,
   query,
 }: PriceListProps): ReactNode {
@@ -65,6 +67,7 @@ export function PriceList({
           keyExtractor={(entry) => (typeof entry === 'string' ? entry : String(entry.id))}
           getItemType={(entry) => typeof entry}
           renderItem={renderEntry}
+          ListFooterComponent={listFooter}
           ItemSeparatorComponent={Divider}
         />
       </HighlightQueryContext>

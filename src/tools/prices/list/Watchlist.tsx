@@ -1,6 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useRecentItems, useWatchedItems } from '../../../features/market/itemLists';
+import { recentItemsCollection } from '../../../features/market/marketData';
 import { useMarket } from '../../../features/market/useMarket';
+import { clearRecentRecords } from '../../../features/storage/recentRecords';
+import { useCollection } from '../../../features/storage/storageHooks';
+import { Button } from '../../../ui/Button';
 import { SkeletonRows } from '../../../ui/Skeleton';
 import { useTheme } from '../../../ui/theme';
 import { PricesFallback } from '../PricesFallback';
@@ -12,6 +16,7 @@ export function Watchlist({ onSearch }: { onSearch: (text: string) => void }): R
   const { isCompact } = useTheme();
   const watchedItems = useWatchedItems();
   const recentItems = useRecentItems();
+  const recentItemRecords = useCollection(recentItemsCollection);
   const items = [...watchedItems, ...recentItems];
   const { market, query } = useMarket(items.length > 0);
 
@@ -35,6 +40,9 @@ export function Watchlist({ onSearch }: { onSearch: (text: string) => void }): R
       </PricesFallback>
     );
   }
+  const hasRecentSection = recentItems.some(
+    ({ id }) => !watchedItems.some((item) => item.id === id),
+  );
   const firstTitle = watchedItems.length > 0 ? 'Watchlist' : 'Recent';
   return (
     <PriceList
@@ -42,6 +50,15 @@ export function Watchlist({ onSearch }: { onSearch: (text: string) => void }): R
       subject={isCompact ? firstTitle : null}
       market={market}
       query={query}
+      listFooter={
+        hasRecentSection ? (
+          <Button
+            variant="text"
+            label="Clear recent items"
+            onPress={() => clearRecentRecords(recentItemRecords)}
+          />
+        ) : null
+      }
     />
   );
 }

@@ -11,7 +11,7 @@ import { Text } from '../../../ui/Text';
 import { formatCoins, formatShortCoins, MILLION } from '../formatCoins';
 
 const MIN_WIDTH_FOR_MARGIN_AND_AGE = 360;
-const MIN_WIDTH_FOR_EXACT_STALE_PRICE = 360;
+const MIN_WIDTHS_FOR_EXACT_STALE_PRICE = { regular: 360, compact: 280 };
 
 interface SidePriceProps {
   coinCount: number | null;
@@ -20,9 +20,10 @@ interface SidePriceProps {
 
 /** On a narrow screen, a stale price is abbreviated from a million to make room for its mark. */
 function SidePrice({ coinCount, tradedAtMs }: SidePriceProps): ReactNode {
-  const { density, contentSize } = useToolHost();
+  const { density } = useToolHost();
+  const { width } = useScaledContentSize();
   if (!isPriceStale(tradedAtMs, useNow())) return formatShortCoins(coinCount);
-  const isNarrow = density === 'regular' && contentSize.width < MIN_WIDTH_FOR_EXACT_STALE_PRICE;
+  const isNarrow = width < MIN_WIDTHS_FOR_EXACT_STALE_PRICE[density];
   return (
     <>
       {isNarrow ? formatCoins(coinCount, MILLION) : formatShortCoins(coinCount)}
