@@ -9,6 +9,8 @@ import {
 } from './tokenizeExpression';
 
 const DISPLAYED_SIGNIFICANT_DIGITS = 12;
+/** Leaves room for the player to continue the sum. */
+const MAX_CARRIED_EXPRESSION_LENGTH = MAX_EXPRESSION_LENGTH / 2;
 const MAX_PLAIN_MAGNITUDE = Number.MAX_SAFE_INTEGER;
 
 const ERROR_MESSAGES: Record<ExpressionErrorKind, string> = {
@@ -37,6 +39,15 @@ export function calculate(expression: string): Calculation {
 /** `value` as keypad input, without exponent notation. */
 export function toExpression(value: number): string {
   return new Big(value).toFixed().replace('-', '−');
+}
+
+/** The input that continues `expression`: its result, or the sum itself when the result is rounded. */
+export function getContinuation(expression: string, result: number): string {
+  const isExact =
+    Number.isInteger(result) || Number(result.toPrecision(DISPLAYED_SIGNIFICANT_DIGITS)) === result;
+  if (isExact || expression.length > MAX_CARRIED_EXPRESSION_LENGTH) return toExpression(result);
+  const openCount = expression.split('(').length - expression.split(')').length;
+  return `(${expression}${')'.repeat(openCount + 1)}`;
 }
 
 /** Rewrites keyboard input such as `2M * 1,000=` as `2m×1000`. Text with an error is kept. */

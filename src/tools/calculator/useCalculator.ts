@@ -1,6 +1,6 @@
 import { useDocument } from '../../features/storage/storageHooks';
 import { defineToolState, useToolState } from '../../features/storage/toolState';
-import { calculate, toExpression } from './calculation';
+import { calculate, getContinuation } from './calculation';
 import { addHistoryEntry, calculatorHistoryDocument } from './calculatorHistory';
 import { editExpression, EQUALS_KEY, isContinuationKey } from './editExpression';
 
@@ -33,7 +33,7 @@ export function useCalculator(): Calculator {
 
   function getExpressionToEdit(key: string): string {
     if (!isSubmitted || result === null) return expression;
-    return isContinuationKey(key) ? toExpression(result) : '';
+    return isContinuationKey(key) ? getContinuation(expression, result) : '';
   }
 
   function pressKey(key: string): void {

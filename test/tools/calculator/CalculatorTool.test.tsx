@@ -37,6 +37,11 @@ test('an operator after Equals continues from the result', async () => {
   expect(getResult()).toHaveTextContent('20');
 });
 
+test('continuing from a repeating quotient adds no rounding error', async () => {
+  await pressKeys('1', '0', 'Divided by', '3', 'Equals', 'Times', '3', 'Minus', '1', '0');
+  expect(getResult()).toHaveTextContent('0');
+});
+
 test('a digit after Equals starts a new sum', async () => {
   await pressKeys('2', 'Plus', '3', 'Equals', '9');
   expect(getResult()).toHaveTextContent('9');
