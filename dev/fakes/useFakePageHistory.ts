@@ -11,7 +11,11 @@ export function useFakePageHistory({
 }: WebViewProps): { url: string; followLink: (url: string) => void } {
   const [urls, setUrls] = useState([initialUrl]);
   const url = urls.at(-1) ?? initialUrl;
-  useImperativeHandle(ref, () => ({ goBack: () => setUrls(urls.slice(0, -1)) }), [urls]);
+  useImperativeHandle(
+    ref,
+    () => ({ goBack: () => setUrls(urls.slice(0, -1)), reload: () => setUrls([...urls]) }),
+    [urls],
+  );
 
   const reportPage = useEffectEvent(() => {
     onPageChange({ url, canGoBack: urls.length > 1 });

@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 export interface WebViewHandle {
   goBack: () => void;
+  reload: () => void;
 }
 
 export interface WebViewProps {

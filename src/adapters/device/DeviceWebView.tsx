@@ -19,7 +19,14 @@ export function DeviceWebView({
 }: WebViewProps): ReactNode {
   const webViewRef = useRef<WebView<object>>(null);
   const [source] = useState({ uri: initialUrl });
-  useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      goBack: () => webViewRef.current?.goBack(),
+      reload: () => webViewRef.current?.reload(),
+    }),
+    [],
+  );
 
   return (
     // The default of the library's type parameter makes every prop `never`.

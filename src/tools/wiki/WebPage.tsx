@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../features/query/useDataAgeLabel';
 import { useToolHost } from '../../host/ToolHost';
@@ -19,13 +19,16 @@ const BLANK_PAGE_URL = 'about:blank';
 interface WebPageProps extends Pick<WebViewProps, 'onPageChange'> {
   /** Must be allowed by the URL policy. Each mount of the WebView starts at its latest value. */
   url: string;
-  webViewRef: Ref<WebViewHandle>;
+  webViewRef: RefObject<WebViewHandle | null>;
+  /** Called when the WebView unmounts, and its history of links with it. Must be stable. */
+  onHistoryLost: () => void;
 }
 
 function GuardedWebView({
   url,
   webViewRef,
   onPageChange,
+  onHistoryLost,
   onRemount,
 }: WebPageProps & { onRemount: () => void }): ReactNode {
   const { WebView } = useServices();
@@ -37,6 +40,12 @@ function GuardedWebView({
   const [hasPage, setHasPage] = useState(false);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const [progress, setProgress] = useState(0);
+  useEffect(() => onHistoryLost, [onHistoryLost]);
+
+  function reloadPage(): void {
+    setFailedUrl(null);
+    webViewRef.current?.reload();
+  }
 
   function shouldLoadUrl(nextUrl: string): boolean {
     const decision = getUrlDecision(nextUrl);
@@ -77,7 +86,7 @@ function GuardedWebView({
           </View>
         )}
       </Covered>
-      {failedUrl !== null && <PageNotice onRetry={onRemount} />}
+      {failedUrl !== null && <PageNotice onRetry={reloadPage} />}
     </Fill>
   );
 }
@@ -89,7 +98,6 @@ export function WebPage(props: WebPageProps): ReactNode {
   const [mountCount, setMountCount] = useState(0);
 
   function remount(): void {
-    props.onPageChange({ url: props.url, canGoBack: false });
     setMountCount((count) => count + 1);
   }
 

@@ -1,5 +1,5 @@
 import globeIcon from '@iconify-icons/lucide/globe';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { putRecentRecord } from '../../features/storage/recentRecords';
 import { useCollection } from '../../features/storage/storageHooks';
@@ -44,22 +44,21 @@ interface WikiBrowserProps {
 }
 
 export function WikiBrowser({ visitId, startUrl }: WikiBrowserProps): ReactNode {
-  const { isVisible } = useToolHost();
+  const { density } = useToolHost();
   const [session, updateSession] = useWikiSession(visitId, startUrl);
-  const { url, earlierUrls, query } = session;
+  const { url, earlierUrls, query, navigationCounts } = session;
   const recentPages = useCollection(recentWikiPagesCollection);
   const openExternalUrl = useOpenExternalUrl();
   const webViewRef = useRef<WebViewHandle>(null);
   const [canGoBack, setCanGoBack] = useState(false);
-  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
-  // The other host has continued the visit. The WebView unmounts, and loads `url` when it is shown.
-  const isOutdated = !isVisible && loadedUrl !== url;
+  const clearCanGoBack = useCallback(() => setCanGoBack(false), []);
+  // When the other host continues the visit, `WebPage` remounts and loads `url` once it is shown.
+  const otherHostNavigationCount = navigationCounts[density === 'regular' ? 'compact' : 'regular'];
   const isSearching = query !== null;
   const isWikiPage = url.startsWith(WIKI_ORIGIN);
 
   /** Changing the number of earlier URLs remounts `WebPage`, which then loads `nextUrl`. */
   function loadPage(nextUrl: string, nextEarlierUrls: string[]): void {
-    setCanGoBack(false);
     updateSession({ url: nextUrl, earlierUrls: nextEarlierUrls, query: null });
   }
   const openPage = (nextUrl: string): void => loadPage(nextUrl, [...earlierUrls, url]);
@@ -74,8 +73,13 @@ export function WikiBrowser({ visitId, startUrl }: WikiBrowserProps): ReactNode 
 
   const handlePageChange: WebViewProps['onPageChange'] = (page) => {
     setCanGoBack(page.canGoBack);
-    setLoadedUrl(page.url);
-    updateSession({ url: page.url });
+    if (page.url !== url) {
+      const navigationCount = navigationCounts[density] + 1;
+      updateSession({
+        url: page.url,
+        navigationCounts: { ...navigationCounts, [density]: navigationCount },
+      });
+    }
     const title = getWikiPageTitle(page.url);
     if (title !== null) putRecentRecord(recentPages, title, title, MAX_RECENT_PAGE_COUNT);
   };
@@ -102,14 +106,13 @@ export function WikiBrowser({ visitId, startUrl }: WikiBrowserProps): ReactNode 
       )}
       <Fill>
         <Covered isCovered={isSearching}>
-          {!isOutdated && (
-            <WebPage
-              key={earlierUrls.length}
-              url={url}
-              webViewRef={webViewRef}
-              onPageChange={handlePageChange}
-            />
-          )}
+          <WebPage
+            key={`${earlierUrls.length}:${otherHostNavigationCount}`}
+            url={url}
+            webViewRef={webViewRef}
+            onPageChange={handlePageChange}
+            onHistoryLost={clearCanGoBack}
+          />
         </Covered>
         {isSearching && <SearchPanel query={query.trim()} onOpen={openPage} />}
       </Fill>

@@ -7,6 +7,8 @@ const EMBEDDED_ORIGINS = [
   'https://www.runescape.com',
 ];
 
+const WEB_PROTOCOLS = ['https:', 'http:'];
+
 /** `embed`: load in the WebView. `external`: hand to the system. `block`: do neither. */
 export type UrlDecision = 'embed' | 'external' | 'block';
 
@@ -17,7 +19,8 @@ export function parseUrl(text: string): URL | null {
 
 export function getUrlDecision(text: string): UrlDecision {
   const url = parseUrl(text);
+  if (url === null || !WEB_PROTOCOLS.includes(url.protocol)) return 'block';
   // Credentials in a URL serve only to disguise its host.
-  if (url?.protocol !== 'https:' || url.username !== '' || url.password !== '') return 'block';
+  if (url.username !== '' || url.password !== '') return 'block';
   return EMBEDDED_ORIGINS.includes(url.origin) ? 'embed' : 'external';
 }

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { defineToolState } from '../../features/storage/toolState';
+import type { Density } from '../../host/ToolHost';
 import { useSingleton } from '../../services/runtime';
 
 /** What one Wiki screen needs to resume after its WebView is destroyed. */
@@ -9,6 +10,8 @@ interface WikiSession {
   earlierUrls: string[];
   /** The search text while the search panel covers the page, otherwise null. */
   query: string | null;
+  /** How often the full screen's and the window's WebView each went to another page. */
+  navigationCounts: Record<Density, number>;
 }
 
 /** Keyed by visit id. */
@@ -21,7 +24,12 @@ export function useWikiSession(
 ): [WikiSession, (changes: Partial<WikiSession>) => void] {
   const store = useSingleton(sessionsState);
   const storedSession = useStore(store, ({ sessions }) => sessions.get(visitId));
-  const newSession: WikiSession = { url: startUrl, earlierUrls: [], query: null };
+  const newSession: WikiSession = {
+    url: startUrl,
+    earlierUrls: [],
+    query: null,
+    navigationCounts: { regular: 0, compact: 0 },
+  };
 
   function updateSession(changes: Partial<WikiSession>): void {
     store.setState(({ sessions }) => {

@@ -148,7 +148,7 @@ test('a bookmark outlasts clearing the recent pages', async () => {
 
 test.each([
   ['https://example.com/', ['https://example.com/']],
-  ['http://example.com/', []],
+  ['http://example.com/', ['http://example.com/']],
   ['intent://example#Intent;end', []],
 ])('a link to %s does not load, and the system gets %j', async (url, expectedUrls) => {
   const { services } = await renderWiki();
@@ -231,6 +231,18 @@ test('Try again reloads a failed page', async () => {
   await firePageEvent('onFailure', MAIN_PAGE_URL);
 
   await pressButton('Try again');
+
+  expect(screen.getByTestId('web-view')).toHaveProp('url', MAIN_PAGE_URL);
+});
+
+test('Try again keeps the history of links', async () => {
+  const failingUrl = 'https://oldschool.runescape.wiki/w/Zulrah';
+  await renderWiki();
+  await firePageEvent('onFollowLink', failingUrl);
+  await firePageEvent('onFailure', failingUrl);
+  await pressButton('Try again');
+
+  await pressButton('Back');
 
   expect(screen.getByTestId('web-view')).toHaveProp('url', MAIN_PAGE_URL);
 });

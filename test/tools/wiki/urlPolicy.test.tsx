@@ -15,7 +15,7 @@ test.each([
   ['https://example.com\\@oldschool.runescape.wiki/', 'external'],
   ['https://oldschool.runescape.wiki:8443/', 'external'],
   ['https://oldschool.runescape.wiki@example.com/', 'block'],
-  ['http://oldschool.runescape.wiki/', 'block'],
+  ['http://oldschool.runescape.wiki/', 'external'],
   ['javascript:void(0)', 'block'],
   ['file:///example.html', 'block'],
   ['intent://example#Intent;end', 'block'],

@@ -77,3 +77,14 @@ test('a collapsed window expands at the page that the app has reached', async ()
 
   expect(getShownUrls()).toEqual([VORKATH_URL, VORKATH_URL]);
 });
+
+test('an expanded window follows the page that the app has reached', async () => {
+  await renderApp();
+  await openOnFullScreen();
+  await pressControl('button', 'Open as floating window');
+  await screen.findByRole('button', { name: 'Collapse' });
+
+  await act(async () => screen.getAllByTestId('web-view')[0].props.onFollowLink(VORKATH_URL));
+
+  expect(getShownUrls()).toEqual([VORKATH_URL, VORKATH_URL]);
+});
