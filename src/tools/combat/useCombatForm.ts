@@ -28,7 +28,10 @@ export function useCombatForm(): CombatForm {
   const edits = usePlayerRecords(combatLevelEditsCollection);
 
   function getTypedText(skillId: CombatSkillId): string | undefined {
-    const editedLevel = getEditedLevel(edits.values.get(skillId), skills[skillId]?.level);
+    const edit = edits.values.get(skillId);
+    const editedLevel = getEditedLevel(edit, skills[skillId]?.level);
+    // The text expires with its edit, unless it was typed while the hiscores were still loading.
+    if (edit?.knownLevel && editedLevel === undefined) return undefined;
     return drafts[skillId] ?? editedLevel?.toString();
   }
 

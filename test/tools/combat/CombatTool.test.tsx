@@ -110,6 +110,17 @@ describe('after a restart', () => {
     expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
   });
 
+  test('a refresh of the hiscores replaces the typed level without a restart', async () => {
+    const { runtime, services } = await renderWindow(route, createPlayerOptions({ attack: 0 }));
+    await screen.findByRole('button', { name: 'Attack: 1' });
+    await typeOnKeypad('Attack', '60');
+    Object.assign(services.hiscoresApi, createPlayerOptions().services.hiscoresApi);
+
+    await act(() => runtime.queryClient.invalidateQueries());
+
+    expect(await screen.findByRole('button', { name: 'Attack: 99' })).toBeOnTheScreen();
+  });
+
   test('an invalid level is not kept', async () => {
     const { services } = await renderWindow(route);
     await typeOnKeypad('Attack', '120');
