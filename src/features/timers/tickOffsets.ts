@@ -1,10 +1,7 @@
 import { number, object } from 'yup';
 import { MAX_TICK_OFFSET_MINUTES } from '../../game/growthTicks';
 import type { Runtime } from '../../services/runtime';
-import { readDefaultPlayer } from '../player/defaultPlayer';
-import type { Player } from '../player/player';
 import { definePlayerCollection } from '../player/playerCollection';
-import { getPlayerKey } from '../player/playerProgress';
 import { getCollection } from '../storage/collection';
 
 export const TICK_OFFSET_ID = 'default';
@@ -18,15 +15,7 @@ export const tickOffsetsCollection = definePlayerCollection<{ offsetMinutes: num
   }).required(),
 });
 
-/** A timer stores only a name: the default player's, or null for them, or a main character's. */
-function findTimerPlayer(runtime: Runtime, playerName: string | null): Player | null {
-  const defaultPlayer = readDefaultPlayer(runtime);
-  const isDefaultPlayer = playerName === null || playerName === defaultPlayer?.name;
-  return isDefaultPlayer ? defaultPlayer : { name: playerName, mode: 'normal' };
-}
-
-export function readTickOffsetMinutes(runtime: Runtime, playerName: string | null): number {
-  const playerKey = getPlayerKey(findTimerPlayer(runtime, playerName));
+export function readTickOffsetMinutes(runtime: Runtime, playerKey: string): number {
   const offsets = getCollection(runtime, tickOffsetsCollection);
   return offsets.get(`${playerKey}/${TICK_OFFSET_ID}`)?.offsetMinutes ?? 0;
 }

@@ -1,6 +1,9 @@
 import type { Runtime } from '../../services/runtime';
+import type { Player } from '../player/player';
+import { getPlayerKey } from '../player/playerProgress';
 import { getCollection } from '../storage/collection';
 import { readTickOffsetMinutes } from './tickOffsets';
+import { getTimerPlayerKey } from './timerPlayer';
 import { timersCollection, type Timer } from './timersCollection';
 import { getRemainingMs, getRunEndMs, getTimerState } from './timerState';
 
@@ -46,7 +49,7 @@ export function createTimer(
 /** Starts a full run, whatever the state. */
 export function restartTimer(runtime: Runtime, timerId: string): void {
   updateTimer(runtime, timerId, ({ durationSeconds, preset }, nowMs) => {
-    const offsetMinutes = readTickOffsetMinutes(runtime, preset?.playerName ?? null);
+    const offsetMinutes = readTickOffsetMinutes(runtime, getTimerPlayerKey(runtime, preset));
     const endsAtMs = getRunEndMs({ durationSeconds, growth: preset?.growth }, nowMs, offsetMinutes);
     return createRunFields(runtime, endsAtMs);
   });
@@ -83,4 +86,15 @@ export function editTimer(runtime: Runtime, timerId: string, input: TimerInput):
 
 export function deleteTimer(runtime: Runtime, timerId: string): void {
   getCollection(runtime, timersCollection).remove(timerId);
+}
+
+/** Keeps each crop timer of `previousPlayer` with its growth tick offset, which a rename moves. */
+export function renameTimerPlayer(runtime: Runtime, previousPlayer: Player, player: Player): void {
+  for (const { id } of getCollection(runtime, timersCollection).getRecords()) {
+    updateTimer(runtime, id, ({ preset }) =>
+      preset?.playerName && getTimerPlayerKey(runtime, preset) === getPlayerKey(previousPlayer)
+        ? { preset: { ...preset, playerName: player.name, playerMode: player.mode } }
+        : null,
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import { number, object, string } from 'yup';
+import { GAME_MODES, type GameMode } from '../../game/gameModes';
 import type { GrowthCycle } from '../../game/growthTicks';
 import { defineCollection } from '../storage/collection';
 
@@ -28,6 +29,8 @@ interface PresetOrigin {
   growth: GrowthCycle | null;
   /** Whose tick offset applies; null stands for the default player. */
   playerName: string | null;
+  /** Absent in a timer from storage version 1. */
+  playerMode?: GameMode;
 }
 
 /** The state is not stored: `getTimerState` derives it from `run` and `pausedRemainingMs`. */
@@ -59,6 +62,7 @@ export const timersCollection = defineCollection<Timer>({
         .nullable()
         .defined(),
       playerName: string().nullable().defined(),
+      playerMode: string().oneOf(GAME_MODES),
     })
       .nullable()
       .defined(),

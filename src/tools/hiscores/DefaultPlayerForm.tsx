@@ -12,6 +12,7 @@ import { type Player } from '../../features/player/player';
 import { MAX_NAME_INPUT_LENGTH } from '../../features/player/PlayerNameField';
 import { hasProgress } from '../../features/player/playerProgress';
 import { defineDrafts, useDraft } from '../../features/storage/useDraft';
+import { renameTimerPlayer } from '../../features/timers/timerActions';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { cleanPlayerName, getPlayerNameError } from '../../game/playerName';
 import { useToolHost, type ChoiceRequest } from '../../host/ToolHost';
@@ -89,7 +90,10 @@ export function DefaultPlayerForm(): ReactNode {
     ) {
       const choice = await requestChoice(createRenameRequest(defaultPlayer));
       if (choice === null) return;
-      if (choice === 'rename') renamePlayer(runtime, defaultPlayer, savedPlayer);
+      if (choice === 'rename') {
+        renamePlayer(runtime, defaultPlayer, savedPlayer);
+        renameTimerPlayer(runtime, defaultPlayer, savedPlayer);
+      }
     }
     saveDefaultPlayer(runtime, savedPlayer);
     closeForm();

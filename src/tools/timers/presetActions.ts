@@ -1,11 +1,11 @@
-import { settingsDocument } from '../../features/settings/settings';
+import { readDefaultPlayer } from '../../features/player/defaultPlayer';
+import { getPlayerKey } from '../../features/player/playerProgress';
 import { getCollection } from '../../features/storage/collection';
-import { readDocument } from '../../features/storage/document';
 import { recentPresetsCollection } from '../../features/timers/recentPresets';
 import { createTimer, restartTimer } from '../../features/timers/timerActions';
+import { getTimerPlayerKey } from '../../features/timers/timerPlayer';
 import { timersCollection, type TimerPreset } from '../../features/timers/timersCollection';
 import { getRemainingMs, isTimerInProgress } from '../../features/timers/timerState';
-import { normalizePlayerName } from '../../game/playerName';
 import type { Runtime } from '../../services/runtime';
 import type { TimerRecord } from './timerOrder';
 
@@ -15,16 +15,13 @@ export function findPresetTimer(
   presetId: string,
 ): { timerId: string; isInProgress: boolean } | undefined {
   const nowMs = Date.now();
-  const playerName = normalizePlayerName(
-    readDocument(runtime, settingsDocument).defaultPlayer ?? '',
-  );
+  const playerKey = getPlayerKey(readDefaultPlayer(runtime));
   const isInProgress = ({ value }: TimerRecord): boolean => isTimerInProgress(value, nowMs);
   const records = getCollection(runtime, timersCollection)
     .getRecords()
     .filter(
       ({ value: { preset } }) =>
-        preset?.id === presetId &&
-        (preset.playerName === null || normalizePlayerName(preset.playerName) === playerName),
+        preset?.id === presetId && getTimerPlayerKey(runtime, preset) === playerKey,
     )
     .sort(
       (first, second) => getRemainingMs(first.value, nowMs) - getRemainingMs(second.value, nowMs),
@@ -36,8 +33,15 @@ export function findPresetTimer(
 /** Restarts the timer `timerId` of `preset`, or starts a new one. */
 export function startPreset(runtime: Runtime, preset: TimerPreset, timerId?: string): void {
   const { id, itemId = null, metricId, growth = null } = preset;
-  const playerName = growth && readDocument(runtime, settingsDocument).defaultPlayer;
-  const origin = { id, itemId, metricId, growth, playerName };
+  const player = growth && readDefaultPlayer(runtime);
+  const origin = {
+    id,
+    itemId,
+    metricId,
+    growth,
+    playerName: player?.name ?? null,
+    playerMode: player?.mode,
+  };
   restartTimer(runtime, timerId ?? createTimer(runtime, preset, origin));
   getCollection(runtime, recentPresetsCollection).put(id, { usedAtMs: Date.now() });
 }

@@ -43,6 +43,17 @@ test('a second start reuses the timer', async () => {
   expect(getTimers()).toHaveLength(1);
 });
 
+test('a declined restart keeps the running timer', async () => {
+  const { startTimer, getTimers, host } = await renderStartTimer();
+  await startTimer(BUY_LIMIT);
+  const { run } = getTimers()[0].value;
+  host.requestConfirmation.mockResolvedValue(false);
+
+  await startTimer(BUY_LIMIT);
+
+  expect(getTimers()[0].value.run).toEqual(run);
+});
+
 test('shortens a name over 40 characters', async () => {
   const { startTimer, getTimers } = await renderStartTimer();
 
@@ -68,7 +79,7 @@ test('a declined exact alarm prompt is not repeated', async () => {
   host.requestConfirmation.mockResolvedValue(false);
 
   await startTimer(BUY_LIMIT);
-  await startTimer(BUY_LIMIT);
+  await startTimer({ ...BUY_LIMIT, name: 'Buy limit: Lobster' });
 
   expect(host.requestConfirmation).toHaveBeenCalledTimes(1);
 });
