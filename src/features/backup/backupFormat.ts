@@ -30,6 +30,12 @@ export interface BackupCollection {
   linkedFields?: readonly string[];
 }
 
+/** A validated backup, in the current format. */
+export interface Backup {
+  exportedAtMs: number;
+  collections: { collection: BackupCollection; records: BackupRecord[] }[];
+}
+
 /** Carries the message that the player sees. Nothing was changed when it is thrown. */
 export class BackupError extends Error {
   override name = 'BackupError';

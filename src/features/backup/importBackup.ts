@@ -1,24 +1,14 @@
 import type { Runtime } from '../../services/runtime';
-import { readDefaultPlayer, toDefaultPlayer } from '../player/defaultPlayer';
-import { migrateVersion1Progress } from '../player/migrateProgress';
-import type { Player } from '../player/player';
+import { readDefaultPlayer } from '../player/defaultPlayer';
 import { moveProgress } from '../player/playerProgress';
-import { settingsDocument, type Settings } from '../settings/settings';
 import { reloadCollections } from '../storage/collection';
 import { createStorageStatus } from '../storage/storageStatus';
 import { retryPendingWrites, writeUserValue } from '../storage/userStorageWrites';
-import { BackupError } from './backupFormat';
+import { BackupError, type Backup } from './backupFormat';
 import { planImport } from './planImport';
-import type { Backup } from './readBackup';
 
 const STORAGE_FULL_MESSAGE =
   'There isn’t enough storage for this backup. Free some up, then try again.';
-
-function findDefaultPlayer({ collections }: Backup): Player | null {
-  const settings = collections.find(({ collection }) => collection.definition === settingsDocument)
-    ?.records[0];
-  return settings ? toDefaultPlayer(settings.value as Settings) : null;
-}
 
 /** Applies every write of the merge, or none: a failed write restores the earlier ones. */
 export function importBackup(runtime: Runtime, backup: Backup): void {
@@ -41,7 +31,6 @@ export function importBackup(runtime: Runtime, backup: Backup): void {
     throw new BackupError(STORAGE_FULL_MESSAGE, { cause });
   }
   reloadCollections(runtime);
-  if (backup.version === 1) migrateVersion1Progress(runtime, findDefaultPlayer(backup));
 
   // Progress that was made on this phone without a player moves to the imported one.
   const defaultPlayer = readDefaultPlayer(runtime);

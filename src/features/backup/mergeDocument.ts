@@ -13,8 +13,8 @@ export function mergeDocument(
   local: StoredRecord<unknown>,
   imported: StoredRecord<unknown>,
 ): StoredRecord<unknown> {
-  const localTimes = getFieldTimes(definition, local);
-  const importedTimes = getFieldTimes(definition, imported);
+  const localTimes = getFieldTimes(local);
+  const importedTimes = getFieldTimes(imported);
 
   function getChangeTime(times: FieldTimes, field: string): number {
     const fields = linkedFields.includes(field) ? linkedFields : [field];

@@ -1,9 +1,8 @@
 import type { Runtime } from '../../services/runtime';
 import { getCollection, serializeRecord, type StoredRecord } from '../storage/collection';
 import { isDocument } from '../storage/document';
-import type { BackupCollection } from './backupFormat';
+import type { Backup, BackupCollection } from './backupFormat';
 import { mergeDocument } from './mergeDocument';
-import type { Backup } from './readBackup';
 
 export type MergeOutcome = 'added' | 'updated' | 'keptBoth' | 'unchanged';
 

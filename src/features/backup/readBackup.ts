@@ -7,21 +7,17 @@ import {
   BACKUP_VERSION,
   BackupError,
   MAX_BACKUP_BYTES,
+  type Backup,
   type BackupCollection,
   type BackupFile,
   type BackupRecord,
 } from './backupFormat';
+import { upgradeVersion1Backup } from './upgradeVersion1Backup';
 
 const NEWER_VERSION_MESSAGE =
   'This backup is from a newer version of Runeside. Update the app, then import it.';
 const WRONG_FILE_MESSAGE =
   'This file isn’t a Runeside backup. Choose the .json file that Export made.';
-
-export interface Backup {
-  version: number;
-  exportedAtMs: number;
-  collections: { collection: BackupCollection; records: BackupRecord[] }[];
-}
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -109,8 +105,7 @@ export async function readBackup(
     throw createFieldError('collections', 'its header');
   }
 
-  return {
-    version,
+  const backup = {
     exportedAtMs,
     collections: Object.entries(collections).map(([name, records]) => {
       const collection = backupCollections.find(({ definition }) => definition.name === name);
@@ -119,4 +114,5 @@ export async function readBackup(
       return { collection, records: validateRecords(collection, records) };
     }),
   };
+  return version === 1 ? upgradeVersion1Backup(backup) : backup;
 }

@@ -14,14 +14,9 @@ export interface PlayerProfile {
   query: UseQueryResult<Hiscores>;
 }
 
-/** For each restricted table, the one that also lists its players. */
-const WIDER_MODES: Partial<Record<GameMode, GameMode>> = {
-  hardcore: 'ironman',
-  ultimate: 'ironman',
-  ironman: 'normal',
-  skiller: 'normal',
-  oneDefence: 'normal',
-};
+/** The modes whose players are also listed in the ironman table, and in the normal one. */
+const IRONMAN_SUBMODES: GameMode[] = ['hardcore', 'ultimate'];
+const RESTRICTED_MODES: GameMode[] = [...IRONMAN_SUBMODES, 'ironman', 'skiller', 'oneDefence'];
 
 function getOverallXp(hiscores: Hiscores | undefined): number {
   return hiscores?.skills.find(({ skill }) => skill === 'overall')?.xp ?? -1;
@@ -31,11 +26,18 @@ function getOverallXp(hiscores: Hiscores | undefined): number {
 export function usePlayerProfile(): PlayerProfile {
   const player = useDefaultPlayer();
   const modeQuery = useHiscores(player);
-  // A restricted table freezes when the account loses its status, while the wider one continues.
-  const widerMode = player && WIDER_MODES[player.mode];
-  const widerQuery = useHiscores(widerMode ? { ...player, mode: widerMode } : null);
-  const query =
-    getOverallXp(widerQuery.data) > getOverallXp(modeQuery.data) ? widerQuery : modeQuery;
+  // A restricted table freezes when the account loses its status, while the wider ones continue.
+  const ironmanQuery = useHiscores(
+    player && IRONMAN_SUBMODES.includes(player.mode) ? { ...player, mode: 'ironman' } : null,
+  );
+  const normalQuery = useHiscores(
+    player && RESTRICTED_MODES.includes(player.mode) ? { ...player, mode: 'normal' } : null,
+  );
+  const query = [ironmanQuery, normalQuery].reduce(
+    (latestQuery, widerQuery) =>
+      getOverallXp(widerQuery.data) > getOverallXp(latestQuery.data) ? widerQuery : latestQuery,
+    modeQuery,
+  );
   const skills = useMemo(() => getPlayerSkills(query.data), [query.data]);
   return { player, skills, query };
 }

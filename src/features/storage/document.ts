@@ -46,17 +46,15 @@ function assignTime(fields: string[], timeMs: number): FieldTimes {
 }
 
 /**
- * When each field last changed; a field that never changed is absent. A field that differs from its
- * default and has no stored time counts as changed at `updatedAtMs`.
+ * When each field last changed; a field that never changed is absent. In a record without field
+ * times, every field counts as changed at `updatedAtMs`.
  */
-export function getFieldTimes<Value>(
-  { defaultValue }: DocumentDefinition<Value>,
-  { updatedAtMs, fieldUpdatedAtMs, value }: StoredRecord<Value>,
-): FieldTimes {
-  return {
-    ...assignTime(listChangedFields(defaultValue, value), updatedAtMs),
-    ...fieldUpdatedAtMs,
-  };
+export function getFieldTimes({
+  updatedAtMs,
+  fieldUpdatedAtMs,
+  value,
+}: StoredRecord<unknown>): FieldTimes {
+  return fieldUpdatedAtMs ?? assignTime(Object.keys(value as object), updatedAtMs);
 }
 
 /**
@@ -76,7 +74,7 @@ export function updateDocument<Value>(
   const collection = getCollection(runtime, definition);
   const previousRecord = collection.getRecords().find(({ id }) => id === DOCUMENT_ID);
   return collection.put(DOCUMENT_ID, value, {
-    ...(previousRecord && getFieldTimes(definition, previousRecord)),
+    ...(previousRecord && getFieldTimes(previousRecord)),
     ...assignTime(changedFields, Date.now()),
   });
 }

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { Fragment, useMemo, type ReactNode } from 'react';
+import type { Backup } from '../../features/backup/backupFormat';
 import { planImport, type MergeOutcome } from '../../features/backup/planImport';
-import type { Backup } from '../../features/backup/readBackup';
 import { formatNumber } from '../../game/quantity';
 import { useToolHeader } from '../../host/useToolHeader';
 import { useRuntime } from '../../services/runtime';

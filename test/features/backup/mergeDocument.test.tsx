@@ -74,10 +74,16 @@ test('the default player does not get the game mode of another player', async ()
   expect(settings).toMatchObject({ defaultPlayer: 'Oak Tree', defaultMode: 'normal' });
 });
 
-test('records without field times are merged by their differences from the defaults', async () => {
-  const phone = createPhoneWithoutFieldTimes(20, { theme: 'dark' });
+test('a newer record without field times keeps its return to the default value', async () => {
+  const phone = createPhoneWithoutFieldTimes(20, { timerSound: true });
+  const otherPhone = createPhoneWithoutFieldTimes(10, { timerSound: false });
+  expect((await mergePhones(phone, otherPhone)).timerSound).toBe(true);
+});
+
+test('a backup without field times fills the settings that a new phone never changed', async () => {
   const otherPhone = createPhoneWithoutFieldTimes(10, { ...IRONMAN, theme: 'light' });
-  expect(await mergePhones(phone, otherPhone)).toMatchObject({ ...IRONMAN, theme: 'dark' });
+  const settings = await mergePhones(createPhone({ 20: { theme: 'dark' } }), otherPhone);
+  expect(settings).toMatchObject({ ...IRONMAN, theme: 'dark' });
 });
 
 test('a change to a record without field times does not make its other settings newer', async () => {

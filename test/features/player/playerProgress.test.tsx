@@ -1,6 +1,8 @@
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
+import { favouritePlayersCollection } from '../../../src/features/player/favouritePlayers';
 import { migrateUserStorage } from '../../../src/features/player/migrateProgress';
 import { settingsDocument } from '../../../src/features/settings/settings';
+import { getCollection } from '../../../src/features/storage/collection';
 import { addTodos, readTodos } from '../../../src/features/todos/todoList';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { exportText, importFile } from '../backup/backupFiles';
@@ -80,3 +82,23 @@ test.each([
     expect(readTodos(runtime)).toHaveLength(goalCount);
   },
 );
+
+test('a version 1 backup copies none of the progress that is only on the phone', async () => {
+  const { collections, ...header } = JSON.parse(exportText(createVersion1Runtime()));
+  const file = { ...header, version: 1, collections: { settings: collections.settings } };
+  const runtime = createRuntimeWithGoal();
+
+  await importFile(runtime, JSON.stringify(file));
+
+  expect(countGoals(runtime, SEASONAL)).toBe(0);
+});
+
+test('a deadman favourite of version 1 storage keeps its progress', () => {
+  const deadman = { ...MAIN, mode: 'deadman' };
+  const runtime = createRuntimeWithGoal();
+  getCollection(runtime, favouritePlayersCollection).put('deadman:oak tree', deadman);
+
+  migrateUserStorage(runtime);
+
+  expect(countGoals(runtime, deadman)).toBe(1);
+});
