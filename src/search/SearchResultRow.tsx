@@ -18,6 +18,8 @@ import type { SearchResult } from './SearchResult';
 /** The titles of these tools' results repeat or evaluate the query, so they have no match to mark. */
 const ECHOING_TOOL_IDS: ToolId[] = ['calculator', 'hiscores', 'wiki'];
 
+const STACKED_LINE_COUNT = 6;
+
 function ResultIcon({ result: { icon, route } }: { result: SearchResult }): ReactNode {
   const { plateSize } = useTheme();
   if (icon && 'itemId' in icon) return <ItemIcon itemId={icon.itemId} />;
@@ -44,6 +46,16 @@ function ResultAnswer({ text, note }: NonNullable<SearchResult['answer']>): Reac
   );
 }
 
+/** The answer as the first lines of the subtitle, for large text. */
+function InlineAnswer({ text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+  return (
+    <>
+      <Text variant="smallStrong" color="accent">{`${text}\n`}</Text>
+      {note ? `${note}\n` : null}
+    </>
+  );
+}
+
 interface SearchResultRowProps {
   result: SearchResult;
   onOpenRoute: (route: ToolRoute) => void;
@@ -64,13 +76,24 @@ export const SearchResultRow = memo(function SearchResultRow({
   const runtime = useRuntime();
   const hasStackedLayout = useHasStackedLayout();
   const { title, subtitle, answer, route, isTransient } = result;
+  // A clue's solution and a price's stale mark must not be cut off.
+  const lineCount = route.toolId === 'clues' || route.toolId === 'prices' ? 2 : 1;
   return (
     <ListRow
       title={ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />}
-      subtitle={subtitle}
-      lineCount={(route.toolId === 'clues' ? 2 : 1) * (hasStackedLayout ? 3 : 1)}
+      subtitle={
+        answer && hasStackedLayout ? (
+          <>
+            <InlineAnswer {...answer} />
+            {subtitle}
+          </>
+        ) : (
+          subtitle
+        )
+      }
+      lineCount={hasStackedLayout ? STACKED_LINE_COUNT : lineCount}
       leading={<ResultIcon result={result} />}
-      trailing={answer && <ResultAnswer {...answer} />}
+      trailing={answer && !hasStackedLayout && <ResultAnswer {...answer} />}
       onPress={() => {
         if (!isTransient) addRecentResult(runtime, result);
         onOpenRoute(route);
