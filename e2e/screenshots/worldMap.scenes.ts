@@ -26,7 +26,7 @@ async function interruptAfterFirstChunk(app: PreviewApp, outcome: 'abort' | 'sta
 
 async function zoomOut(surface: Locator, stepCount: number) {
   for (let step = 0; step < stepCount; step += 1) {
-    await surface.getByRole('button', { name: 'Zoom out' }).click();
+    await surface.getByRole('button', { name: 'Zoom out' }).click({ force: true });
   }
 }
 
@@ -109,7 +109,7 @@ defineScenes(
           .evaluate((row) => row.scrollIntoView({ block: 'center' }));
       },
     },
-    { name: 'whole-surface', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 4) },
+    { name: 'whole-surface', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 5) },
     { name: 'overview', destination, arrange: seedMap, act: (surface) => zoomOut(surface, 2) },
     {
       name: 'layers',

@@ -61,7 +61,7 @@ export function ToolSwitcher({ floatingWindow }: { floatingWindow: FloatingWindo
             ]}
           >
             <ToolIcon tool={tool} size={22} />
-            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
               {tool.shortTitle ?? tool.title}
             </Text>
           </Touchable>
@@ -75,9 +75,11 @@ const useStyles = createStylesHook(({ cardColor }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: {
     minHeight: 44,
+    paddingVertical: 2,
     borderRadius: RADIUS.small,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  label: { fontSize: 11 },
   currentTile: { backgroundColor: cardColor },
 }));

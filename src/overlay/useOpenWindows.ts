@@ -5,8 +5,11 @@ import { getOverlayStore, type WindowRequest } from './overlayStore';
 
 export const WINDOW_LIMIT_MESSAGE = `Free version allows ${FREE_WINDOW_LIMIT} floating windows`;
 export const PERMISSION_TITLE = 'Allow floating windows';
-export const PERMISSION_EXPLANATION =
-  'To float a tool over your game, Runeside needs “Display over other apps”. On the next page, choose Runeside, switch it on and come back. Runeside can’t see or control the game.';
+export const PERMISSION_EXPLANATION = [
+  'To float a tool over your game, Runeside needs “Display over other apps”.',
+  'On the next page, choose Runeside, switch it on and come back.',
+  'Runeside can’t see or control the game.',
+].join('\n\n');
 
 export function useIsOverlaySupported(): boolean {
   return useServices().overlay.getPermissionStatus() !== 'unsupported';

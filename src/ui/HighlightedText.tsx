@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
+import { FONT_FAMILIES } from './fonts';
 import { createStylesHook } from './theme';
 
 const MAX_HIGHLIGHTED_TERM_COUNT = 12;
@@ -7,15 +8,21 @@ const MAX_HIGHLIGHTED_TERM_COUNT = 12;
 /** The query of a result list. A change renders each `HighlightedText`, but not its memoised row. */
 export const HighlightQueryContext = createContext('');
 
-/** Splits `text` around the word prefixes that `query` names. The odd indexes hold the prefixes. */
+/**
+ * Splits `text` around the word prefixes that `query` names, or around the whole phrase where `text`
+ * has it. The odd indexes hold the matches.
+ */
 function splitAtMatches(text: string, query: string): string[] {
   const terms = query
     .toLowerCase()
     .split(/[^a-z0-9']+/, MAX_HIGHLIGHTED_TERM_COUNT)
-    .filter((term) => term !== '')
-    .sort((first, second) => second.length - first.length);
+    .filter((term) => term !== '');
   if (terms.length === 0) return [text];
-  return text.split(new RegExp(`(?<![a-z0-9'])(${terms.join('|')})`, 'i'));
+  const splitAt = (pattern: string): string[] =>
+    text.split(new RegExp(`(?<![a-z0-9'])(${pattern})`, 'i'));
+  const phraseParts = splitAt(terms.join(' '));
+  if (phraseParts.length > 1 || terms.length === 1) return phraseParts;
+  return splitAt(terms.sort((first, second) => second.length - first.length).join('|'));
 }
 
 interface HighlightedTextProps {
@@ -41,4 +48,6 @@ export function HighlightedText({ text, query }: HighlightedTextProps): ReactNod
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({ match: { color: colors.accent } }));
+const useStyles = createStylesHook(({ colors }) => ({
+  match: { color: colors.accent, fontFamily: FONT_FAMILIES.semibold },
+}));

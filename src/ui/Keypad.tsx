@@ -69,7 +69,7 @@ export function Keypad({ rows, onPressKey, style }: KeypadProps): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors, cardColor, touchSize, isCompact }) => {
+const useStyles = createStylesHook(({ colors, touchSize, isCompact }) => {
   // The space between keys is part of their touch targets.
   const keyMargin = isCompact ? 2 : SPACING.xs;
   const borderRadius = isCompact ? RADIUS.small : RADIUS.card;
@@ -84,8 +84,8 @@ const useStyles = createStylesHook(({ colors, cardColor, touchSize, isCompact })
       alignItems: 'center',
       justifyContent: 'center',
     },
-    digit: { backgroundColor: cardColor },
-    operator: { backgroundColor: colors.surfaceRaised },
+    digit: { backgroundColor: isCompact ? colors.surfaceRaised : colors.surface },
+    operator: { backgroundColor: isCompact ? colors.border : colors.surfaceRaised },
     primary: { backgroundColor: colors.accent },
   };
 });

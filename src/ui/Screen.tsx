@@ -46,7 +46,12 @@ const useStyles = createStylesHook(({ gutter, gap, isCompact }) => ({
     gap: isCompact ? gap : SPACING.sm,
   },
   body: { flex: 1 },
-  footer: { paddingHorizontal: gutter, paddingVertical: isCompact ? SPACING.xs : SPACING.md, gap },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingTop: isCompact ? SPACING.xs : SPACING.md,
+    paddingBottom: isCompact ? SPACING.sm : SPACING.md,
+    gap,
+  },
   scrollContent: {
     flexGrow: 1,
     paddingHorizontal: gutter,

@@ -129,7 +129,12 @@ export function MapSettings(): ReactNode {
       />
       <DownloadRows />
       {installedRelease && (
-        <ActionRow icon={trashIcon} title="Delete map" onPress={() => void confirmDeletion()} />
+        <ActionRow
+          icon={trashIcon}
+          color="negative"
+          title="Delete map"
+          onPress={() => void confirmDeletion()}
+        />
       )}
     </Card>
   );

@@ -3,15 +3,18 @@ import downloadIcon from '@iconify-icons/lucide/download';
 import uploadIcon from '@iconify-icons/lucide/upload';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BackupError, type Backup } from '../../features/backup/backupFormat';
 import { exportBackup } from '../../features/backup/exportBackup';
 import { importBackup } from '../../features/backup/importBackup';
 import { readBackup } from '../../features/backup/readBackup';
 import { useRuntime } from '../../services/runtime';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScrollBody } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
 import { FullScreenHost } from '../host/FullScreenHost';
 import { BACKUP_COLLECTIONS } from './backupCollections';
 import { ImportPreview } from './ImportPreview';
@@ -24,6 +27,8 @@ interface Notice {
 function BackupActions(): ReactNode {
   const runtime = useRuntime();
   const { backupFiles } = runtime.services;
+  const { gap } = useTheme();
+  const hasTwoPanes = useHasTwoPanes();
   const [busyAction, setBusyAction] = useState<'export' | 'import' | null>(null);
   const [notice, setNotice] = useState<Notice | null>(null);
   const [backup, setBackup] = useState<Backup | null>(null);
@@ -82,21 +87,25 @@ function BackupActions(): ReactNode {
           title="Your data, in one file"
           message="Notes, to-dos, timers, favourites, quest progress and settings. Pro isn’t in the file: restore it with your e-mail address."
         />
-        <Button
-          label="Export a backup"
-          icon={uploadIcon}
-          isBusy={busyAction === 'export'}
-          disabled={busyAction !== null}
-          onPress={() => void runAction('export', saveBackupFile)}
-        />
-        <Button
-          variant="secondary"
-          label="Import a backup"
-          icon={downloadIcon}
-          isBusy={busyAction === 'import'}
-          disabled={busyAction !== null}
-          onPress={() => void runAction('import', pickBackupFile)}
-        />
+        <View style={[{ gap }, hasTwoPanes && styles.buttonRow]}>
+          <Button
+            style={hasTwoPanes && styles.buttonInRow}
+            label="Export a backup"
+            icon={uploadIcon}
+            isBusy={busyAction === 'export'}
+            disabled={busyAction !== null}
+            onPress={() => void runAction('export', saveBackupFile)}
+          />
+          <Button
+            variant="secondary"
+            label="Import a backup"
+            icon={downloadIcon}
+            isBusy={busyAction === 'import'}
+            disabled={busyAction !== null}
+            onPress={() => void runAction('import', pickBackupFile)}
+            style={hasTwoPanes && styles.buttonInRow}
+          />
+        </View>
       </ScrollBody>
     </Screen>
   );
@@ -109,3 +118,5 @@ export function BackupScreen(): ReactNode {
     </FullScreenHost>
   );
 }
+
+const styles = StyleSheet.create({ buttonRow: { flexDirection: 'row' }, buttonInRow: { flex: 1 } });

@@ -59,7 +59,7 @@ export function ImportPreview({ backup, onImport, onCancel }: ImportPreviewProps
           tone={writes.length > 0 ? 'info' : 'positive'}
           message={
             writes.length > 0
-              ? 'Nothing is deleted. Where both have an entry, the newer one is kept; a note that differs is kept in both versions.'
+              ? 'Nothing is deleted. Where this phone and the backup both have an entry, the newer one is kept; a note that differs is kept in both versions.'
               : 'This phone already has everything in this backup.'
           }
         />

@@ -72,7 +72,7 @@ export function FeedbackForm({ isSending, error, onSend, onEdit }: FeedbackFormP
         )}
         <Button label="Send" icon={sendIcon} isBusy={isSending} onPress={onSend} />
         <Text variant="small" color="textMuted" align="center">
-          {`Sent with your message: Runeside ${device.appVersion}, ${device.systemDescription}.`}
+          {`Your message includes: Runeside ${device.appVersion}, ${device.systemDescription}.`}
         </Text>
       </ScrollBody>
     </Screen>

@@ -66,12 +66,22 @@ function PlayerRow({
   const status = query.data ? formatLevelSummary(query.data) : describeHiscoresStatus(query);
   const xpGained = useWeeklyXpGain(player);
   const isGainTrailing = useScaledContentSize().width >= MIN_TRAILING_GAIN_WIDTH;
-  const gainLine =
-    xpGained === null || isGainTrailing ? null : `${formatXpGain(xpGained)} this week`;
+  const subtitle = (
+    <>
+      {status}
+      {xpGained !== null && !isGainTrailing && (
+        <Text
+          variant="smallStrong"
+          color={getChangeColor(xpGained)}
+        >{`\n${formatXpGain(xpGained)} this week`}</Text>
+      )}
+      {staleDataLabel !== null && `\n${staleDataLabel}`}
+    </>
+  );
   return (
     <ListRow
       title={player.name}
-      subtitle={[status, gainLine, staleDataLabel].filter((line) => line !== null).join('\n')}
+      subtitle={subtitle}
       lineCount={0}
       leading={<SkillIcon skillId={OVERALL_ID} />}
       trailing={xpGained !== null && isGainTrailing && <WeeklyGain xpGained={xpGained} />}

@@ -10,6 +10,7 @@ import type { MapTransfer } from '../../features/map/download/mapDownload';
 import { useMapDownload } from '../../features/map/download/useMapDownload';
 import type { MapPlace } from '../../features/map/mapPlaces';
 import { useToolHost } from '../../host/ToolHost';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
@@ -85,15 +86,21 @@ export function DownloadScreen({ target }: { target: MapPlace | null }): ReactNo
           </Row>
         ) : (
           <>
+            {manifestProblem !== null && (
+              <View style={styles.block}>
+                <Banner tone="warning" message={manifestProblem} />
+              </View>
+            )}
             <Button
               label={size ? `Download · ${size}` : 'Download'}
               onPress={startDownload}
               style={styles.button}
             />
-            <Text variant="small" color="textMuted" align="center">
-              {manifestProblem ??
-                (size ? 'Free, and you can delete it in Settings.' : 'Checking the size…')}
-            </Text>
+            {manifestProblem === null && (
+              <Text variant="small" color="textMuted" align="center">
+                {size ? 'Free, and you can delete it in Settings.' : 'Checking the size…'}
+              </Text>
+            )}
           </>
         )}
       </ScrollBody>

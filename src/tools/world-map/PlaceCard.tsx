@@ -45,6 +45,7 @@ export function PlaceCard({ place, onShowPlace }: PlaceCardProps): ReactNode {
       <ListRow
         leading={<PlaceIcon place={place} />}
         title={place.name}
+        lineCount={3}
         subtitle={[getFloorName(place.point), description].filter(Boolean).join(' · ')}
         accessory={
           <IconButton

@@ -71,6 +71,6 @@ const useStyles = createStylesHook(({ colors, gutter, isCompact }) => ({
     paddingRight: isCompact ? 0 : SPACING.xs,
     paddingTop: isCompact ? 0 : SPACING.sm,
   },
-  title: { paddingVertical: SPACING.xs },
+  title: { paddingVertical: isCompact ? SPACING.sm : SPACING.xs },
   body: { flexGrow: 0 },
 }));

@@ -17,8 +17,6 @@ const CAPTION_FONT_SIZE = 12;
 /** A label whose own position is taken may move down or up, but must stay near its place. */
 const MAX_LABEL_SHIFT_DP = 26;
 const MAX_LABEL_SHIFT_SQUARES = 26;
-/** Below this scale, the few badges that fit would cover the land and its names. */
-const MIN_BADGE_SCALE = 0.25;
 
 export const REGION_LABEL_SIZE = 2;
 
@@ -89,7 +87,7 @@ export function placeAnnotations(
 
   return {
     badges: badges
-      .filter(({ point }) => scale >= MIN_BADGE_SCALE && isWithinBounds(point, bounds))
+      .filter(({ point }) => isWithinBounds(point, bounds))
       .filter(({ point, symbol }) => {
         const width = typeof symbol === 'string' ? TEXT_BADGE_WIDTH : BADGE_SIZE;
         return reserveBox(point, { width, height: BADGE_SIZE });

@@ -21,6 +21,7 @@ function listNames(labels: MapLabel[], scale: number) {
 }
 
 test.each([
+  [0.125, []],
   [0.25, ['Region']],
   [0.5, ['Region', 'Town']],
   [1, ['Town']],
@@ -51,12 +52,6 @@ test('a label moves below a badge on the same square', () => {
   const placed = placeAnnotations({ badges: [BADGE], labels }, [], getRegion(2));
 
   expect(placed.labels[0]?.offsetY).toBeGreaterThan(0);
-});
-
-test('a view of the whole surface has no badges', () => {
-  expect(placeAnnotations({ badges: [BADGE], labels: [] }, [], getRegion(0.125)).badges).toEqual(
-    [],
-  );
 });
 
 test('a realm north of the surface has no label while the camera is on the surface', () => {
