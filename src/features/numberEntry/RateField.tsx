@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { Stat } from '../../ui/figures';
-import { Row } from '../../ui/layout';
-import { SPACING } from '../../ui/theme';
+import { Fill, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
 import { NumberField } from './NumberField';
 import type { NumberInput } from './numberInput';
 
@@ -15,25 +16,52 @@ interface RateFieldProps {
   result: string;
 }
 
+/** A figure with the label style and the height of a full-screen text field. */
+function FieldResult({ label, value }: { label: string; value: string }): ReactNode {
+  const { touchSize } = useTheme();
+  return (
+    <Fill accessible style={styles.result}>
+      <Text variant="smallStrong" color="textMuted">
+        {label}
+      </Text>
+      <View style={[styles.resultValue, { minHeight: touchSize }]}>
+        <Text variant="figure" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
+      </View>
+    </Fill>
+  );
+}
+
 /** A number field beside the figure that is calculated from it. */
 export function RateField({ input, placeholder, resultLabel, result }: RateFieldProps): ReactNode {
+  const { isCompact } = useTheme();
   const hasStackedLayout = useHasStackedLayout();
   const isTallScreen = useIsTallScreen();
   const fieldStyle = isTallScreen ? styles.narrowField : styles.field;
   return (
-    <Row gap={SPACING.sm} style={[styles.row, hasStackedLayout && styles.wrappedRow]}>
+    <Row
+      gap={SPACING.sm}
+      style={[!isCompact && styles.topAlignedRow, hasStackedLayout && styles.wrappedRow]}
+    >
       <NumberField
         input={input}
         placeholder={placeholder}
         style={hasStackedLayout ? styles.fullWidthField : fieldStyle}
       />
-      <Stat label={resultLabel} value={result} color="accent" />
+      {isCompact ? (
+        <Stat label={resultLabel} value={result} color="accent" />
+      ) : (
+        <FieldResult label={resultLabel} value={result} />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
+  topAlignedRow: { alignItems: 'flex-start' },
+  result: { gap: SPACING.xs },
+  resultValue: { justifyContent: 'center' },
   wrappedRow: { flexWrap: 'wrap' },
   field: { flex: 1 },
   // Beside a figure of flex 1, it lines up with the level fields above.

@@ -11,12 +11,9 @@ export function XpGoalCard({
   goal: EditableXpGoal;
   leading?: ReactNode;
 }): ReactNode {
-  const { remainingXp, startXp, fraction, current, target } = goal;
-  const rangeText =
-    startXp > 0
-      ? `of the way from level ${current.levelInput.value}`
-      : `of ${formatNumber(target.xp)} XP`;
-  const progressText = `${Math.floor(fraction * 100)}% ${rangeText}`;
+  const { remainingXp, startXp, fraction, current } = goal;
+  const rangeText = startXp > 0 ? ` since level ${current.levelInput.value}` : '';
+  const progressText = `${Math.floor(fraction * 100)}% done${rangeText}`;
   return (
     <AnswerCard
       label="XP remaining"

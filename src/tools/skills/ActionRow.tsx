@@ -1,3 +1,5 @@
+import lockIcon from '@iconify-icons/lucide/lock';
+import pinIcon from '@iconify-icons/lucide/pin';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ItemIcon } from '../../features/icons/ItemIcon';
@@ -5,9 +7,12 @@ import { SkillIcon } from '../../features/icons/SkillIcon';
 import { FigureRow } from '../../features/skills/FigureRow';
 import { formatNumber } from '../../game/quantity';
 import { applyAlpha } from '../../ui/colors';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import type { ActionRowData } from './actionRows';
+
+const BADGE_ICON_SIZE = 12;
 
 export const ActionRow = memo(function ActionRow({
   action,
@@ -21,11 +26,23 @@ export const ActionRow = memo(function ActionRow({
     <View accessible style={isPinned && styles.pinnedRow}>
       <FigureRow
         leading={
-          <View style={isLocked && styles.lockedIcon}>
-            {action.itemId === undefined ? (
-              <SkillIcon skillId={action.skillId} />
-            ) : (
-              <ItemIcon itemId={action.itemId} />
+          <View>
+            <View style={isLocked && styles.lockedIcon}>
+              {action.itemId === undefined ? (
+                <SkillIcon skillId={action.skillId} />
+              ) : (
+                <ItemIcon itemId={action.itemId} />
+              )}
+            </View>
+            {isPinned && (
+              <View style={[styles.badge, styles.pinBadge]}>
+                <Icon icon={pinIcon} size={BADGE_ICON_SIZE} color="onAccent" />
+              </View>
+            )}
+            {isLocked && (
+              <View style={[styles.badge, styles.lockBadge]}>
+                <Icon icon={lockIcon} size={BADGE_ICON_SIZE} color="text" />
+              </View>
             )}
           </View>
         }
@@ -41,4 +58,7 @@ export const ActionRow = memo(function ActionRow({
 const useStyles = createStylesHook(({ colors }) => ({
   pinnedRow: { backgroundColor: applyAlpha(colors.accent, 0.12) },
   lockedIcon: { opacity: 0.4 },
+  badge: { position: 'absolute', padding: 3, borderRadius: RADIUS.pill },
+  pinBadge: { top: -SPACING.xs, left: -SPACING.xs, backgroundColor: colors.accent },
+  lockBadge: { bottom: -SPACING.xs, right: -SPACING.xs, backgroundColor: colors.surfaceRaised },
 }));

@@ -16,7 +16,7 @@ const ONE_ROW_MIN_WIDTH = 600;
 
 /** The tabs and the search field. A window shows one of them at a time. */
 export function ActionsHeader({ skillId }: { skillId: SkillId }): ReactNode {
-  const { isCompact } = useTheme();
+  const { isCompact, gutter } = useTheme();
   const { contentSize } = useToolHost();
   const [state, setState] = useToolState(skillsToolState);
   const [queries, setQueries] = useToolState(actionQueriesState);
@@ -48,8 +48,9 @@ export function ActionsHeader({ skillId }: { skillId: SkillId }): ReactNode {
     );
   }
   if (contentSize.width >= ONE_ROW_MIN_WIDTH) {
+    // Each half has the edges of the pane below it, which has a gutter on both sides.
     return (
-      <Row>
+      <Row gap={2 * gutter}>
         <Fill>
           <SkillTabs />
         </Fill>

@@ -1,4 +1,3 @@
-import searchIcon from '@iconify-icons/lucide/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { NumberForm } from '../../features/numberEntry/NumberForm';
@@ -9,8 +8,7 @@ import { describeXpGoal } from '../../features/skills/xpGoal';
 import { useToolState } from '../../features/storage/toolState';
 import { MAX_XP } from '../../game/experience';
 import type { SkillId } from '../../game/skills';
-import { useHasTwoPanes } from '../../ui/adaptiveLayout';
-import { EmptyState } from '../../ui/EmptyState';
+import { useHasTwoPanes, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Fill } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
@@ -20,10 +18,13 @@ import { ActionRow } from './ActionRow';
 import { ActionsHeader } from './ActionsHeader';
 import { formatActionCount } from './formatActionCount';
 import { GoalLine, GoalSummary } from './GoalSummary';
+import { NoMatchingActions } from './NoMatchingActions';
 import { actionQueriesState, skillsToolState } from './skillsToolState';
 import { useActionRows } from './useActionRows';
 
 const CUSTOM_XP_RANGE = { min: 0.01, max: MAX_XP };
+/** On a shorter screen, the goal card would push the first actions out of view. */
+const GOAL_CARD_MIN_HEIGHT = 640;
 
 interface ActionsTabProps {
   skillId: SkillId;
@@ -34,6 +35,7 @@ interface ActionsTabProps {
 export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
+  const hasGoalCard = useScaledContentSize().height >= GOAL_CARD_MIN_HEIGHT && !isCompact;
   const [{ areOptionsOpen, isCustomXpShown }, setState] = useToolState(skillsToolState);
   const [queries, setQueries] = useToolState(actionQueriesState);
   const query = queries[skillId]?.trim() ?? '';
@@ -57,7 +59,7 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
       {isGoalCollapsed ? (
         !isCompact && <GoalLine goal={goal} />
       ) : (
-        <GoalSummary skillId={skillId} goal={goal} isInPane={hasTwoPanes} />
+        <GoalSummary skillId={skillId} goal={goal} hasCard={hasGoalCard} isInPane={hasTwoPanes} />
       )}
       {!hasTwoPanes && (!isCompact || areOptionsOpen) && filters}
       {isCustomXpShown && (
@@ -69,13 +71,6 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
         />
       )}
     </View>
-  );
-  const emptyState = (
-    <EmptyState
-      icon={searchIcon}
-      title="No matching actions"
-      action={{ label: 'Show all actions', onPress: showAllActions }}
-    />
   );
 
   return (
@@ -101,7 +96,7 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
               ListHeaderComponent={
                 hasTwoPanes ? <View style={styles.filters}>{filters}</View> : form
               }
-              ListEmptyComponent={emptyState}
+              ListEmptyComponent={<NoMatchingActions onShowAll={showAllActions} />}
             />
           </Fill>
         </View>
@@ -112,8 +107,7 @@ export function ActionsTab({ skillId, goal, pinnedActionId }: ActionsTabProps): 
 
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  // Both panes line up with the header's two halves, which are less than two gutters apart.
-  formPane: { flexGrow: 0, width: '50%', marginRight: SPACING.xs - gutter },
+  formPane: { flexGrow: 0, width: '50%' },
   filters: { paddingHorizontal: gutter },
   form: { paddingHorizontal: gutter, paddingTop: SPACING.xs, gap: isCompact ? 2 : SPACING.sm },
 }));

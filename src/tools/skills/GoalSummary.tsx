@@ -6,7 +6,6 @@ import { describeXpGoal } from '../../features/skills/xpGoal';
 import { XpGoalCard } from '../../features/skills/XpGoalCard';
 import { XpGoalFields } from '../../features/skills/XpGoalFields';
 import type { SkillId } from '../../game/skills';
-import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { IconButton } from '../../ui/IconButton';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -31,24 +30,21 @@ export function GoalLine({ goal }: { goal: EditableXpGoal }): ReactNode {
   );
 }
 
-/** The goal's figure and fields. A window or a landscape screen gets one line in place of the card. */
-export function GoalSummary({
-  skillId,
-  goal,
-  isInPane,
-}: {
+interface GoalSummaryProps {
   skillId: SkillId;
   goal: EditableXpGoal;
+  /** False replaces the card with one line. */
+  hasCard: boolean;
   isInPane?: boolean;
-}): ReactNode {
-  const isTallScreen = useIsTallScreen();
+}
+
+/** The goal's figure and fields. */
+export function GoalSummary({ skillId, goal, hasCard, isInPane }: GoalSummaryProps): ReactNode {
   return (
     <>
-      {isTallScreen && (
-        <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />
-      )}
+      {hasCard && <XpGoalCard goal={goal} leading={<SkillIcon skillId={skillId} size={56} />} />}
       <XpGoalFields goal={goal} isInPane={isInPane} />
-      {!isTallScreen && <GoalLine goal={goal} />}
+      {!hasCard && <GoalLine goal={goal} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { EditableXpGoal } from '../../features/skills/useXpGoal';
 import { describeXpGoal } from '../../features/skills/xpGoal';
 import { formatNumber } from '../../game/quantity';
 import { getSkillName, type SkillId } from '../../game/skills';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { formatActionCount } from './formatActionCount';
@@ -22,6 +23,7 @@ interface KillsTabProps {
 
 /** The Actions tab of a skill that is trained by combat. */
 export function KillsTab({ skillId, goal, xpPerHitpoint }: KillsTabProps): ReactNode {
+  const isTallScreen = useIsTallScreen();
   const hitpointsInput = useDraftInput('kills', 'Monster hitpoints', HITPOINTS_RANGE);
   const xpPerKill = hitpointsInput.value === null ? null : hitpointsInput.value * xpPerHitpoint;
   const killCount = formatActionCount(goal.remainingXp, xpPerKill);
@@ -35,7 +37,7 @@ export function KillsTab({ skillId, goal, xpPerHitpoint }: KillsTabProps): React
     >
       <Screen header={<SkillTabs />}>
         <ScrollBody>
-          <GoalSummary skillId={skillId} goal={goal} />
+          <GoalSummary skillId={skillId} goal={goal} hasCard={isTallScreen} />
           <RateField
             input={hitpointsInput}
             placeholder="e.g. 60"

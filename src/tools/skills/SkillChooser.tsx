@@ -3,29 +3,40 @@ import { SkillIcon } from '../../features/icons/SkillIcon';
 import { Grid } from '../../ui/Grid';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
+import { MAX_LEVEL } from '../../game/experience';
 import { getSkillName, SKILL_GRID_ORDER } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
+import { useHasStackedLayout, useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Banner } from '../../ui/Banner';
-import { Fill } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const MIN_TILE_WIDTH = 130;
+const SIX_COLUMN_MIN_WIDTH = 600;
+
+/** Three or six columns keep the order of the game's skills tab. Only large text needs two. */
+function useColumnCount(): number {
+  const { isCompact } = useTheme();
+  const { width } = useScaledContentSize();
+  const hasStackedLayout = useHasStackedLayout();
+  if (isCompact || width >= SIX_COLUMN_MIN_WIDTH) return 6;
+  return hasStackedLayout ? 2 : 3;
+}
 
 export function SkillChooser({ isSkillUnknown }: { isSkillUnknown: boolean }): ReactNode {
-  const { navigateToTool, contentSize } = useToolHost();
+  const { navigateToTool } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();
   const skills = useKnownSkills();
-  const regularColumnCount = Math.min(Math.floor(contentSize.width / MIN_TILE_WIDTH), 4);
+  const columnCount = useColumnCount();
   return (
     <Screen>
       <ScrollBody>
         {isSkillUnknown && <Banner tone="warning" message="Skill not found. Choose one below." />}
         {!isCompact && <PlayerPicker />}
-        <Grid columnCount={isCompact ? 6 : regularColumnCount}>
+        <Grid columnCount={columnCount}>
           {SKILL_GRID_ORDER.map((skillId) => {
             const level = skills[skillId]?.level;
             return (
@@ -35,26 +46,28 @@ export function SkillChooser({ isSkillUnknown }: { isSkillUnknown: boolean }): R
                 onPress={() => navigateToTool({ toolId: 'skills', params: { skillId } })}
                 style={styles.tile}
               >
-                <SkillIcon skillId={skillId} size={isCompact && level ? 22 : 32} />
-                {isCompact ? (
-                  level && <Text variant="smallStrong">{level}</Text>
-                ) : (
-                  <Fill>
+                <Row gap={isCompact ? 2 : SPACING.sm}>
+                  <SkillIcon skillId={skillId} size={isCompact && level ? 22 : 32} />
+                  {level && (
                     <Text
-                      variant="caption"
-                      color={level ? 'textMuted' : 'text'}
-                      numberOfLines={1}
-                      adjustsFontSizeToFit
-                      maxFontSizeMultiplier={1.6}
+                      variant={isCompact ? 'smallStrong' : 'figure'}
+                      color={level >= MAX_LEVEL ? 'accent' : 'text'}
+                      maxFontSizeMultiplier={1.4}
                     >
-                      {getSkillName(skillId)}
+                      {level}
                     </Text>
-                    {level && (
-                      <Text variant="figure" maxFontSizeMultiplier={1.4}>
-                        {level}
-                      </Text>
-                    )}
-                  </Fill>
+                  )}
+                </Row>
+                {!isCompact && (
+                  <Text
+                    variant="caption"
+                    color={level ? 'textMuted' : 'text'}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.6}
+                  >
+                    {getSkillName(skillId)}
+                  </Text>
                 )}
               </Touchable>
             );
@@ -69,12 +82,10 @@ export function SkillChooser({ isSkillUnknown }: { isSkillUnknown: boolean }): R
 const useStyles = createStylesHook(({ cardColor, isCompact }) => ({
   tile: {
     minHeight: isCompact ? 44 : 60,
-    paddingLeft: isCompact ? 0 : 6,
-    paddingVertical: isCompact ? 0 : SPACING.xs,
-    flexDirection: 'row',
+    paddingVertical: isCompact ? 0 : SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: isCompact ? 2 : SPACING.xs + 2,
+    gap: 2,
     borderRadius: isCompact ? RADIUS.small : RADIUS.card,
     backgroundColor: cardColor,
   },

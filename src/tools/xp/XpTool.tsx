@@ -23,6 +23,7 @@ import { useResizeHandleMargin } from '../../ui/resizeHandle';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { formatTrainingTime } from './formatTrainingTime';
+import { UnlistedSkillBanner } from './UnlistedSkillBanner';
 
 const XP_RATE_RANGE = { min: 1, max: MAX_XP };
 const ALPHABETICAL_SKILL_IDS = [...SKILL_IDS].sort();
@@ -66,6 +67,7 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
       <Button
         variant="text"
         label="Ways to train"
+        style={{ paddingHorizontal: 0 }}
         onPress={() => navigateToTool({ toolId: 'skills', params: { skillId } })}
       />
     </Row>
@@ -83,6 +85,7 @@ export function XpTool({ params }: ToolProps<'xp'>): ReactNode {
             goal={goal}
             leading={<SkillIcon skillId={skillId} size={isCompact ? 36 : 56} />}
           />
+          <UnlistedSkillBanner skillId={skillId} />
           <XpGoalFields goal={goal} />
           <RateField
             input={rateInput}

@@ -23,6 +23,12 @@ describe('in a window', () => {
     expect(await screen.findByText('Enter your level or XP')).toBeOnTheScreen();
   });
 
+  test('says that the hiscores do not list a withheld skill', async () => {
+    await renderWindow(slayerRoute, createPlayerOptions({ slayer: null }));
+
+    expect(await screen.findByText(/^The hiscores don’t list Slayer for /)).toBeOnTheScreen();
+  });
+
   test('shows the time to the target at a typed rate', async () => {
     await renderWindow({ toolId: 'xp' });
 
