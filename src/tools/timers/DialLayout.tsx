@@ -11,6 +11,10 @@ import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { TimerIcon, type TimerIconProps } from './TimerIcon';
 
+/** The length of `23:59:59`. A longer figure, such as `2d 16h 55m`, needs a smaller font. */
+const MAX_SHORT_FIGURE_LENGTH = 8;
+const LONG_FIGURE_FONT_TO_RING_RATIO = 1 / 8;
+
 interface DialLayoutProps {
   preset: TimerIconProps['preset'];
   figure: string;
@@ -27,10 +31,23 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
   const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
   const isTall = useIsTallScreen();
-  const sideRingSize = isCompact ? 56 : 96;
+  const isLongFigure = figure.length > MAX_SHORT_FIGURE_LENGTH;
+  const isFittedToRing = isTall && isLongFigure;
+  const isEnlarged = isCompact && !isLongFigure && !children;
+  const windowRingSize = isEnlarged ? 68 : 56;
+  const sideRingSize = isCompact ? windowRingSize : 96;
   const ringSize = isTall ? clamp(contentSize.height * 0.4, 232, 280) : sideRingSize;
   const figureText = (
-    <Text variant="display" color={colors.figure} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="display"
+      color={colors.figure}
+      numberOfLines={1}
+      maxFontSizeMultiplier={isFittedToRing || isEnlarged ? 1 : 1.3}
+      style={[
+        isFittedToRing && { fontSize: ringSize * LONG_FIGURE_FONT_TO_RING_RATIO },
+        isEnlarged && styles.enlargedFigure,
+      ]}
+    >
       {figure}
     </Text>
   );
@@ -71,6 +88,7 @@ export function DialLayout(props: DialLayoutProps): ReactNode {
 const styles = StyleSheet.create({
   tallDial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   tallFigure: { paddingTop: SPACING.sm },
+  enlargedFigure: { fontSize: 42, lineHeight: 50 },
   wideDial: { flexGrow: 1, justifyContent: 'center' },
   wideLabels: { flexShrink: 1 },
 });

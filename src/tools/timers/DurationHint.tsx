@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useNow } from '../../features/clock/useNow';
 import type { Timer } from '../../features/timers/timersCollection';
 import { isTimerInProgress } from '../../features/timers/timerState';
-import { parseDuration } from '../../game/duration';
+import { formatDuration, parseDuration } from '../../game/duration';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Text } from '../../ui/Text';
 import { MAX_TYPED_DURATION_SECONDS } from './timerForm';
-import { formatEndTime, formatTimerStatus } from './timerLabels';
+import { formatEndPhrase, formatTimerStatus } from './timerLabels';
 
 interface DurationHintProps {
   durationText: string;
@@ -20,7 +20,7 @@ function getHint({ durationText, timer }: DurationHintProps, nowMs: number): str
   if (!seconds) return 'A plain number means minutes';
   if (seconds > MAX_TYPED_DURATION_SECONDS) return 'A timer can last up to 24 hours';
   if (timer && isTimerInProgress(timer, nowMs)) return 'A new duration resets this timer';
-  return `Ends ${formatEndTime(nowMs + seconds * 1000, nowMs)} if started now`;
+  return `${formatDuration(seconds)} · ends ${formatEndPhrase(nowMs + seconds * 1000, nowMs)}`;
 }
 
 /** One line on the effect of the typed duration. */

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { DialLayout } from './DialLayout';
 import { STATE_COLORS } from './stateColors';
 import { TickOffsetRow } from './TickOffsetRow';
-import { formatEndTime } from './timerLabels';
+import { formatEndPhrase } from './timerLabels';
 import { useStartPreset } from './usePresets';
 import { useTickOffset } from './useTickOffset';
 
@@ -19,7 +19,7 @@ export function PresetDetail({ preset }: { preset: TimerPreset }): ReactNode {
   const nowMs = useNow();
   useToolHeader({ title: preset.name });
   const endsAtMs = getRunEndMs(preset, nowMs, offsetMinutes);
-  const endTime = formatEndTime(endsAtMs, nowMs);
+  const endPhrase = formatEndPhrase(endsAtMs, nowMs);
   // A crop planted between two growth ticks needs less than its full duration.
   const runSeconds = preset.growth
     ? Math.ceil((endsAtMs - nowMs) / 60_000) * 60
@@ -31,8 +31,8 @@ export function PresetDetail({ preset }: { preset: TimerPreset }): ReactNode {
       figure={formatDuration(runSeconds)}
       caption={
         preset.growth
-          ? `Ready ${endTime} if planted now`
-          : `${preset.group} · ends ${endTime} if started now`
+          ? `Ready ${endPhrase} if planted now`
+          : `${preset.group} · ends ${endPhrase} if started now`
       }
       fraction={0}
       colors={STATE_COLORS.running}

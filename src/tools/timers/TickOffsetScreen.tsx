@@ -81,11 +81,12 @@ export function TickOffsetScreen(): ReactNode {
             Herbs next grow at {nextTickTimes.join(', ')}
           </Text>
         </Card>
+        <Text align="center">Watch a patch and tap as it changes.</Text>
         <Button icon={sproutIcon} label="A crop just grew" onPress={() => void calibrateOffset()} />
-        <Text color="textMuted">
+        <Text variant="small" color="textMuted">
           Crops grow on a shared clock, and each account runs up to {MAX_TICK_OFFSET_MINUTES}{' '}
-          minutes ahead of it. Stand by a patch and tap the button as it changes, or enter
-          RuneLite’s farming tick offset. It applies to the timers that you start from now on.
+          minutes ahead of it. You can also enter RuneLite’s farming tick offset. It applies to the
+          timers that you start from now on.
         </Text>
         <PlayerPicker />
       </ScrollBody>

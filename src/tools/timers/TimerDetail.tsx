@@ -59,8 +59,8 @@ export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps
     resetTimer(runtime, timerId);
   }
 
+  const deleteAction = { label: 'Delete', icon: trashIcon, onPress: confirmDelete };
   const secondaryActions = [
-    { label: 'Delete', icon: trashIcon, onPress: confirmDelete },
     {
       label: 'Edit',
       icon: pencilIcon,
@@ -75,6 +75,7 @@ export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps
   ];
   const footer = !isTall ? (
     <Row gap={SPACING.xs}>
+      <IconButton {...deleteAction} color="negative" />
       {secondaryActions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -83,6 +84,7 @@ export function TimerDetail({ timerId, timer, onBeforeDelete }: TimerDetailProps
   ) : (
     <>
       <Row style={styles.secondaryRow}>
+        <Button {...deleteAction} variant="destructive" style={styles.secondary} />
         {secondaryActions.map((action) => (
           <Button key={action.label} {...action} variant="secondary" style={styles.secondary} />
         ))}

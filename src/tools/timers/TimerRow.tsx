@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import type { Timer } from '../../features/timers/timersCollection';
 import { getElapsedFraction, getTimerState } from '../../features/timers/timerState';
 import { useToolHost } from '../../host/ToolHost';
+import { useScaledContentSize } from '../../ui/adaptiveLayout';
 import { IconButton } from '../../ui/IconButton';
 import { Card, Fill, Row } from '../../ui/layout';
 import { ProgressRing } from '../../ui/progress';
@@ -10,8 +11,13 @@ import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { STATE_COLORS } from './stateColors';
 import { TimerIcon } from './TimerIcon';
-import { formatTimerFigure, formatTimerStatus } from './timerLabels';
+import { formatShortTimerStatus, formatTimerFigure, formatTimerStatus } from './timerLabels';
 import { useMainAction } from './useMainAction';
+
+/** A narrower row omits the total duration from its status. */
+const FULL_STATUS_MIN_WIDTH = { compact: 310, regular: 390 };
+/** Shared by the three lines, so that the countdown stays the largest. */
+const MAX_FONT_SCALE = 1.6;
 
 interface TimerRowProps {
   timerId: string;
@@ -24,15 +30,23 @@ export const TimerRow = memo(function TimerRow({
   timer,
   nowMs,
 }: TimerRowProps): ReactNode {
-  const { navigateToTool } = useToolHost();
+  const { navigateToTool, density } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();
   const state = getTimerState(timer, nowMs);
   const mainAction = useMainAction(timerId, state);
   const colors = STATE_COLORS[state];
+  const hasFullStatus = useScaledContentSize().width >= FULL_STATUS_MIN_WIDTH[density];
+  const formatStatus = hasFullStatus ? formatTimerStatus : formatShortTimerStatus;
   const ringSize = isCompact ? 38 : 60;
   const figure = (
-    <Text variant="figure" color={colors.figure} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="figure"
+      color={colors.figure}
+      numberOfLines={1}
+      adjustsFontSizeToFit={!isCompact}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
       {formatTimerFigure(timer, nowMs)}
     </Text>
   );
@@ -53,15 +67,24 @@ export const TimerRow = memo(function TimerRow({
         <Fill>
           <Row>
             <Fill>
-              <Text variant="strong" numberOfLines={isCompact ? 1 : 2}>
+              <Text
+                variant="strong"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                numberOfLines={isCompact ? 1 : 2}
+              >
                 {timer.name}
               </Text>
             </Fill>
             {isCompact && figure}
           </Row>
           {!isCompact && figure}
-          <Text variant="small" color="textMuted" numberOfLines={isCompact ? 1 : 2}>
-            {formatTimerStatus(timer, nowMs)}
+          <Text
+            variant="small"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={isCompact ? 1 : 2}
+          >
+            {formatStatus(timer, nowMs)}
           </Text>
         </Fill>
       </Touchable>

@@ -68,12 +68,23 @@ export function formatTimerFigure(timer: Timer, nowMs: number): string {
   return remainingMs === 0 ? 'Finished' : formatRemainingTime(remainingMs);
 }
 
-/** The state or the finishing time, then the duration. */
-export function formatTimerStatus(timer: Timer, nowMs: number): string {
-  const duration = formatDuration(timer.durationSeconds);
+/** `at 13:20` today, otherwise as `formatEndTime`. */
+export function formatEndPhrase(timeMs: number, nowMs: number): string {
+  const endTime = formatEndTime(timeMs, nowMs);
+  return endTime === formatClockTime(timeMs) ? `at ${endTime}` : endTime;
+}
+
+/** The state or the finishing time. */
+export function formatShortTimerStatus(timer: Timer, nowMs: number): string {
   const state = getTimerState(timer, nowMs);
-  if (timer.run === null) return `${state === 'paused' ? 'Paused' : 'Not started'} · ${duration}`;
+  if (timer.run === null) return state === 'paused' ? 'Paused' : 'Not started';
   const runningVerb = timer.preset?.growth ? 'Ready' : 'Ends';
   const verb = state === 'finished' ? 'Ended' : runningVerb;
-  return `${verb} ${formatEndTime(timer.run.endsAtMs, nowMs)} · ${duration}`;
+  return `${verb} ${formatEndPhrase(timer.run.endsAtMs, nowMs)}`;
+}
+
+/** The short status, then the total duration with no-break spaces. */
+export function formatTimerStatus(timer: Timer, nowMs: number): string {
+  const totalText = `${formatDuration(timer.durationSeconds)} total`.replace(/ /g, '\u00A0');
+  return `${formatShortTimerStatus(timer, nowMs)} · ${totalText}`;
 }

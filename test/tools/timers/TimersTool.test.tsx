@@ -75,7 +75,7 @@ test('the editor shows when a new timer would end', async () => {
 
   await pressButton('5');
 
-  expect(screen.getByText(/^Ends \d\d:\d5 if started now$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^5m · ends at \d\d:\d5$/)).toBeOnTheScreen();
 });
 
 test('the editor warns that a new duration resets a running timer', async () => {

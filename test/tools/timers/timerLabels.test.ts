@@ -1,5 +1,6 @@
 import { Settings } from 'luxon';
 import {
+  formatEndPhrase,
   formatEndTime,
   formatRemainingTime,
   formatShortRemainingTime,
@@ -31,4 +32,13 @@ test.each([
   const nowMs = Date.parse('2027-01-11T12:00Z');
 
   expect(formatEndTime(nowMs + 4_800_000, nowMs)).toBe(expectedText);
+});
+
+test.each([
+  ['2026-01-05T13:20Z', 'at 13:20'],
+  ['2026-01-06T08:10Z', 'Tue 08:10'],
+])('the end time %s reads "%s" after a verb', (endTime, expectedText) => {
+  Settings.defaultZone = 'UTC';
+
+  expect(formatEndPhrase(Date.parse(endTime), Date.parse('2026-01-05T12:00Z'))).toBe(expectedText);
 });
