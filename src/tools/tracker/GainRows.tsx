@@ -79,7 +79,7 @@ export function SkillGainRow({ gain }: { gain: SkillGain }): ReactNode {
   return (
     <GainRow
       title={getSkillName(skill)}
-      subtitle={`Rank ${formatRankChange(rankChange)}`}
+      subtitle={`Rank change ${formatRankChange(rankChange)}`}
       leading={<SkillIcon skillId={skill} />}
       gainText={`${xpText} XP`}
       gainColor={getChangeColor(xpGained)}

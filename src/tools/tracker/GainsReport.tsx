@@ -15,7 +15,7 @@ import { Card, Fill, Row, SectionHeading } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { ActivityGainRow, formatRankChange, SkillGainRow } from './GainRows';
-import { describePartialCoverage } from './periods';
+import { describeCoveredPeriod, describePartialCoverage } from './periods';
 import { XpChart } from './XpChart';
 
 interface ReportProps {
@@ -41,7 +41,10 @@ function Summary({ result }: ReportProps): ReactNode {
   return (
     <Card>
       <View accessible>
-        <Text variant="small" color="textMuted">{`XP gained in the past ${result.period}`}</Text>
+        <Text
+          variant="small"
+          color="textMuted"
+        >{`XP gained ${describeCoveredPeriod(result)}`}</Text>
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {formatChange(xpGained)}
         </Text>
@@ -51,7 +54,11 @@ function Summary({ result }: ReportProps): ReactNode {
         stats={[
           { label: 'Levels', value: formatChange(levelsGained) },
           { label: 'Boss kills', value: formatNumber(killCount) },
-          { label: 'Rank', value: formatRankChange(rankChange), color: getChangeColor(rankChange) },
+          {
+            label: 'Rank change',
+            value: formatRankChange(rankChange),
+            color: getChangeColor(rankChange),
+          },
         ]}
       />
     </Card>

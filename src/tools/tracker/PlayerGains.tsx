@@ -40,7 +40,9 @@ function SourceLabel({ query }: { query: UseQueryResult<TrackerResult> }): React
   const snapshotLabel = coverage ? `Snapshot ${formatAge(nowMs - coverage.endMs)}` : 'No snapshot';
   return (
     <View accessible>
-      <Text variant="smallStrong">{staleDataLabel ?? snapshotLabel}</Text>
+      <Text variant="smallStrong" color={staleDataLabel === null ? 'text' : 'accent'}>
+        {staleDataLabel ?? snapshotLabel}
+      </Text>
       <Text variant="caption" color="textMuted">
         Data from Wise Old Man
       </Text>

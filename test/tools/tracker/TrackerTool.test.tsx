@@ -57,7 +57,7 @@ test('a rank that starts at -1 shows a dash', async () => {
   const body = createGainsBody({ ...SKILLS, magic: { xp: [1, 2], rank: [-1, 900_000] } });
   await renderTracker({ getGains: createGetGains(body) });
 
-  expect(await screen.findByText('Rank –')).toBeOnTheScreen();
+  expect(await screen.findByText('Rank change –')).toBeOnTheScreen();
 });
 
 test('says when the snapshots cover less than the chosen period', async () => {
@@ -66,6 +66,7 @@ test('says when the snapshots cover less than the chosen period', async () => {
   await fireEvent.press(await screen.findByRole('tab', { name: 'Year' }));
 
   expect(await screen.findByText(/Covers only 7 days of the past year/)).toBeOnTheScreen();
+  expect(screen.getByText(/^XP gained since \d+ \w{3}$/)).toBeOnTheScreen();
 });
 
 test('a period without snapshots asks for an update', async () => {
