@@ -9,7 +9,7 @@ import { useToolHost } from '../../host/ToolHost';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useRuntime } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/layout';
+import { Row, SectionHeading } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -40,6 +40,7 @@ const EMPTY_TEXTS = {
 function GoalOwner({ otherGoalCount }: { otherGoalCount: number }): ReactNode {
   return (
     <View style={styles.goalOwner}>
+      <SectionHeading title="Levels from" />
       <PlayerPicker />
       {otherGoalCount > 0 && (
         <Text variant="small" color="textMuted" align="center">
@@ -122,5 +123,5 @@ export function TodoListScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fieldRow: { alignItems: 'flex-start' },
-  goalOwner: { paddingTop: SPACING.xl, gap: SPACING.sm },
+  goalOwner: { paddingTop: SPACING.lg, gap: SPACING.sm },
 });
