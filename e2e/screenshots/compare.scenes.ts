@@ -24,7 +24,10 @@ defineScenes('compare', [
     name: 'bosses',
     destination: getRoute('Oak Tree', 'Iron Birch'),
     async act(surface, _app, isWindow) {
-      if (isWindow) await surface.getByRole('button', { name: 'Filters' }).click();
+      if (isWindow) {
+        await surface.getByRole('button', { name: 'Filters' }).click();
+        await surface.getByRole('button', { name: 'Show: Skills' }).click();
+      }
       await surface.getByText('Bosses').click();
     },
   },

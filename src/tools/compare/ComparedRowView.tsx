@@ -11,8 +11,9 @@ import type { ComparedRow, Side } from './compareRows';
 /** The first player's lead or deficit, such as "+25 levels · +5.1m XP". */
 function formatDifference({ valueDifference, xpDifference, winner, left }: ComparedRow): string {
   if (winner === null) return valueDifference === 0 && left?.value ? 'Tied' : '';
+  if (valueDifference === null) return '';
   if (xpDifference === null) return formatChange(valueDifference);
-  const levelUnit = Math.abs(valueDifference ?? 0) === 1 ? 'level' : 'levels';
+  const levelUnit = Math.abs(valueDifference) === 1 ? 'level' : 'levels';
   const parts = [
     valueDifference ? `${formatChange(valueDifference)} ${levelUnit}` : null,
     xpDifference ? `${formatChange(xpDifference, formatQuantity)} XP` : null,

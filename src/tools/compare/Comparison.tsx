@@ -11,7 +11,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
-import { Screen } from '../../ui/Screen';
+import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../ui/theme';
 import { ComparedRowView } from './ComparedRowView';
@@ -82,21 +82,21 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
     );
   }
 
+  const filters = (!isCompact || areFiltersOpen) && (
+    <ComparisonFilters view={view} mode={mode} onChangeMode={onChangeMode} />
+  );
   const listHeader = (
     <View style={styles.inset}>
-      {(!isCompact || areFiltersOpen) && (
-        <ComparisonFilters view={view} mode={mode} onChangeMode={onChangeMode} />
-      )}
-      {!view.hasSharedFailure &&
-        SIDES.map((side) => (
-          <LookupNotice
-            key={side}
-            player={players[side]}
-            query={view.queries[side]}
-            onTryNormalMode={() => onChangeMode('normal')}
-            onChangePlayer={() => onChangePlayer(side)}
-          />
-        ))}
+      {filters}
+      {SIDES.map((side) => (
+        <LookupNotice
+          key={side}
+          player={players[side]}
+          query={view.queries[side]}
+          onTryNormalMode={() => onChangeMode('normal')}
+          onChangePlayer={() => onChangePlayer(side)}
+        />
+      ))}
     </View>
   );
 
@@ -116,21 +116,30 @@ export function Comparison({ players, onChangePlayer, onChangeMode }: Comparison
           />
         )}
       </Row>
-      <ListBody
-        // The filters are at the top of the list, so opening them resets its scroll position.
-        scrollResetKey={String(areFiltersOpen)}
-        data={view.rows}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ComparedRowView row={item} />}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={<EmptyComparison view={view} />}
-        {...refreshProps}
-      />
+      {view.hasSharedFailure ? (
+        // A list's empty component has no free space to centre itself in.
+        <ScrollBody contentContainerStyle={styles.failure}>
+          {filters}
+          <EmptyComparison view={view} />
+        </ScrollBody>
+      ) : (
+        <ListBody
+          // The filters are at the top of the list, so opening them resets its scroll position.
+          scrollResetKey={String(areFiltersOpen)}
+          data={view.rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ComparedRowView row={item} />}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<EmptyComparison view={view} />}
+          {...refreshProps}
+        />
+      )}
     </Screen>
   );
 }
 
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
+  failure: { paddingTop: 0, gap: 0 },
   inset: {
     paddingHorizontal: gutter,
     paddingBottom: isCompact ? 0 : SPACING.sm,

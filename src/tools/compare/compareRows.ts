@@ -10,7 +10,7 @@ export type Side = 'left' | 'right';
 export interface ComparedRow extends Pick<HiscoresRow, 'id' | 'name' | 'group'> {
   left: HiscoresRow | undefined;
   right: HiscoresRow | undefined;
-  /** Left minus right, in levels or score. Null when a side is unknown. */
+  /** Left minus right, in levels or score. Null when a side is unknown or has no score. */
   valueDifference: number | null;
   xpDifference: number | null;
   /** Null for a tie, and when a side is unknown. */
@@ -21,7 +21,7 @@ function subtract(left?: number | null, right?: number | null): number | null {
   return typeof left === 'number' && typeof right === 'number' ? left - right : null;
 }
 
-/** An activity without a score counts as 0, whereas a withheld skill is unknown. */
+/** An activity without a score ranks below every listed score, whereas a withheld skill is unknown. */
 function getComparedValue(row: HiscoresRow | undefined): number | null | undefined {
   return row && row.group !== 'skills' ? (row.value ?? 0) : row?.value;
 }
@@ -36,10 +36,10 @@ export function compareRows(
   return [...new Map([...leftById, ...rightById]).values()].map(({ id, name, group }) => {
     const left = leftById.get(id);
     const right = rightById.get(id);
-    const valueDifference = subtract(getComparedValue(left), getComparedValue(right));
+    const valueDifference = subtract(left?.value, right?.value);
     const xpDifference = subtract(left?.xp, right?.xp);
     // As on the hiscores, XP decides between equal levels.
-    const lead = valueDifference || xpDifference || 0;
+    const lead = subtract(getComparedValue(left), getComparedValue(right)) || xpDifference || 0;
     const winner = lead === 0 ? null : lead > 0 ? 'left' : 'right';
     return { id, name, group, left, right, valueDifference, xpDifference, winner };
   });

@@ -52,7 +52,7 @@ test('the differences-only filter hides ties', async () => {
   await screen.findByLabelText(/^Attack: 50 against 50/);
 
   await fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
-  await fireEvent.press(await screen.findByText('Differences only'));
+  await fireEvent.press(await screen.findByText('Differences'));
 
   expect(screen.getAllByLabelText(/ against /)).toHaveLength(1);
 });

@@ -33,10 +33,10 @@ test('a withheld skill has no winner', () => {
   expect(findRow(compare({ skills }, {}), 'magic').winner).toBeNull();
 });
 
-test('a score beats no score by its whole value', () => {
+test('a score beats an unlisted score by an unknown difference', () => {
   const rows = compare({ scores: { Zulrah: 5 } }, { scores: { Zulrah: -1 } });
 
-  expect(findRow(rows, 'Zulrah')).toMatchObject({ valueDifference: 5, winner: 'left' });
+  expect(findRow(rows, 'Zulrah')).toMatchObject({ valueDifference: null, winner: 'left' });
 });
 
 test('rows are paired by name when one response has an inserted row', () => {
