@@ -24,7 +24,7 @@ defineScenes('combat', [
       await app.seedDefaultPlayer('Oak Tree');
       await app.page.route(/index_lite/, (route) => route.fulfill({ status: 500 }));
     },
-    act: (surface) => surface.getByRole('button', { name: /unavailable/ }).waitFor(),
+    act: (surface) => surface.getByRole('button', { name: 'Try again' }).waitFor(),
   },
   {
     name: 'invalid',

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { AnswerCard } from '../../features/numberEntry/AnswerCard';
 import { NumberForm } from '../../features/numberEntry/NumberForm';
+import { useDefaultPlayer } from '../../features/player/defaultPlayer';
 import { PlayerPicker } from '../../features/player/PlayerPicker';
 import { LevelFieldGrid } from '../../features/skills/LevelFieldGrid';
 import { Screen, ScrollBody } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
 import { describeCombat } from './describeCombat';
+import { HiscoresFailureBanner } from './HiscoresFailureBanner';
 import { NextCombatLevel } from './NextCombatLevel';
 import { useCombatForm } from './useCombatForm';
 
 export function CombatTool(): ReactNode {
+  const { isCompact } = useTheme();
+  // A window has room for only the answer and the fields.
+  const isPickerFirst = useDefaultPlayer() === null && !isCompact;
   const form = useCombatForm();
   const { levelText, detail, fraction } = describeCombat(form);
   const exactLevels = form.isLowerBound ? null : form.levels;
@@ -17,6 +23,7 @@ export function CombatTool(): ReactNode {
     <NumberForm inputs={form.fields.map(({ input }) => input)} answer={`Combat: ${levelText}`}>
       <Screen>
         <ScrollBody>
+          {isPickerFirst && <PlayerPicker />}
           <AnswerCard
             label={form.isHypothetical ? 'With your changes' : 'Combat level'}
             value={levelText}
@@ -24,9 +31,10 @@ export function CombatTool(): ReactNode {
             fraction={fraction}
             onReset={form.resetLevels}
           />
+          <HiscoresFailureBanner />
           <LevelFieldGrid fields={form.fields} />
           {exactLevels && <NextCombatLevel levels={exactLevels} />}
-          <PlayerPicker />
+          {!isPickerFirst && <PlayerPicker />}
         </ScrollBody>
       </Screen>
     </NumberForm>

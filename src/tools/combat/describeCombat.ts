@@ -16,7 +16,12 @@ interface CombatDescription {
   fraction: number;
 }
 
-export function describeCombat({ fields, levels, isLowerBound }: CombatForm): CombatDescription {
+export function describeCombat({
+  fields,
+  levels,
+  isLowerBound,
+  hasWithheldLevel,
+}: CombatForm): CombatDescription {
   if (levels === null) {
     const invalidInput = fields.find(({ input }) => input.error !== null)?.input;
     const detail = `${invalidInput?.label}: ${invalidInput?.error}`;
@@ -24,7 +29,10 @@ export function describeCombat({ fields, levels, isLowerBound }: CombatForm): Co
   }
   const level = getCombatLevel(levels);
   if (isLowerBound) {
-    return { levelText: `At least ${level}`, detail: 'Fill in the empty levels', fraction: 0 };
+    const detail = hasWithheldLevel
+      ? 'Fill in the levels the hiscores don’t list'
+      : 'Fill in the empty levels';
+    return { levelText: `At least ${level}`, detail, fraction: 0 };
   }
   const exactLevel = getExactCombatLevel(levels);
   return {

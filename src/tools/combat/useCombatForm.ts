@@ -1,7 +1,7 @@
 import { parseNumberInput } from '../../features/numberEntry/numberInput';
 import { useNumberDrafts } from '../../features/numberEntry/useNumberDrafts';
-import { useDefaultPlayer } from '../../features/player/defaultPlayer';
 import { usePlayerRecords } from '../../features/player/playerCollection';
+import { usePlayerProfile } from '../../features/player/usePlayerProfile';
 import { createLevelInput, getLevelRange } from '../../features/skills/createLevelInput';
 import type { LevelField } from '../../features/skills/LevelFieldGrid';
 import { useKnownSkills } from '../../features/skills/useKnownSkills';
@@ -15,6 +15,8 @@ export interface CombatForm {
   levels: CombatLevels | null;
   /** True while a field is empty. */
   isLowerBound: boolean;
+  /** True while the field of a skill that the loaded hiscores withhold is empty. */
+  hasWithheldLevel: boolean;
   /** True while a field differs from the player's known level. */
   isHypothetical: boolean;
   /** Restores the prefilled levels. Null while nothing is typed. */
@@ -22,7 +24,8 @@ export interface CombatForm {
 }
 
 export function useCombatForm(): CombatForm {
-  const hasPlayer = useDefaultPlayer() !== null;
+  const { player, skills: hiscoresSkills, query } = usePlayerProfile();
+  const hasPlayer = player !== null;
   const skills = useKnownSkills();
   const { drafts, updateDrafts, clearDrafts } = useNumberDrafts('combat');
   const edits = usePlayerRecords(combatLevelEditsCollection);
@@ -61,6 +64,9 @@ export function useCombatForm(): CombatForm {
     fields,
     levels: fields.some(({ input }) => input.error !== null) ? null : levels,
     isLowerBound: fields.some(({ input }) => input.value === null),
+    hasWithheldLevel:
+      query.data !== undefined &&
+      fields.some(({ skillId, input }) => input.value === null && !(skillId in hiscoresSkills)),
     isHypothetical: fields.some(
       ({ skillId, input }) => skillId in skills && input.value !== skills[skillId]?.level,
     ),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setDefaultPlayer } from '../../../src/features/player/defaultPlayer';
 import { COMBAT_SKILL_IDS } from '../../../src/game/combatLevel';
 import { getSkillName } from '../../../src/game/skills';
+import { ServiceError } from '../../../src/services/ServiceError';
 import { createTestServices } from '../../support/createTestRuntime';
 import { createPlayerOptions } from '../../support/gameAccounts';
 import { pressControl, typeOnKeypad } from '../../support/pressControls';
@@ -28,6 +29,24 @@ describe('in a window', () => {
     await renderWindow(route, createPlayerOptions({ hitpoints: null }));
 
     expect(await screen.findByText('At least 103')).toBeOnTheScreen();
+  });
+
+  test('a withheld level is explained', async () => {
+    await renderWindow(route, createPlayerOptions({ hitpoints: null }));
+
+    expect(await screen.findByText('Fill in the levels the hiscores don’t list')).toBeOnTheScreen();
+  });
+
+  test('a retry loads the levels after the hiscores failed', async () => {
+    const options = createPlayerOptions();
+    jest
+      .spyOn(options.services.hiscoresApi, 'getHiscores')
+      .mockRejectedValueOnce(new ServiceError('timeout', 'The request timed out'));
+    await renderWindow(route, options);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('126')).toBeOnTheScreen();
   });
 
   test('a withheld level can be typed', async () => {
