@@ -24,14 +24,14 @@ function describeSkillProgress(requirement: SkillRequirement, account: Account):
   const levelText = `You have ${skill.level}`;
   if (status === 'met') return levelText;
   if (status === 'boostable') return `${levelText} · boost by ${level - skill.level}`;
-  return `${levelText} · ${formatQuantity(getXpForLevel(level) - skill.xp)} XP to go`;
+  return `${levelText} · ${formatQuantity(getXpForLevel(level) - skill.xp)}\u00A0XP to\u00A0go`;
 }
 
 function getSkillTitle(requirement: SkillRequirement, account: Account): string {
   const title = `${requirement.level} ${getSkillName(requirement.skillId)}`;
   const isBoostRuledOut =
     requirement.isBoostable === false && evaluateRequirement(requirement, account) !== 'met';
-  return isBoostRuledOut ? `${title} (no boosts)` : title;
+  return isBoostRuledOut ? `${title} (no\u00A0boosts)` : title;
 }
 
 export function describeRequirement(

@@ -1,5 +1,6 @@
 import bookmarkletIcon from '@iconify-icons/game-icons/bookmarklet';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { getDiaryTierName } from '../../features/diaries/diaries';
 import { getClosestTiers, type TierEvaluation } from '../../features/diaries/evaluateTier';
 import { SkillIcon } from '../../features/icons/SkillIcon';
@@ -8,9 +9,26 @@ import type { Account } from '../../game/evaluateRequirement';
 import { formatQuantity } from '../../game/quantity';
 import { getSkillName } from '../../game/skills';
 import { useToolHost } from '../../host/ToolHost';
+import { useHasStackedLayout } from '../../ui/adaptiveLayout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Card } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
 import { hasUnknownLevel } from './summarizeTier';
+
+/** Two lines, which leave the row's width to the tier's name and levels. */
+function MissingXp({ xpText }: { xpText: string }): ReactNode {
+  return (
+    <View>
+      <Text variant="strong" color="accent" align="right">
+        {xpText}
+      </Text>
+      <Text variant="caption" color="textMuted" align="right">
+        XP to go
+      </Text>
+    </View>
+  );
+}
 
 export function ClosestTiers({
   evaluations,
@@ -20,6 +38,7 @@ export function ClosestTiers({
   account: Account;
 }): ReactNode {
   const { navigateToTool } = useToolHost();
+  const hasStackedLayout = useHasStackedLayout();
   const closestTiers = getClosestTiers(evaluations);
 
   if (closestTiers.length === 0) {
@@ -43,18 +62,20 @@ export function ClosestTiers({
         const levels = [...evaluation.missingLevels].sort(
           (first, second) => second.missingXp - first.missingXp,
         );
-        return (
-          <FigureRow
-            key={tier.id}
-            leading={levels[0] && <SkillIcon skillId={levels[0].skillId} />}
-            lineCount={0}
-            title={getDiaryTierName(tier)}
-            subtitle={levels
-              .map(({ skillId, level }) => `${level}\u00A0${getSkillName(skillId)}`)
-              .join(', ')}
-            figure={`${formatQuantity(missingXp)}${hasUnknownLevel(evaluation, account) ? '+' : ''} XP`}
-            onPress={() => navigateToTool({ toolId: 'diaries', params: { tierId: tier.id } })}
-          />
+        const xpText = `${formatQuantity(missingXp)}${hasUnknownLevel(evaluation, account) ? '+' : ''}`;
+        const rowProps = {
+          leading: levels[0] && <SkillIcon skillId={levels[0].skillId} />,
+          lineCount: 0,
+          title: getDiaryTierName(tier),
+          subtitle: levels
+            .map(({ skillId, level }) => `${level}\u00A0${getSkillName(skillId)}`)
+            .join(', '),
+          onPress: () => navigateToTool({ toolId: 'diaries', params: { tierId: tier.id } }),
+        };
+        return hasStackedLayout ? (
+          <FigureRow key={tier.id} {...rowProps} figure={`${xpText} XP to go`} />
+        ) : (
+          <ListRow key={tier.id} {...rowProps} trailing={<MissingXp xpText={xpText} />} />
         );
       })}
     </Card>

@@ -23,7 +23,10 @@ const TAB_OPTIONS = [
 
 export function DiaryOverview(): ReactNode {
   const isTallScreen = useIsTallScreen();
-  const isPickerFirst = useDefaultPlayer() === null || isTallScreen;
+  const hasPlayer = useDefaultPlayer() !== null;
+  // A short screen has room for one prompt above the tabs; the other follows the tiers.
+  const isPickerFirst = !hasPlayer || isTallScreen;
+  const isBannerFirst = hasPlayer || isTallScreen;
   const [{ overviewTab }, setState] = useToolState(diariesToolState);
   const { records: tiers } = useContent(diariesContent);
   const account = useGameAccount();
@@ -38,13 +41,14 @@ export function DiaryOverview(): ReactNode {
     <Screen>
       <ScrollBody>
         {isPickerFirst && <PlayerPicker />}
-        <UnknownLevelsBanner />
+        {isBannerFirst && <UnknownLevelsBanner />}
         <SegmentedControl
           options={TAB_OPTIONS}
           selectedValue={overviewTab}
           onSelect={(tab) => setState({ overviewTab: tab })}
         />
         <TabContent evaluations={evaluations} account={account} />
+        {!isBannerFirst && <UnknownLevelsBanner />}
         {!isPickerFirst && <PlayerPicker />}
       </ScrollBody>
     </Screen>

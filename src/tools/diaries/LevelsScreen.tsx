@@ -13,9 +13,16 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
+function describeFields(fieldCount: number, hasHiscores: boolean): string {
+  if (fieldCount === 0) return 'All of your levels come from the hiscores.';
+  return hasHiscores
+    ? 'The hiscores don’t list these levels. What you type is saved and used until they do.'
+    : 'These levels are saved as you type, and used until the hiscores list them.';
+}
+
 /** Lets the player type the levels that the hiscores lack. Each valid level is saved as it is typed. */
 export function LevelsScreen(): ReactNode {
-  const { skills: hiscoresSkills } = usePlayerProfile();
+  const { skills: hiscoresSkills, query } = usePlayerProfile();
   const typedLevels = usePlayerRecords(typedLevelsCollection);
   const { drafts, updateDrafts } = useNumberDrafts('levels');
   useToolHeader({ title: 'Your levels' });
@@ -46,9 +53,7 @@ export function LevelsScreen(): ReactNode {
       <Screen>
         <ScrollBody>
           <Text variant="small" color="textMuted">
-            {fields.length === 0
-              ? 'All of your levels come from the hiscores.'
-              : 'These levels are saved as you type, and used until the hiscores list them.'}
+            {describeFields(fields.length, query.data !== undefined)}
           </Text>
           <LevelFieldGrid fields={fields} />
           <PlayerPicker />

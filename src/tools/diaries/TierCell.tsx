@@ -80,10 +80,13 @@ const useStyles = createStylesHook(({ touchSize }) => ({
   cell: {
     flex: 1,
     minHeight: touchSize,
+    // Reserves the height of `taskProgress` below the text.
+    paddingTop: 2,
+    paddingBottom: SPACING.xs,
     borderRadius: RADIUS.small,
     alignItems: 'center',
     justifyContent: 'center',
   },
   unit: { marginTop: -SPACING.xs },
-  taskProgress: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: 2 },
+  taskProgress: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: 0 },
 }));

@@ -20,28 +20,32 @@ export function TierGrid({
   const hasStackedLayout = useHasStackedLayout();
   const { isCompact } = useTheme();
   const regionNames = [...new Set(evaluations.map(({ tier }) => tier.regionName))];
+  const rowStyle = hasStackedLayout && styles.wrappedRow;
+  const nameStyle = hasStackedLayout ? styles.nameAboveCells : styles.nameBesideCells;
+  const headingProps = {
+    variant: 'caption',
+    color: 'textMuted',
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: isCompact ? 1 : MAX_CELL_FONT_SCALE,
+  } as const;
   return (
     <View style={styles.grid}>
-      <Row aria-hidden gap={SPACING.xs}>
-        {!hasStackedLayout && <View style={styles.nameBesideCells} />}
+      <Row aria-hidden gap={SPACING.xs} style={rowStyle}>
+        <View style={nameStyle}>
+          <Text {...headingProps}>Still needed</Text>
+        </View>
         {Object.values(DIARY_DIFFICULTY_NAMES).map((name) => (
           <Fill key={name}>
-            <Text
-              variant="caption"
-              color="textMuted"
-              align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={isCompact ? 1 : MAX_CELL_FONT_SCALE}
-            >
+            <Text {...headingProps} align="center">
               {name}
             </Text>
           </Fill>
         ))}
       </Row>
       {regionNames.map((regionName) => (
-        <Row key={regionName} gap={SPACING.xs} style={hasStackedLayout && styles.wrappedRow}>
-          <View style={hasStackedLayout ? styles.nameAboveCells : styles.nameBesideCells}>
+        <Row key={regionName} gap={SPACING.xs} style={rowStyle}>
+          <View style={nameStyle}>
             <Text variant="smallStrong">{regionName}</Text>
           </View>
           {evaluations
@@ -53,7 +57,7 @@ export function TierGrid({
       ))}
       <Text variant="small" color="textMuted" style={styles.legend}>
         Each tier shows the skills left to train or, once your levels are enough, the quests you
-        haven’t ticked. While a requirement is unknown, it shows its number of tasks.
+        haven’t ticked. While a requirement is unknown, it shows the tasks left.
       </Text>
     </View>
   );

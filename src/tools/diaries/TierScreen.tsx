@@ -57,14 +57,14 @@ export function TierScreen({ tier }: { tier: DiaryTier }): ReactNode {
         ) : (
           <Card>
             {summary}
+            <Text variant="caption" color="textMuted">
+              {completedTaskCount} of {tier.tasks.length} tasks done
+            </Text>
             <ProgressBar
               fraction={completedTaskCount / tier.tasks.length}
               color="positive"
               label="Tasks done"
             />
-            <Text variant="caption" color="textMuted">
-              {completedTaskCount} of {tier.tasks.length} tasks done
-            </Text>
           </Card>
         )}
         <SegmentedControl

@@ -30,7 +30,7 @@ export function summarizeTier(evaluation: TierEvaluation, account: Account): Tie
     return { label, headline: `${label} to train`, color: 'negative' };
   }
   if (status === 'unknown' || hasUnknownLevel(evaluation, account)) {
-    const label = formatCount(evaluation.tier.tasks.length, 'task');
+    const label = formatCount(evaluation.tier.tasks.length - evaluation.completedTaskCount, 'task');
     return { label, headline: 'Some requirements unknown', color: 'textMuted' };
   }
   const label = formatCount(unmetRequirements.length, 'quest');
