@@ -40,7 +40,7 @@ test('after a restart offline, the saved hiscores show with their age', async ({
 
   await app.open(OAK_TREE_ROUTE);
 
-  await expect(app.screen.getByText(/Rank 321,517 · Offline · saved/)).toBeVisible();
+  await expect(app.screen.getByText(/Rank\s321,517 · Offline · saved/)).toBeVisible();
 });
 
 test('a player set from Home appears on its card with the gains of the week', async ({ app }) => {

@@ -1,7 +1,4 @@
-import historyIcon from '@iconify-icons/lucide/history';
 import searchIcon from '@iconify-icons/lucide/search';
-import userIcon from '@iconify-icons/lucide/user-round';
-import usersIcon from '@iconify-icons/lucide/users-round';
 import type { ReactNode } from 'react';
 import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { cleanPlayerName, getPlayerNameError, normalizePlayerName } from '../../game/playerName';
@@ -16,15 +13,12 @@ import { useCollection, useRecords } from '../storage/storageHooks';
 import { useDefaultPlayer } from './defaultPlayer';
 import { FavouriteButton } from './FavouriteButton';
 import { useFavouritePlayers } from './favouritePlayers';
+import { ModeIcon } from './ModeIcon';
 import { getPlayerId, type Player } from './player';
 import { rankPlayerSuggestions, type PlayerSuggestion } from './playerSuggestions';
 import { recentPlayersCollection } from './recentPlayers';
 
-const SOURCES = {
-  default: { icon: userIcon, label: 'Your player' },
-  favourite: { icon: usersIcon, label: 'Favourite' },
-  recent: { icon: historyIcon, label: 'Recent' },
-};
+const SOURCE_LABELS = { default: 'Your player', favourite: 'Favourite', recent: 'Recent' };
 
 interface PlayerSuggestionListProps {
   draft: Player;
@@ -93,12 +87,8 @@ export function PlayerSuggestionList({
       renderItem={({ item: { player, source } }) => (
         <ListRow
           title={player.name}
-          subtitle={`${GAME_MODE_NAMES[player.mode]} · ${SOURCES[source].label}`}
-          leading={
-            <IconPlate>
-              <Icon icon={SOURCES[source].icon} color="text" />
-            </IconPlate>
-          }
+          subtitle={`${GAME_MODE_NAMES[player.mode]} · ${SOURCE_LABELS[source]}`}
+          leading={<ModeIcon mode={player.mode} />}
           accessory={<FavouriteButton player={player} />}
           onPress={() => onSelect(player)}
         />

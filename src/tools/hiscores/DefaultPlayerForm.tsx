@@ -46,7 +46,7 @@ function createRenameRequest({ name, mode }: Player): ChoiceRequest<'rename' | '
         value: 'switch',
         leading: <Icon icon={usersIcon} />,
         label: 'No, another character',
-        description: `They stay saved for ${name} (${GAME_MODE_NAMES[mode]})`,
+        description: `Progress stays with ${name} (${GAME_MODE_NAMES[mode]})`,
       },
     ],
   };

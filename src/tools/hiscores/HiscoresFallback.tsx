@@ -11,13 +11,22 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Fill, Row } from '../../ui/layout';
 import { ScrollBody } from '../../ui/Screen';
 import { Skeleton, SkeletonBlock, SkeletonPanes } from '../../ui/Skeleton';
-import { SPACING, useTheme } from '../../ui/theme';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { useSkillColumnCount } from './SkillGrid';
 
 interface HiscoresFallbackProps {
   player: Player;
   query: UseQueryResult;
   onSelect: (player: Player) => void;
+}
+
+function SkeletonTabBar(): ReactNode {
+  const { touchSize } = useTheme();
+  return (
+    <View style={{ borderRadius: RADIUS.pill, overflow: 'hidden' }}>
+      <SkeletonBlock height={touchSize} />
+    </View>
+  );
 }
 
 function HiscoresSkeleton(): ReactNode {
@@ -28,6 +37,7 @@ function HiscoresSkeleton(): ReactNode {
   return (
     <Skeleton>
       <SkeletonPanes summary={!isCompact && <SkeletonBlock height={124} />}>
+        {!isCompact && <SkeletonTabBar />}
         <View style={{ gap: SPACING.xs }}>
           {Array.from({ length: rowCount }, (_, rowIndex) => (
             <Row key={rowIndex} gap={SPACING.xs}>

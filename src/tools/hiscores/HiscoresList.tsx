@@ -11,7 +11,7 @@ import { formatSkillDetail } from './SkillDetail';
 
 function getSubtitle(row: HiscoresRow): string | undefined {
   if (row.group === 'skills') return formatSkillDetail(row);
-  return row.value === null ? undefined : `Rank ${formatNumber(row.rank)}`;
+  return row.value === null ? undefined : `Rank\u00A0${formatNumber(row.rank)}`;
 }
 
 const HiscoresListRow = memo(function HiscoresListRow({ row }: { row: HiscoresRow }): ReactNode {

@@ -51,7 +51,7 @@ export function PlayerSummary({ result, overall }: PlayerSummaryProps): ReactNod
             {player.name}
           </Text>
           <Text variant="small" color="textMuted">
-            {`Rank ${formatNumber(overall?.rank)} · `}
+            {`Rank\u00A0${formatNumber(overall?.rank)} · `}
             <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>
               {ageLabel}
             </Text>

@@ -9,7 +9,7 @@ import { getSkillGoal } from './getSkillGoal';
 
 export function formatSkillDetail({ xp, rank }: HiscoresRow): string {
   if (xp === null) return 'Not shown on the hiscores';
-  return `${formatNumber(xp)} XP · Rank ${formatNumber(rank)}`;
+  return `${formatNumber(xp)}\u00A0XP · Rank\u00A0${formatNumber(rank)}`;
 }
 
 interface SkillDetailProps {

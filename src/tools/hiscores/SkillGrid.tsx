@@ -76,7 +76,7 @@ export function SkillGrid({ view, height }: { view: HiscoresView; height?: numbe
 const useStyles = createStylesHook(({ colors, cardColor, isCompact, touchSize }) => {
   const cellGap = isCompact ? 2 : SPACING.xs;
   return {
-    grid: { gap: cellGap, padding: isCompact ? 3 : 0 },
+    grid: { gap: cellGap, padding: isCompact ? 3 : 0, paddingBottom: isCompact ? 7 : 0 },
     row: { flexGrow: 1, flexDirection: 'row', gap: cellGap },
     cell: {
       flex: 1,
