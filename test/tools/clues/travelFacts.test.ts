@@ -1,7 +1,7 @@
 import type { FairyRing } from '../../../src/features/fairyRings/fairyRings';
 import type { MapPlace } from '../../../src/features/map/mapPlaces';
 import type { Clue } from '../../../src/game/clue';
-import { listFairyRingFacts, listTeleportFacts } from '../../../src/tools/clues/card/travelFacts';
+import { listFairyRingFacts, listRouteFacts } from '../../../src/tools/clues/card/travelFacts';
 
 const getPoint = (x: number, y: number) => ({ x, y, plane: 0 });
 
@@ -50,5 +50,18 @@ test('the two nearest teleports are listed, nearest first', () => {
     createTeleport('A', 3001),
     createTeleport('B', 2980),
   ];
-  expect(listTeleportFacts(CLUE, teleports).map(({ title }) => title)).toEqual(['A', 'B']);
+  expect(listRouteFacts(CLUE, [], teleports).map(({ title }) => title)).toEqual(['A', 'B']);
+});
+
+test('the nearest ring is sorted among the teleports by distance', () => {
+  const teleports = [createTeleport('Far', 3090), createTeleport('Near', 3011)];
+  expect(listRouteFacts(CLUE, RINGS, teleports).map(({ title }) => title)).toEqual([
+    'Near',
+    'Nearest fairy ring',
+    'Far',
+  ]);
+});
+
+test('a clue with a known ring has no ring among its routes', () => {
+  expect(listRouteFacts({ ...CLUE, fairyRing: 'AIQ' }, RINGS, [])).toEqual([]);
 });

@@ -13,6 +13,8 @@ export interface ClueFact {
   detail?: string;
   /** What a window shows in place of `detail`. */
   compactDetail?: string;
+  /** The straight-line distance to the clue in squares, for a teleport or a computed ring. */
+  distance?: number;
   /** A square to show on the world map. */
   point?: WorldPoint;
 }

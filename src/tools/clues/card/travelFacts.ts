@@ -54,17 +54,36 @@ export function listFairyRingFacts(clue: Clue, rings: readonly FairyRing[]): Clu
     icon,
     title: 'Nearest fairy ring',
     code: place.code,
+    distance,
     detail: describeDistance(distance),
     compactDetail: describeDistance(distance),
   }));
 }
 
-export function listTeleportFacts(clue: Clue, places: readonly MapPlace[]): ClueFact[] {
+function listTeleportFacts(clue: Clue, places: readonly MapPlace[]): ClueFact[] {
   const teleports = places.filter(({ category }) => category === 'teleport');
   return listByDistance(clue, teleports)
     .slice(0, MAX_TELEPORT_COUNT)
     .map(({ place, distance }) => {
       const detail = `${place.detail}\n${describeDistance(distance)}`;
-      return { icon: { symbol: 'teleport' }, title: place.name, detail, compactDetail: detail };
+      return {
+        icon: { symbol: 'teleport' },
+        title: place.name,
+        distance,
+        detail,
+        compactDetail: detail,
+      };
     });
+}
+
+/** The nearest teleports and fairy ring, nearest first. A clue's known ring is a main fact instead. */
+export function listRouteFacts(
+  clue: Clue,
+  rings: readonly FairyRing[],
+  places: readonly MapPlace[],
+): ClueFact[] {
+  const ringFacts = clue.fairyRing === undefined ? listFairyRingFacts(clue, rings) : [];
+  return [...ringFacts, ...listTeleportFacts(clue, places)].sort(
+    (first, second) => (first.distance ?? 0) - (second.distance ?? 0),
+  );
 }

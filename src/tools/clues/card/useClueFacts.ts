@@ -8,7 +8,7 @@ import { useSingleton } from '../../../services/runtime';
 import type { ClueFact } from './ClueFact';
 import { listLocationFacts } from './locationFacts';
 import { listActionFacts, listEnemyFacts, listRequirementFacts } from './requirementFacts';
-import { listFairyRingFacts, listTeleportFacts } from './travelFacts';
+import { listFairyRingFacts, listRouteFacts } from './travelFacts';
 
 interface ClueFacts {
   /** What the player needs in order to finish the step. */
@@ -23,17 +23,16 @@ export function useClueFacts(clue: Clue): ClueFacts {
   const rings = useContent(fairyRingsContent).records;
   const mapPlaces = useSingleton(createMapPlaces);
   return useMemo(() => {
-    const ringFacts = listFairyRingFacts(clue, rings);
+    const knownRingFacts = clue.fairyRing === undefined ? [] : listFairyRingFacts(clue, rings);
     const stepFacts = [...listRequirementFacts(clue), ...listEnemyFacts(clue)];
-    const isRingKnown = clue.fairyRing !== undefined;
     const point = clue.location?.point;
-    const routeFacts = [...(isRingKnown ? [] : ringFacts), ...listTeleportFacts(clue, mapPlaces)];
+    const routeFacts = listRouteFacts(clue, rings, mapPlaces);
     const locationFacts = listLocationFacts(clue);
     // Without details, the location only repeats the solution.
     const isLocationFirst =
       clue.location?.detail !== undefined || clue.otherLocations !== undefined;
     return {
-      mainFacts: [...listActionFacts(clue), ...(isRingKnown ? ringFacts : []), ...stepFacts],
+      mainFacts: [...listActionFacts(clue), ...knownRingFacts, ...stepFacts],
       travelFacts: isLocationFirst
         ? [...locationFacts, ...routeFacts]
         : [...routeFacts, ...locationFacts],
