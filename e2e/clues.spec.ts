@@ -9,7 +9,7 @@ test('all 38 map clues can be chosen when no drawing loads', async ({ app }) => 
   await app.setDisplaySize(720, 2400);
 
   const tiles = app.screen.getByRole('button', { name: / map: / });
-  await expect(tiles.filter({ hasText: /^(Dig|Search) / })).toHaveCount(38);
+  await expect(tiles.filter({ hasText: /^No drawing(Dig|Search) / })).toHaveCount(38);
 });
 
 test('a tap on the map marks the position for a hot-cold reading', async ({ app }) => {

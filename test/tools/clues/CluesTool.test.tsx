@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { readDocument, updateDocument } from '../../../src/features/storage/document';
 import { clueTierDocument } from '../../../src/tools/clues/clueDocuments';
 import { CLUES, getClueByText } from '../../support/clues';
@@ -101,8 +101,15 @@ describe('gallery', () => {
   test('a drawing that fails to load is replaced by the location text', async () => {
     await renderWindow({ toolId: 'clues', params: { view: 'maps' } });
     await fireEvent(screen.getAllByLabelText("The clue's drawing")[0]!, 'error');
-    const firstMapClue = CLUES.find(({ type }) => type === 'map')!;
+    const firstMapClue = CLUES.find(({ type, drawingName }) => type === 'map' && drawingName)!;
     expect(screen.getByText(firstMapClue.solution)).toBeOnTheScreen();
+  });
+
+  test('a tile whose drawing fails to load says that it has none', async () => {
+    await renderWindow({ toolId: 'clues', params: { view: 'maps' } });
+    const firstTile = within(screen.getAllByRole('button', { name: / map: / })[0]!);
+    await fireEvent(firstTile.getByLabelText("The clue's drawing"), 'error');
+    expect(firstTile.getByText('No drawing')).toBeOnTheScreen();
   });
 });
 

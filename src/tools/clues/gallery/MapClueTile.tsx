@@ -4,11 +4,9 @@ import { getClueTierLabel } from '../../../features/clues/clueLabels';
 import { MapPreview } from '../../../features/map/MapPreview';
 import { useIsMapReady } from '../../../features/map/useIsMapReady';
 import type { Clue } from '../../../game/clue';
-import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
 import { MapClueDrawing } from './MapClueDrawing';
 
 /** Stands in for a drawing: the map around the spot, or else the solution in words. */
@@ -16,20 +14,34 @@ function DrawingFallback({ clue }: { clue: Clue }): ReactNode {
   const { isCompact } = useTheme();
   const styles = useStyles();
   const point = clue.location?.point;
-  if (useIsMapReady() && point) return <MapPreview markers={[{ point }]} style={styles.picture} />;
+  const isMapReady = useIsMapReady();
   return (
-    <View style={styles.description}>
-      {!isCompact && <Icon icon={CLUE_TYPE_ICONS.map} size={32} color="onParchment" />}
+    <>
       <Text
-        variant="smallStrong"
+        variant="caption"
         color="onParchment"
         align="center"
-        numberOfLines={5}
         maxFontSizeMultiplier={1.3}
+        style={styles.notice}
       >
-        {clue.solution}
+        No drawing
       </Text>
-    </View>
+      {isMapReady && point ? (
+        <MapPreview markers={[{ point }]} style={styles.map} />
+      ) : (
+        <View style={styles.description}>
+          <Text
+            variant="smallStrong"
+            color="onParchment"
+            align="center"
+            numberOfLines={isCompact ? 3 : 5}
+            maxFontSizeMultiplier={1.3}
+          >
+            {clue.solution}
+          </Text>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -87,10 +99,12 @@ const useStyles = createStylesHook(({ colors, gap, isCompact }) => {
       pointerEvents: 'none',
     },
     picture: { width: '100%', height: '100%' },
+    notice: { paddingVertical: isCompact ? 2 : SPACING.xs },
+    map: { flex: 1, borderRadius: 0 },
     description: {
       flex: 1,
-      padding: gap,
-      gap: SPACING.xs,
+      paddingHorizontal: gap,
+      paddingBottom: gap,
       alignItems: 'center',
       justifyContent: 'center',
     },
