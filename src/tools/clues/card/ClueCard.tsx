@@ -16,7 +16,7 @@ import { ClueScroll } from './ClueScroll';
 import { FactRow } from './FactRow';
 import { useClueFacts } from './useClueFacts';
 
-/** On a lower screen, the map and "Next clue" move into a second column. */
+/** On a lower screen, a map moves into a second column, with "Next clue" below it. */
 const SINGLE_COLUMN_MIN_HEIGHT = 400;
 
 function FactCard({ facts }: { facts: ClueFact[] }): ReactNode {
@@ -59,12 +59,12 @@ export function ClueCard({ clue }: { clue: Clue }): ReactNode {
     </ScrollBody>
   );
 
-  if (!isLow) return <Screen footer={nextButton}>{details}</Screen>;
+  if (!isLow || !map) return <Screen footer={nextButton}>{details}</Screen>;
   return (
     <Screen>
       <Row gap={0} style={styles.columns}>
         <Fill>{details}</Fill>
-        <View style={[styles.sideColumn, map && styles.mapColumn]}>
+        <View style={styles.sideColumn}>
           {map}
           {nextButton}
         </View>
@@ -77,12 +77,11 @@ const useStyles = createStylesHook(({ gap, gutter }) => ({
   inlineMap: { height: 230 },
   columns: { flex: 1, alignItems: 'stretch' },
   sideColumn: {
-    justifyContent: 'flex-end',
+    width: '42%',
     gap,
     paddingTop: SPACING.xs,
     paddingRight: gutter,
     paddingBottom: gap,
   },
-  mapColumn: { width: '42%' },
   sideMap: { flex: 1 },
 }));

@@ -10,6 +10,7 @@ import { useIsMapReady } from '../../../features/map/useIsMapReady';
 import { getSpotPoint } from '../../../game/hotCold';
 import type { WorldPoint } from '../../../game/worldPoint';
 import { useToolHost } from '../../../host/ToolHost';
+import { useIsTallScreen } from '../../../host/useIsTallScreen';
 import { useToolHeader } from '../../../host/useToolHeader';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
@@ -27,14 +28,26 @@ const MAP_TAP_TOLERANCE_SQUARES = 12;
 const MAX_PIN_COUNT = 10;
 /** A window grows to this size, so that its map is large enough to tap. */
 const WINDOW_SIZE_WITH_MAP = { width: 460, height: 280 };
+/** The controls, the question and all eight temperatures. The map above them shrinks to leave this. */
+const TALL_PANEL_MIN_HEIGHT = 336;
+
+/** Only a tall screen has room for the question above the temperatures; elsewhere the title asks it. */
+function useSolverTitle({ position }: Solver): string {
+  const { isCompact } = useTheme();
+  const isTall = useIsTallScreen();
+  if (position === null) return 'Hot-cold';
+  if (isTall) return `At ${position.name}`;
+  return isCompact ? 'Device reading?' : `What does the device say at ${position.name}?`;
+}
 
 export function HotColdSolver(): ReactNode {
   const solver = useSolver();
-  const { placeQuery, position } = solver;
+  const { placeQuery } = solver;
+  const title = useSolverTitle(solver);
   const windowSize = useIsMapReady() ? WINDOW_SIZE_WITH_MAP : undefined;
   useToolHeader(
     placeQuery === null
-      ? { windowSize, title: position ? `At ${position.name}` : 'Hot-cold' }
+      ? { windowSize, title }
       : { windowSize, title: 'Where are you?', onBack: () => solver.setPlaceQuery(null) },
   );
   if (placeQuery !== null) return <PlaceList query={placeQuery} solver={solver} />;
@@ -80,6 +93,7 @@ function SolverScreen({ solver }: { solver: Solver }): ReactNode {
   const styles = useStyles();
   const { contentSize } = useToolHost();
   const isMapReady = useIsMapReady();
+  const isTall = useIsTallScreen();
 
   const isWide = contentSize.width > contentSize.height;
 
@@ -91,7 +105,7 @@ function SolverScreen({ solver }: { solver: Solver }): ReactNode {
 
   return (
     <View style={isWide ? styles.mapBeside : styles.mapAbove}>
-      <Fill style={styles.panel}>
+      <Fill style={[styles.panel, isTall && styles.tallPanel]}>
         <Screen header={<SolverControls solver={solver} />}>
           {position ? (
             <TemperatureGrid onSelect={solver.addReading} />
@@ -120,8 +134,9 @@ const useStyles = createStylesHook(({ gap, gutter, isCompact }) => ({
   },
   mapAbove: { flex: 1, flexDirection: 'column-reverse', gap },
   panel: { minWidth: 184 },
+  tallPanel: { minHeight: TALL_PANEL_MIN_HEIGHT },
   sideMap: isCompact
     ? { width: '54%', flexShrink: 1, borderRadius: 0 }
     : { width: '50%', marginRight: gutter, marginBottom: gap },
-  topMap: { height: '42%', marginHorizontal: gutter },
+  topMap: { height: '42%', flexShrink: 1, marginHorizontal: gutter },
 }));

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { CLUE_TIER_LABELS, getClueTitle } from '../../../features/clues/clueLabels';
 import type { Clue } from '../../../game/clue';
-import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
+import { useScaledContentSize } from '../../../ui/adaptiveLayout';
 import { Badge } from '../../../ui/figures';
 import { HighlightedText } from '../../../ui/HighlightedText';
 import { Icon } from '../../../ui/Icon';
@@ -9,6 +9,9 @@ import { IconPlate } from '../../../ui/IconPlate';
 import { ListRow } from '../../../ui/ListRow';
 import { useTheme } from '../../../ui/theme';
 import { CLUE_TYPE_ICONS } from '../clueTypeIcons';
+
+/** Below this width, the icon and the badge would truncate the location that tells rows apart. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface ClueRowProps {
   clue: Clue;
@@ -18,13 +21,13 @@ interface ClueRowProps {
 /** In a window the row has two single lines, so that three rows fit below the search field. */
 export const ClueRow = memo(function ClueRow({ clue, onSelect }: ClueRowProps): ReactNode {
   const { isCompact } = useTheme();
-  const hasStackedLayout = useHasStackedLayout();
+  const { width } = useScaledContentSize();
   const title = <HighlightedText text={getClueTitle(clue)} />;
   const onPress = (): void => onSelect(clue);
   if (isCompact) {
     return <ListRow title={title} subtitle={clue.solution} lineCount={1} onPress={onPress} />;
   }
-  if (hasStackedLayout) {
+  if (width < MIN_WIDTH_WITH_ICON) {
     const subtitle = `${CLUE_TIER_LABELS[clue.tier]} · ${clue.solution}`;
     return <ListRow title={title} subtitle={subtitle} lineCount={3} onPress={onPress} />;
   }

@@ -4,7 +4,7 @@ import { useHasStackedLayout } from '../../../ui/adaptiveLayout';
 import { Card, Divider, SectionHeading } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme';
+import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
 import { clueSearchState } from '../clueToolState';
 
 const TIPS = [
@@ -18,11 +18,12 @@ const TIPS = [
 export function SearchTips(): ReactNode {
   const { isCompact } = useTheme();
   const hasStackedLayout = useHasStackedLayout();
+  const styles = useStyles();
   const [, setSearch] = useToolState(clueSearchState);
   if (isCompact) {
     return (
-      <Text variant="small" color="textMuted" align="center">
-        Tap the digits of a coordinate clue. For any other, type the first words or their initials.
+      <Text variant="small" color="textMuted" style={styles.hint}>
+        Tap a coordinate’s digits, or type the first words.
       </Text>
     );
   }
@@ -52,3 +53,7 @@ export function SearchTips(): ReactNode {
     </>
   );
 }
+
+const useStyles = createStylesHook(() => ({
+  hint: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+}));
