@@ -10,6 +10,8 @@ import { Touchable } from '../../ui/Touchable';
 import { DIAL_LETTERS, toggleDialLetter } from './dialCodes';
 import { ringFilterState } from './ringFilter';
 
+/** Two touch targets across. Three regular dials still fit between the gutters of a 320 dp screen. */
+const MIN_DIAL_SIZE = { regular: 88, compact: 80 };
 const MAX_DIAL_SIZE = 116;
 const LETTER_SHIFT_RATIO = 0.045;
 
@@ -81,12 +83,12 @@ function Dial({ name, size, letters, selectedLetter, onPressLetter }: DialProps)
 /** The game's three dials. Each chosen letter narrows the list of rings. */
 export const Dials = memo(function Dials({ width }: { width: number }): ReactNode {
   const { device } = useServices();
-  const { contentSize } = useToolHost();
-  const { gutter, touchSize } = useTheme();
+  const { contentSize, density } = useToolHost();
+  const { gutter } = useTheme();
   const styles = useStyles();
   const [{ dials }, setFilter] = useToolState(ringFilterState);
   const fittingSize = Math.min((width - 2 * gutter - 2 * SPACING.sm) / 3, contentSize.height / 3);
-  const size = clamp(fittingSize, 2 * touchSize, MAX_DIAL_SIZE);
+  const size = clamp(fittingSize, MIN_DIAL_SIZE[density], MAX_DIAL_SIZE);
 
   return (
     <View style={styles.dials}>
@@ -112,7 +114,11 @@ export const Dials = memo(function Dials({ width }: { width: number }): ReactNod
 });
 
 const useStyles = createStylesHook(({ colors, isCompact }) => ({
-  dials: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: SPACING.xs },
+  dials: {
+    flexDirection: 'row',
+    justifyContent: isCompact ? 'space-evenly' : 'space-between',
+    paddingVertical: SPACING.xs,
+  },
   face: {
     flex: 1,
     gap: 1,

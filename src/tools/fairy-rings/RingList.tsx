@@ -90,6 +90,15 @@ export function RingList(): ReactNode {
     </Row>
   );
 
+  const clearDialsButton = isDialled && (
+    <Button
+      variant="text"
+      label="Clear dials"
+      onPress={() => setFilter({ dials: EMPTY_DIAL_SELECTION })}
+      style={styles.clearButton}
+    />
+  );
+  const hasDialsInList = !isCompact && !isWide && query === '';
   const list = (
     <ListBody
       scrollResetKey={query + filter.dials.join()}
@@ -98,18 +107,11 @@ export function RingList(): ReactNode {
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderEntry}
-      ListHeaderComponent={!isCompact && !isWide && query === '' ? dials : null}
+      ListHeaderComponent={hasDialsInList ? <View style={styles.listDials}>{dials}</View> : null}
       ListEmptyComponent={<NoRings filter={filter} />}
       ListFooterComponent={
         <>
-          {isDialled && (
-            <Button
-              variant="text"
-              label="Clear dials"
-              onPress={() => setFilter({ dials: EMPTY_DIAL_SELECTION })}
-              style={styles.clearButton}
-            />
-          )}
+          {clearDialsButton}
           {!isFiltering(filter) && (
             <Text variant="small" color="textMuted" style={styles.footnote}>
               {NETWORK_REQUIREMENTS_TEXT}
@@ -120,17 +122,28 @@ export function RingList(): ReactNode {
     />
   );
 
-  if (!isWide) return <Screen header={showsDialsOnly ? dials : searchRow}>{list}</Screen>;
+  // A list that holds the dials stays mounted, so that a screen reader keeps its focus on them.
+  const body =
+    entries.length > 0 || hasDialsInList ? (
+      list
+    ) : (
+      <ScrollBody>
+        <NoRings filter={filter} />
+        {clearDialsButton}
+      </ScrollBody>
+    );
+
+  if (!isWide) return <Screen header={showsDialsOnly ? dials : searchRow}>{body}</Screen>;
   return (
     <Screen>
       <View style={styles.columns}>
         <View style={styles.sideColumn}>
           <ScrollBody>
             {searchRow}
-            <View style={styles.sideDials}>{dials}</View>
+            {dials}
           </ScrollBody>
         </View>
-        <Fill>{list}</Fill>
+        <Fill>{body}</Fill>
       </View>
     </Screen>
   );
@@ -140,7 +153,7 @@ const useStyles = createStylesHook(({ gutter }) => ({
   heading: { paddingHorizontal: gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   columns: { flex: 1, flexDirection: 'row' },
   sideColumn: { width: SIDE_COLUMN_WIDTH },
-  sideDials: { marginHorizontal: -gutter },
+  listDials: { paddingHorizontal: gutter },
   clearButton: { alignSelf: 'center' },
   footnote: { padding: gutter },
 }));

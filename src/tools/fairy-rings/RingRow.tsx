@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import type { FairyRing, FairyRingSequence } from '../../features/fairyRings/fairyRings';
 import { getMapRoute } from '../../features/map/mapRoute';
 import { useToolHost } from '../../host/ToolHost';
@@ -7,15 +7,26 @@ import { HighlightedText } from '../../ui/HighlightedText';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
+import { createStylesHook, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { describeRequirements, describeTags } from './ringText';
 import { useFavouriteRing } from './useFavouriteRing';
 
+const MAX_CODE_FONT_SCALE = 1.3;
+
+/** The plate widens with the font scale, so that all rows keep the same indent. */
 function CodePlate({ text }: { text: string }): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useTheme();
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_CODE_FONT_SCALE);
+  const minWidth = (isCompact ? 50 : 62) * fontScale;
   return (
-    <View style={styles.plate}>
-      <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3} style={styles.code}>
+    <View style={[styles.plate, { minWidth }]}>
+      <Text
+        variant="figure"
+        color="accent"
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+        style={styles.code}
+      >
         {text}
       </Text>
     </View>
@@ -69,7 +80,6 @@ export function SequenceRow({
 
 const useStyles = createStylesHook(({ colors, plateSize, isCompact }) => ({
   plate: {
-    minWidth: isCompact ? 50 : 62,
     minHeight: plateSize,
     paddingHorizontal: SPACING.xs,
     alignItems: 'center',
