@@ -43,7 +43,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   );
   if (isHistoryOpen) {
     return (
-      <Screen header={display}>
+      <Screen header={displayProps.expression === '' ? null : display}>
         <HistoryList />
       </Screen>
     );

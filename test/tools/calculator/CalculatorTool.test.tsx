@@ -52,6 +52,11 @@ test('a history entry supplies the missing operand', async () => {
   expect(getResult()).toHaveTextContent('43');
 });
 
+test('the history hides an empty display', async () => {
+  await pressKeys('History');
+  expect(screen.queryByTestId('calculator-result')).toBeNull();
+});
+
 test('the history keeps the newest 20 entries', () => {
   const sums = Array.from({ length: 25 }, (_, index) => ({
     expression: `${index}+0`,
