@@ -46,9 +46,9 @@ export const ChartPlot = memo(function ChartPlot({
         />
         {lines.map(({ label, color, solid, dots, gaps }) => (
           <G key={label} stroke={colors[color]} strokeLinecap="round" strokeLinejoin="round">
-            <Path d={gaps} strokeOpacity={0.6} strokeDasharray="1 3" />
+            <Path d={gaps} strokeOpacity={0.55} strokeWidth={1} />
             <Path d={solid} strokeWidth={isCompact ? 1.5 : 1.75} />
-            <Path d={dots} strokeWidth={isCompact ? 2.5 : 3.5} />
+            <Path d={dots} strokeWidth={isCompact ? 2 : 2.5} />
           </G>
         ))}
       </Svg>

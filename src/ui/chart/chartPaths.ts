@@ -1,9 +1,11 @@
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 import type { ChartData, ChartPoint } from './chartData';
 import type { ChartLayout } from './chartLayout';
 
 const PATH_DIGITS = 1;
 export const VOLUME_BAR_PITCH = 4;
+/** In dp. Narrower gaps would break a line into specks. */
+const MIN_VISIBLE_GAP_WIDTH = 8;
 
 type Position = [x: number, y: number];
 
@@ -27,14 +29,40 @@ export function splitAtGaps(
   return runs;
 }
 
+/** Joins the runs that are less than `MIN_VISIBLE_GAP_WIDTH` apart. */
+function joinAdjacentRuns(runs: ChartPoint[][], getX: ChartLayout['getX']): ChartPoint[][] {
+  const joinedRuns: ChartPoint[][] = [];
+  for (const run of runs) {
+    const gapStart = joinedRuns.at(-1)?.at(-1);
+    const [gapEnd] = run;
+    const gapWidth = gapStart && gapEnd ? getX(gapEnd.timeMs) - getX(gapStart.timeMs) : Infinity;
+    if (gapWidth < MIN_VISIBLE_GAP_WIDTH) joinedRuns.at(-1)?.push(...run);
+    else joinedRuns.push([...run]);
+  }
+  return joinedRuns;
+}
+
+/** Omits the points that have no value on the line at `lineIndex`. */
+function getPositions(
+  run: ChartPoint[],
+  { getX, getY }: ChartLayout,
+  lineIndex: number,
+): Position[] {
+  return run.flatMap(({ timeMs, values }): Position[] => {
+    const value = values[lineIndex] ?? null;
+    return value === null ? [] : [[getX(timeMs), getY(value)]];
+  });
+}
+
 /** `solid` holds the runs of one line, `dots` its isolated points, and `gaps` what lies between. */
 export function getLinePaths(
   data: ChartData,
-  { getX, getY }: ChartLayout,
+  layout: ChartLayout,
   lineIndex: number,
 ): { solid: string; dots: string; gaps: string } {
-  const runs = splitAtGaps(data, ({ values }) => values[lineIndex] !== null).map((run) =>
-    run.map(({ timeMs, values }): Position => [getX(timeMs), getY(values[lineIndex] ?? 0)]),
+  const pointRuns = splitAtGaps(data, ({ values }) => values[lineIndex] !== null);
+  const runs = joinAdjacentRuns(pointRuns, layout.getX).map((run) =>
+    getPositions(run, layout, lineIndex),
   );
   const solid = runs.filter((run) => run.length > 1).map((run) => drawLine(run));
   // A very short segment with round caps is a dot.
@@ -45,14 +73,20 @@ export function getLinePaths(
   return { solid: solid.join(''), dots: dots.join(''), gaps: gaps.join('') };
 }
 
-export function getBandPath(data: ChartData, { getX, getY, linesBottom }: ChartLayout): string {
-  const drawArea = area<ChartPoint>()
-    .digits(PATH_DIGITS)
-    .x(({ timeMs }) => getX(timeMs))
-    .y1(({ values }) => getY(values[0] ?? 0))
-    .y0(({ values }) => (data.lines.length === 1 ? linesBottom : getY(values[1] ?? 0)));
-  const runs = splitAtGaps(data, ({ values }) => !values.includes(null));
-  return runs.map((run) => drawArea(run)).join('');
+/** The area between two lines, or below a single line. It breaks only where no line has a value. */
+export function getBandPath(data: ChartData, layout: ChartLayout): string {
+  const runs = splitAtGaps(data, ({ values }) => values.some((value) => value !== null));
+  return joinAdjacentRuns(runs, layout.getX)
+    .map((run) => {
+      const topEdge = getPositions(run, layout, 0);
+      const bottomEdge =
+        data.lines.length === 1
+          ? topEdge.map(([x]): Position => [x, layout.linesBottom])
+          : getPositions(run, layout, 1);
+      if (topEdge.length === 0 || bottomEdge.length === 0) return '';
+      return `${drawLine([...topEdge, ...bottomEdge.reverse()])}Z`;
+    })
+    .join('');
 }
 
 /** One vertical stroke per bar. Points closer than `VOLUME_BAR_PITCH` share a bar of their mean. */

@@ -1,6 +1,6 @@
 import type { ChartData, ChartPoint } from '../../../src/ui/chart/chartData';
 import { findNearestPointIndex, getChartLayout } from '../../../src/ui/chart/chartLayout';
-import { getLinePaths, splitAtGaps } from '../../../src/ui/chart/chartPaths';
+import { getBandPath, getLinePaths, splitAtGaps } from '../../../src/ui/chart/chartPaths';
 import { getTimeTicks } from '../../../src/ui/chart/timeTicks';
 import { getValueTicks } from '../../../src/ui/chart/valueTicks';
 
@@ -49,6 +49,37 @@ test('a single point is drawn at a finite position', () => {
   const data = createData([[0, 5]]);
 
   expect(getLinePaths(data, getChartLayout(data, SIZE), 0).dots).toMatch(/^M[\d.]+,[\d.]+h0.1$/);
+});
+
+test.each([
+  { gapStartMs: 998, expectedGapCount: 1 },
+  { gapStartMs: 500, expectedGapCount: 2 },
+])('only a gap that is wide enough to see is drawn: %j', ({ gapStartMs, expectedGapCount }) => {
+  const data = createData([
+    [0, 5],
+    [gapStartMs, 6],
+    [1000, 7],
+  ]);
+
+  const { gaps } = getLinePaths(data, getChartLayout(data, SIZE), 0);
+
+  expect(gaps.match(/M/g)).toHaveLength(expectedGapCount);
+});
+
+test('the band is one polygon where only one line lacks a value', () => {
+  const data: ChartData = {
+    points: [
+      { timeMs: 0, values: [9, 5] },
+      { timeMs: 1, values: [null, 6] },
+      { timeMs: 2, values: [8, 7] },
+    ],
+    lines: [
+      { label: 'Buy', color: 'accent' },
+      { label: 'Sell', color: 'info' },
+    ],
+  };
+
+  expect(getBandPath(data, getChartLayout(data, SIZE)).replace(/[\d.,]/g, '')).toBe('MLLLLZ');
 });
 
 test('the nearest point is found by time, not by index', () => {
