@@ -4,19 +4,17 @@ import { View } from 'react-native';
 import { formatAge } from '../../../features/clock/formatAge';
 import { useNow } from '../../../features/clock/useNow';
 import { getPendingChartState } from '../../../features/query/getPendingChartState';
-import { useToolState } from '../../../features/storage/toolState';
 import { clamp } from '../../../game/clamp';
 import { useToolHost } from '../../../host/ToolHost';
 import type { PriceHistory } from '../../../services/PricesApi';
 import type { ChartData } from '../../../ui/chart/chartData';
 import { ChartFrame, type ChartState } from '../../../ui/chart/ChartFrame';
 import { Card } from '../../../ui/layout';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, SPACING, useTheme } from '../../../ui/theme';
-import { chartState } from '../pricesState';
-import { PRICE_RANGES, type PriceRange } from './priceRanges';
+import type { PriceRange } from './priceRanges';
 import { BUY_SIDE, SELL_SIDE } from './priceSides';
+import { RangeSelector } from './RangeSelector';
 
 const MIN_CHART_HEIGHT = 88;
 const MAX_CHART_HEIGHT = 190;
@@ -66,7 +64,6 @@ export function PriceChartCard(props: PriceChartCardProps): ReactNode {
   const { contentSize } = useToolHost();
   const { isCompact } = useTheme();
   const styles = useStyles();
-  const [{ lookback }, setChartState] = useToolState(chartState);
   const history = props.historyQuery.data;
   const data = useMemo(() => history && toChartData(history), [history]);
   const freeHeight = contentSize.height - WINDOW_SUMMARY_HEIGHT;
@@ -80,15 +77,11 @@ export function PriceChartCard(props: PriceChartCardProps): ReactNode {
         state={getChartState(props, data)}
         height={clamp(freeHeight, MIN_CHART_HEIGHT, MAX_CHART_HEIGHT)}
       />
-      <SegmentedControl
-        options={Object.values(PRICE_RANGES)}
-        selectedValue={lookback}
-        onSelect={(value) => setChartState({ lookback: value })}
-      />
+      <RangeSelector />
     </Container>
   );
 }
 
 const useStyles = createStylesHook(({ isCompact }) => ({
-  card: isCompact ? { gap: SPACING.xs } : { padding: SPACING.md, paddingBottom: SPACING.xs },
+  card: isCompact ? { gap: SPACING.xs } : { padding: SPACING.md },
 }));

@@ -14,8 +14,9 @@ import { createStylesHook, RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { BILLION, formatCoins, formatShortCoins } from '../formatCoins';
 import { BUY_SIDE, SELL_SIDE } from './priceSides';
 
-/** Longer figures overflow half of a small phone at the full size. */
-const MAX_LARGE_FIGURE_LENGTH = 9;
+/** Longer figures overflow their tile at the full size. */
+const MAX_LARGE_FIGURE_LENGTHS = { narrowTile: 9, wideTile: 11 };
+const MIN_WIDTH_FOR_WIDE_TILES = 360;
 /** A narrower window has no room for two exact prices in the billions. */
 const MIN_WIDTH_FOR_EXACT_BILLIONS = 320;
 
@@ -61,13 +62,16 @@ export function PriceTiles({ itemId, price }: { itemId: number; price: ItemPrice
   const styles = useStyles();
   const isStacked = useHasStackedLayout();
   const margin = getMarginAfterTax(itemId, price);
-  const isNarrowWindow = useScaledContentSize().width < MIN_WIDTH_FOR_EXACT_BILLIONS && isCompact;
+  const { width } = useScaledContentSize();
+  const isNarrowWindow = width < MIN_WIDTH_FOR_EXACT_BILLIONS && isCompact;
   const minAbbreviatedValue = isNarrowWindow ? BILLION : Infinity;
   const buyFigure = formatCoins(price.high, minAbbreviatedValue);
   const sellFigure = formatCoins(price.low, minAbbreviatedValue);
   const marginFigure = isCompact ? formatChange(margin, formatShortCoins) : '';
   const maxFigureLength = Math.max(buyFigure.length, sellFigure.length, marginFigure.length);
-  const figureVariant = maxFigureLength > MAX_LARGE_FIGURE_LENGTH ? 'strong' : 'figure';
+  const hasWideTiles = !isCompact && (isStacked || width >= MIN_WIDTH_FOR_WIDE_TILES);
+  const maxLargeFigureLength = MAX_LARGE_FIGURE_LENGTHS[hasWideTiles ? 'wideTile' : 'narrowTile'];
+  const figureVariant = maxFigureLength > maxLargeFigureLength ? 'strong' : 'figure';
   return (
     <Row gap={gap} style={isStacked ? styles.column : styles.row}>
       <SideTile

@@ -71,6 +71,7 @@ export function PriceList({
           ItemSeparatorComponent={Divider}
         />
       </HighlightQueryContext>
+      <Divider />
       <View style={styles.footer}>
         <PriceAgeLabel
           subject={getMarketNotice(market.id) ?? subject}
