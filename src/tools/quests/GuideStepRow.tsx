@@ -9,10 +9,12 @@ import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { formatStepPinLabel } from './formatStepPinLabel';
 import type { RouteStep } from './guideRoute';
 import { LabelledLine, StepContent } from './StepContent';
 
 interface GuideStepRowProps {
+  questName: string;
   routeStep: RouteStep;
   index: number;
   currentIndex: number;
@@ -21,6 +23,7 @@ interface GuideStepRowProps {
 
 /** One step of the full guide, under its section's heading when it is the section's first. */
 export function GuideStepRow({
+  questName,
   routeStep,
   index,
   currentIndex,
@@ -62,7 +65,7 @@ export function GuideStepRow({
             <StepContent step={step} isCurrent={isCurrent} />
           </Fill>
         </Touchable>
-        <MapPinButton point={step.worldPoint} label={`Step ${index + 1}`} />
+        <MapPinButton point={step.worldPoint} label={formatStepPinLabel(questName, index)} />
       </Row>
     </View>
   );

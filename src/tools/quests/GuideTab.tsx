@@ -68,6 +68,7 @@ export function GuideTab({ quest, progress, isFinished, tabs }: GuideTabProps): 
       <StepList
         // A rotation changes each row's height, so the list starts again at the current step.
         key={isCompact ? undefined : contentSize.width}
+        quest={quest}
         listRef={listRef}
         progress={progress}
         isFinished={isFinished}

@@ -11,7 +11,7 @@ import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useSingleton } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { Fill, Row } from '../../ui/layout';
+import { Divider, Fill, Row } from '../../ui/layout';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -93,6 +93,7 @@ export function QuestListScreen(): ReactNode {
             onChangeState={setQuestState}
           />
         )}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <EmptyState

@@ -39,7 +39,7 @@ export function QuestScreen({ quest, progress, initialTab }: QuestScreenProps): 
   const screenKey = `${quest.id}/${initialTab}`;
   const tab = progress === null ? 'overview' : (tabsByScreenKey[screenKey] ?? initialTab);
   const state = account.questStates.get(quest.id);
-  useToolHeader({ title: isCompact || tab === 'guide' ? quest.name : 'Quest' });
+  useToolHeader({ title: quest.name });
 
   // "Continue" always opens at the step, whichever tab it was left on.
   useEffect(() => {
@@ -72,7 +72,6 @@ export function QuestScreen({ quest, progress, initialTab }: QuestScreenProps): 
     <Screen header={tabs}>
       <ScrollBody>
         <QuestSummary quest={quest} account={account} progress={progress} onOpenGuide={openGuide} />
-        {progress === null && <WikiButton articleTitle={quest.wikiTitle} />}
         <QuestFacts quest={quest} account={account} />
         {progress !== null && <WikiButton articleTitle={quest.wikiTitle} />}
         {state === 'started' && (

@@ -1,3 +1,4 @@
+import bookIcon from '@iconify-icons/lucide/book-open';
 import playIcon from '@iconify-icons/lucide/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,8 @@ import { questsContent, type Quest } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { STATUS_APPEARANCES } from '../../features/requirements/StatusLabel';
 import { evaluateAllRequirements, type Account } from '../../game/evaluateRequirement';
-import { Banner } from '../../ui/Banner';
+import { getWikiArticleUrl } from '../../game/wikiUrls';
+import { useToolHost } from '../../host/ToolHost';
 import { Button } from '../../ui/Button';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -16,6 +18,9 @@ import { CheckboxMark } from '../../ui/toggles';
 import { Touchable } from '../../ui/Touchable';
 import { describeQuest } from './describeQuest';
 import type { GuideProgress } from './useGuideProgress';
+
+/** The header can truncate a longer name, so the summary repeats it. */
+const MAX_HEADER_NAME_LENGTH = 18;
 
 const STATUS_HEADLINES = {
   met: 'You meet the requirements',
@@ -31,7 +36,7 @@ interface QuestSummaryProps {
   onOpenGuide: () => void;
 }
 
-/** The quest's name, whether the player can do it, and the two main actions. */
+/** Whether the player can do the quest, and the two main actions. */
 export function QuestSummary({
   quest,
   account,
@@ -39,6 +44,7 @@ export function QuestSummary({
   onOpenGuide,
 }: QuestSummaryProps): ReactNode {
   const { isCompact } = useTheme();
+  const { openUrl } = useToolHost();
   const styles = useStyles();
   const setQuestState = useSetQuestState();
   const state = account.questStates.get(quest.id);
@@ -53,7 +59,7 @@ export function QuestSummary({
   return (
     <Container style={styles.summary}>
       <View>
-        {!isCompact && (
+        {!isCompact && quest.name.length > MAX_HEADER_NAME_LENGTH && (
           <Text role="heading" variant="title">
             {quest.name}
           </Text>
@@ -69,11 +75,18 @@ export function QuestSummary({
         </Text>
       </View>
       <Row style={styles.actions}>
-        {progress && (
+        {progress ? (
           <Button
             icon={playIcon}
             label={state === 'started' ? 'Continue' : unstartedLabel}
             onPress={onOpenGuide}
+            style={styles.action}
+          />
+        ) : (
+          <Button
+            icon={bookIcon}
+            label="Read on the wiki"
+            onPress={() => openUrl(getWikiArticleUrl(quest.wikiTitle))}
             style={styles.action}
           />
         )}
@@ -88,13 +101,11 @@ export function QuestSummary({
         </Touchable>
       </Row>
       {progress === null && (
-        <Banner
-          message={
-            hasSubquests
-              ? 'The steps are in the subquests listed below.'
-              : 'This quest has no steps yet. The wiki has a guide.'
-          }
-        />
+        <Text variant="small" color="textMuted">
+          {hasSubquests
+            ? 'The steps are in the subquests listed below.'
+            : 'This quest has no steps yet. The wiki has a guide.'}
+        </Text>
       )}
     </Container>
   );

@@ -1,6 +1,7 @@
 import signpostIcon from '@iconify-icons/lucide/signpost';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScrollBody } from '../../ui/Screen';
@@ -9,6 +10,7 @@ import type { GuideProgress } from './useGuideProgress';
 
 export function VariantChooser({ progress }: { progress: GuideProgress }): ReactNode {
   const styles = useStyles();
+  const isTallScreen = useIsTallScreen();
   return (
     <ScrollBody>
       <EmptyState
@@ -16,14 +18,14 @@ export function VariantChooser({ progress }: { progress: GuideProgress }): React
         title="Which route are you taking?"
         message={progress.variantHint ?? 'You can change it at the top of the full guide.'}
       >
-        <View style={styles.variants}>
+        <View style={[styles.variants, isTallScreen ? styles.column : styles.row]}>
           {progress.variants.map((variant) => (
             <Button
               key={variant}
               variant="secondary"
               label={variant}
               onPress={() => progress.selectVariant(variant)}
-              style={styles.variant}
+              style={!isTallScreen && styles.variantInRow}
             />
           ))}
         </View>
@@ -33,6 +35,8 @@ export function VariantChooser({ progress }: { progress: GuideProgress }): React
 }
 
 const useStyles = createStylesHook(({ gap }) => ({
-  variants: { maxWidth: 440, marginTop: gap, flexDirection: 'row', flexWrap: 'wrap', gap },
-  variant: { flexGrow: 1, flexShrink: 1 },
+  variants: { maxWidth: 440, marginTop: gap, gap },
+  column: { width: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  variantInRow: { flexGrow: 1, flexShrink: 1 },
 }));
