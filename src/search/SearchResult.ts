@@ -4,8 +4,10 @@ export interface SearchResult {
   title: string;
   /** The kind of result, or its answer when that is a sentence. */
   subtitle: string;
-  /** A short answer, such as a price or a ring code, and a line below it. */
-  answer?: { text: string; note?: string };
+  /** A short answer, such as a price or a ring code, with a label before it and a note below it. */
+  answer?: { label?: string; text: string; note?: string };
+  /** Shows the title as an accent figure, for a title that is itself the answer. */
+  isTitleFigure?: boolean;
   /** Replaces the icon of the route's tool. */
   icon?: { itemId: number } | { skillId: string };
   route: ToolRoute;

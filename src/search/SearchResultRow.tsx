@@ -18,6 +18,9 @@ import type { SearchResult } from './SearchResult';
 /** The titles of these tools' results repeat or evaluate the query, so they have no match to mark. */
 const ECHOING_TOOL_IDS: ToolId[] = ['calculator', 'hiscores', 'wiki'];
 
+/** A clue's solution, a price's stale mark and a sum's result must not be cut off. */
+const TWO_LINE_TOOL_IDS: ToolId[] = ['clues', 'prices', 'calculator'];
+
 const STACKED_LINE_COUNT = 6;
 
 function ResultIcon({ result: { icon, route } }: { result: SearchResult }): ReactNode {
@@ -31,10 +34,27 @@ function ResultIcon({ result: { icon, route } }: { result: SearchResult }): Reac
   );
 }
 
-function ResultAnswer({ text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+function ResultTitle({
+  result: { title, isTitleFigure, route },
+}: {
+  result: SearchResult;
+}): ReactNode {
+  const hasStackedLayout = useHasStackedLayout();
+  if (isTitleFigure) {
+    return (
+      <Text variant={hasStackedLayout ? 'strong' : 'figure'} color="accent">
+        {title}
+      </Text>
+    );
+  }
+  return ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />;
+}
+
+function ResultAnswer({ label, text, note }: NonNullable<SearchResult['answer']>): ReactNode {
   return (
     <View style={styles.answer}>
       <Text variant="strong" color="accent">
+        {label ? <Text variant="small" color="textMuted">{`${label} `}</Text> : null}
         {text}
       </Text>
       {note ? (
@@ -47,9 +67,10 @@ function ResultAnswer({ text, note }: NonNullable<SearchResult['answer']>): Reac
 }
 
 /** The answer as the first lines of the subtitle, for large text. */
-function InlineAnswer({ text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+function InlineAnswer({ label, text, note }: NonNullable<SearchResult['answer']>): ReactNode {
   return (
     <>
+      {label ? `${label} ` : null}
       <Text variant="smallStrong" color="accent">{`${text}\n`}</Text>
       {note ? `${note}\n` : null}
     </>
@@ -75,12 +96,11 @@ export const SearchResultRow = memo(function SearchResultRow({
 }: SearchResultRowProps): ReactNode {
   const runtime = useRuntime();
   const hasStackedLayout = useHasStackedLayout();
-  const { title, subtitle, answer, route, isTransient } = result;
-  // A clue's solution and a price's stale mark must not be cut off.
-  const lineCount = route.toolId === 'clues' || route.toolId === 'prices' ? 2 : 1;
+  const { subtitle, answer, route, isTransient } = result;
+  const lineCount = TWO_LINE_TOOL_IDS.includes(route.toolId) ? 2 : 1;
   return (
     <ListRow
-      title={ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />}
+      title={<ResultTitle result={result} />}
       subtitle={
         answer && hasStackedLayout ? (
           <>

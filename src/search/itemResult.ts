@@ -2,12 +2,12 @@ import { formatAge } from '../features/clock/formatAge';
 import { getMarketNotice } from '../features/market/markets';
 import { isPriceStale } from '../features/market/priceFigures';
 import type { QuotedItem } from '../features/market/useQuotedItems';
-import { formatNumber } from '../game/quantity';
 import type { ItemPrice } from '../services/PricesApi';
+import { formatShortCoins } from '../tools/prices/formatCoins';
 import type { SearchResult } from './SearchResult';
 
 function describeSellPrice({ low, lowTimeMs }: ItemPrice, nowMs: number): string {
-  return `Sell ${formatNumber(low)}${isPriceStale(lowTimeMs, nowMs) ? ' stale' : ''}`;
+  return `Sell ${formatShortCoins(low)}${isPriceStale(lowTimeMs, nowMs) ? ' stale' : ''}`;
 }
 
 function describeBuyAge({ highTimeMs }: ItemPrice, nowMs: number): string | undefined {
@@ -24,7 +24,11 @@ export function toItemResult({ item, price, marketId }: QuotedItem, nowMs: numbe
   return {
     title: item.name,
     subtitle: subtitleParts.filter((part) => part !== null).join(' · '),
-    answer: price && { text: formatNumber(price.high), note: describeBuyAge(price, nowMs) },
+    answer: price && {
+      label: 'Buy',
+      text: formatShortCoins(price.high),
+      note: describeBuyAge(price, nowMs),
+    },
     icon: { itemId: item.id },
     route: { toolId: 'prices', params: { itemId: String(item.id) } },
   };

@@ -15,6 +15,7 @@ export function getArithmeticResults(text: string): SearchResult[] {
   return [
     {
       title,
+      isTitleFigure: error === null,
       subtitle: 'Open in Calculator',
       route: { toolId: 'calculator', params: { expression: text } },
       isTransient: true,

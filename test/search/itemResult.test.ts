@@ -16,8 +16,17 @@ function getResult({ buyAgeMinutes = 1, sellAgeMinutes = 1, marketId = 'main' })
 
 test('an old buy price has its own age, although the item sold since', () => {
   expect(getResult({ buyAgeMinutes: 180 }).answer).toEqual({
+    label: 'Buy',
     text: '900',
     note: 'stale · 3 h ago',
+  });
+});
+
+test('prices from ten million are abbreviated', () => {
+  const price = { high: 1_011_984_676, highTimeMs: NOW_MS, low: 14_600_000, lowTimeMs: NOW_MS };
+  expect(toItemResult({ item: ITEM, price, marketId: 'main' }, NOW_MS)).toMatchObject({
+    answer: { text: '1.012b' },
+    subtitle: 'Sell 14.6m',
   });
 });
 
