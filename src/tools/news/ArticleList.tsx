@@ -47,6 +47,7 @@ export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
           variant="text"
           label="Mark all read"
           onPress={() => unreadUrls.forEach(markAsRead)}
+          style={isStacked && styles.stackedButton}
         />
       )}
     </Row>
@@ -71,6 +72,13 @@ export function ArticleList({ articles, query }: ArticleListProps): ReactNode {
 
 const useStyles = createStylesHook(({ gutter, touchSize }) => ({
   header: { minHeight: touchSize, paddingLeft: gutter + 2, marginBottom: -SPACING.xs },
-  stackedHeader: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingRight: gutter },
+  stackedHeader: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: 0,
+    paddingRight: gutter,
+  },
+  // Cancels the button's padding, so that its label aligns with the status.
+  stackedButton: { marginLeft: -SPACING.lg },
   status: { flexGrow: 1, flexShrink: 1 },
 }));

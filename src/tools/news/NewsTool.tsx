@@ -7,16 +7,14 @@ import { useToolHost } from '../../host/ToolHost';
 import { useServices } from '../../services/runtime';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScrollBody } from '../../ui/Screen';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { ArticleList } from './ArticleList';
-import { useHasFeaturedArticle } from './useHasFeaturedArticle';
+import { NewsSkeleton } from './NewsSkeleton';
 
 const NEWS_STALE_TIME_MS = 15 * 60_000;
 
 export function NewsTool(): ReactNode {
   const { newsApi } = useServices();
   const { isVisible } = useToolHost();
-  const hasFeaturedArticle = useHasFeaturedArticle();
   const query = useQuery({
     queryKey: ['news'],
     queryFn: () => newsApi.getArticles(),
@@ -32,12 +30,6 @@ export function NewsTool(): ReactNode {
       </Screen>
     );
   }
-  const skeleton = (
-    <Skeleton>
-      {hasFeaturedArticle && <SkeletonBlock height={280} />}
-      <SkeletonRows rowCount={4} />
-    </Skeleton>
-  );
   return (
     <Screen>
       <ScrollBody>
@@ -49,7 +41,7 @@ export function NewsTool(): ReactNode {
             action={{ label: 'Check again', onPress: () => void query.refetch() }}
           />
         ) : (
-          <QueryFallback query={query} errorTitle="News unavailable" skeleton={skeleton} />
+          <QueryFallback query={query} errorTitle="News unavailable" skeleton={<NewsSkeleton />} />
         )}
       </ScrollBody>
     </Screen>
