@@ -5,7 +5,7 @@ export interface SearchResult {
   /** The kind of result, or its answer when that is a sentence. */
   subtitle: string;
   /** A short answer, such as a price or a ring code, with a label before it and a note below it. */
-  answer?: { label?: string; text: string; note?: string };
+  answer?: { label?: string; text: string; note?: string; isStale?: boolean };
   /** Shows the title as an accent figure, for a title that is itself the answer. */
   isTitleFigure?: boolean;
   /** Replaces the icon of the route's tool. */

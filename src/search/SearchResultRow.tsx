@@ -50,15 +50,20 @@ function ResultTitle({
   return ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />;
 }
 
-function ResultAnswer({ label, text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+function ResultAnswer({
+  label,
+  text,
+  note,
+  isStale,
+}: NonNullable<SearchResult['answer']>): ReactNode {
   return (
     <View style={styles.answer}>
-      <Text variant="strong" color="accent">
+      <Text variant="strong" color={isStale ? 'text' : 'accent'}>
         {label ? <Text variant="small" color="textMuted">{`${label} `}</Text> : null}
         {text}
       </Text>
       {note ? (
-        <Text variant="small" color="textMuted">
+        <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>
           {note}
         </Text>
       ) : null}
@@ -67,12 +72,19 @@ function ResultAnswer({ label, text, note }: NonNullable<SearchResult['answer']>
 }
 
 /** The answer as the first lines of the subtitle, for large text. */
-function InlineAnswer({ label, text, note }: NonNullable<SearchResult['answer']>): ReactNode {
+function InlineAnswer({
+  label,
+  text,
+  note,
+  isStale,
+}: NonNullable<SearchResult['answer']>): ReactNode {
   return (
     <>
       {label ? `${label} ` : null}
-      <Text variant="smallStrong" color="accent">{`${text}\n`}</Text>
-      {note ? `${note}\n` : null}
+      <Text variant="smallStrong" color={isStale ? 'text' : 'accent'}>{`${text}\n`}</Text>
+      {note ? (
+        <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>{`${note}\n`}</Text>
+      ) : null}
     </>
   );
 }

@@ -28,6 +28,7 @@ export function toItemResult({ item, price, marketId }: QuotedItem, nowMs: numbe
       label: 'Buy',
       text: formatShortCoins(price.high),
       note: describeBuyAge(price, nowMs),
+      isStale: isPriceStale(price.highTimeMs, nowMs),
     },
     icon: { itemId: item.id },
     route: { toolId: 'prices', params: { itemId: String(item.id) } },

@@ -19,6 +19,7 @@ test('an old buy price has its own age, although the item sold since', () => {
     label: 'Buy',
     text: '900',
     note: 'stale · 3 h ago',
+    isStale: true,
   });
 });
 

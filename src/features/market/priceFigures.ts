@@ -8,10 +8,6 @@ export function isPriceStale(tradedAtMs: number | null, nowMs: number): boolean 
   return tradedAtMs !== null && nowMs - tradedAtMs > MAX_FRESH_PRICE_AGE_MS;
 }
 
-export function getLastTradeTimeMs({ highTimeMs, lowTimeMs }: ItemPrice): number | null {
-  return highTimeMs === null ? lowTimeMs : Math.max(highTimeMs, lowTimeMs ?? 0);
-}
-
 /** The profit of buying at the low price and selling at the high price, before tax. */
 export function getMargin({ high, low }: ItemPrice): number | null {
   return high === null || low === null ? null : high - low;

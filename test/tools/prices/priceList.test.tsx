@@ -7,7 +7,7 @@ import { getCollection } from '../../../src/features/storage/collection';
 import type { Runtime } from '../../../src/services/runtime';
 import { ServiceError } from '../../../src/services/ServiceError';
 import { createTestServices } from '../../support/createTestRuntime';
-import { createPrice, createPricesApiMock, SHARK_ID, WHIP_ID } from '../../support/prices';
+import { BOND_ID, createPrice, createPricesApiMock, SHARK_ID, WHIP_ID } from '../../support/prices';
 import { renderWindow } from '../../support/renderWindow';
 
 const MINUTE_MS = 60_000;
@@ -72,6 +72,15 @@ describe('search', () => {
 
     expect(await screen.findByText('Sell 800 stale')).toBeOnTheScreen();
     expect(screen.getByText('Buy 845')).toBeOnTheScreen();
+  });
+
+  test('shows the age of the buy price, although the item sold since', async () => {
+    const price = { ...createPrice(845, 800), highTimeMs: Date.now() - 20 * MINUTE_MS };
+    await renderPrices(createPricesApiMock([[SHARK_ID, price]]));
+
+    await typeQuery('shark');
+
+    expect(await screen.findByText('20 min ago')).toBeOnTheScreen();
   });
 
   test('shows dashes for an item that has never traded', async () => {
@@ -167,6 +176,14 @@ describe('watchlist', () => {
     await renderPrices(undefined, watchWhip);
 
     expect(await screen.findByText('−10,200 after tax')).toBeOnTheScreen();
+  });
+
+  test('says that the margin of a bond excludes its fee', async () => {
+    await renderPrices(undefined, (runtime) => {
+      getCollection(runtime, watchlistCollection).put(String(BOND_ID), { name: 'Bond' });
+    });
+
+    expect(await screen.findByText('+100,000 before fee')).toBeOnTheScreen();
   });
 
   test('refreshes once a minute while visible', async () => {

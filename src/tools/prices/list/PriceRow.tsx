@@ -44,7 +44,7 @@ export const PriceRow = memo(function PriceRow({
       title={<HighlightedText text={item.name} />}
       subtitle={
         price ? (
-          <RowSubtitle price={price} margin={margin} isStacked={isStacked} />
+          <RowSubtitle itemId={item.id} price={price} margin={margin} isStacked={isStacked} />
         ) : (
           'No saved price'
         )
@@ -55,7 +55,7 @@ export const PriceRow = memo(function PriceRow({
         !isStacked && (
           <View style={styles.figures}>
             <BuyPrice price={price} />
-            <MarginOrAge price={price} margin={margin} />
+            <MarginOrAge itemId={item.id} price={price} margin={margin} />
           </View>
         )
       }

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { formatAge } from '../../../features/clock/formatAge';
 import { useNow } from '../../../features/clock/useNow';
-import { getLastTradeTimeMs, isPriceStale } from '../../../features/market/priceFigures';
+import { isPriceStale } from '../../../features/market/priceFigures';
 import { formatChange } from '../../../game/quantity';
+import { BOND_ITEM_ID } from '../../../game/saleTax';
 import { useToolHost } from '../../../host/ToolHost';
 import type { ItemPrice } from '../../../services/PricesApi';
 import { useScaledContentSize } from '../../../ui/adaptiveLayout';
@@ -34,25 +35,31 @@ function SidePrice({ coinCount, tradedAtMs }: SidePriceProps): ReactNode {
   );
 }
 
-function TradeAge({ price }: { price: ItemPrice }): ReactNode {
+function TradeAge({ tradedAtMs }: { tradedAtMs: number | null }): ReactNode {
   const nowMs = useNow();
-  const tradedAtMs = getLastTradeTimeMs(price);
   return tradedAtMs === null ? 'No trades yet' : formatAge(nowMs - tradedAtMs);
 }
 
 interface FigureProps {
+  itemId: number;
   price: ItemPrice;
   margin: number | null;
 }
 
-/** The margin after tax, or the age of the last trade for a row without one. */
-export const MarginOrAge = memo(function MarginOrAge({ price, margin }: FigureProps): ReactNode {
+/** The margin after tax, or the age of the buy price for a row without one. */
+export const MarginOrAge = memo(function MarginOrAge({
+  itemId,
+  price,
+  margin,
+}: FigureProps): ReactNode {
+  // A bond's margin excludes the fee for reselling it, so it is not shown as a profit.
+  const isBond = itemId === BOND_ITEM_ID;
   return (
-    <Text variant="small" align="right" color={getChangeColor(margin)}>
+    <Text variant="small" align="right" color={getChangeColor(isBond ? null : margin)}>
       {margin === null ? (
-        <TradeAge price={price} />
+        <TradeAge tradedAtMs={price.highTimeMs ?? price.lowTimeMs} />
       ) : (
-        `${formatChange(margin, formatShortCoins)} after tax`
+        `${formatChange(margin, formatShortCoins)} ${isBond ? 'before fee' : 'after tax'}`
       )}
     </Text>
   );
@@ -79,6 +86,7 @@ function SellPrice({ price }: { price: ItemPrice }): ReactNode {
 
 /** The row's text below the name. With large text, it holds the trailing figures too. */
 export const RowSubtitle = memo(function RowSubtitle({
+  itemId,
   price,
   margin,
   isStacked,
@@ -89,9 +97,9 @@ export const RowSubtitle = memo(function RowSubtitle({
       <>
         <BuyPrice price={price} />
         {'\n'}
-        <SellPrice price={price} />
+        <MarginOrAge itemId={itemId} price={price} margin={margin} />
         {'\n'}
-        <MarginOrAge price={price} margin={margin} />
+        <SellPrice price={price} />
       </>
     );
   }
@@ -101,7 +109,7 @@ export const RowSubtitle = memo(function RowSubtitle({
       {margin !== null && hasRoomForAge && (
         <>
           {' · '}
-          <TradeAge price={price} />
+          <TradeAge tradedAtMs={price.lowTimeMs} />
         </>
       )}
     </>
