@@ -27,13 +27,22 @@ function formatTickValue(value: number, step: number, maxValue: number): string 
   return formatNumber(value);
 }
 
-/** Round whole numbers from `minValue` to `maxValue`: at most `maxStepCount + 1` of them. */
-export function getValueTicks(minValue: number, maxValue: number, maxStepCount: number): Tick[] {
-  const step = getRoundStep((maxValue - minValue) / maxStepCount);
+function listTicks(minValue: number, maxValue: number, step: number): Tick[] {
   const firstValue = Math.ceil(minValue / step) * step;
   const tickCount = Math.floor((maxValue - firstValue) / step) + 1;
   return Array.from({ length: tickCount }, (_, index) => {
     const value = firstValue + index * step;
     return { value, label: formatTickValue(value, step, maxValue) };
   });
+}
+
+/** Round whole numbers from `minValue` to `maxValue`: at most `maxStepCount + 1` of them. */
+export function getValueTicks(minValue: number, maxValue: number, maxStepCount: number): Tick[] {
+  const step = getRoundStep((maxValue - minValue) / maxStepCount);
+  const ticks = listTicks(minValue, maxValue, step);
+  if (ticks.length > 1) return ticks;
+  // One tick shows no scale, so the outermost ticks of the next smaller step replace it.
+  return listTicks(minValue, maxValue, getRoundStep(step / 3)).filter(
+    (_tick, index, { length }) => index === 0 || index === length - 1,
+  );
 }

@@ -114,3 +114,7 @@ test('a year has ticks at the start of months', () => {
 
   expect(getLabels(ticks)).toEqual(['Apr', 'Jul', 'Oct', 'Jan']);
 });
+
+test('a range that holds one multiple of its step gets two value ticks', () => {
+  expect(getLabels(getValueTicks(8.1e9, 8.9e9, 3))).toEqual(['8.2b', '8.8b']);
+});
