@@ -54,6 +54,7 @@ const useStyles = createStylesHook(({ colors, cardColor, touchSize, gutter, isCo
   chip: {
     minHeight: touchSize - 10,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -18,6 +18,8 @@ import { calculatorState, useCalculator } from './useCalculator';
 import { useRouteExpression } from './useRouteExpression';
 
 const TALL_LAYOUT_MIN_HEIGHT = 440;
+/** A fixed share of the height keeps the keys in position while the display grows. */
+const TALL_KEYPAD_HEIGHT_SHARE = 0.6;
 
 export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   const { contentSize } = useToolHost();
@@ -26,6 +28,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
   const styles = useStyles();
   const handleMargin = useResizeHandleMargin();
   const isTall = contentSize.height >= TALL_LAYOUT_MIN_HEIGHT;
+  const tallKeypadStyle = { minHeight: Math.round(contentSize.height * TALL_KEYPAD_HEIGHT_SHARE) };
   useRouteExpression(params);
   useToolHeader(
     isHistoryOpen ? { title: 'History', onBack: () => setState({ isHistoryOpen: false }) } : {},
@@ -55,7 +58,7 @@ export function CalculatorTool({ params }: ToolProps<'calculator'>): ReactNode {
         <Keypad
           rows={isTall ? TALL_KEYPAD : WIDE_KEYPAD}
           onPressKey={pressKey}
-          style={[styles.keypad, handleMargin]}
+          style={[isTall ? tallKeypadStyle : styles.wideKeypad, handleMargin]}
         />
       </ScrollBody>
     </Screen>
@@ -67,5 +70,5 @@ const useStyles = createStylesHook(({ isCompact }) => ({
   // As high as a sum with its result, so that the keys stay in place when an error replaces it.
   wideDisplay: { minHeight: isCompact ? 44 : 64, paddingRight: SPACING.xs },
   wideContent: { paddingTop: 0, gap: SPACING.xs },
-  keypad: { flexGrow: 2 },
+  wideKeypad: { flexGrow: 1 },
 }));

@@ -142,7 +142,8 @@ const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   failure: { paddingTop: 0, gap: 0 },
   inset: {
     paddingHorizontal: gutter,
-    paddingBottom: isCompact ? 0 : SPACING.sm,
+    paddingTop: isCompact ? 2 : 0,
+    paddingBottom: isCompact ? 2 : SPACING.sm,
     gap: isCompact ? SPACING.xs : SPACING.sm,
   },
 }));

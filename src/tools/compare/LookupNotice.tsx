@@ -4,6 +4,7 @@ import { describeHiscoresStatus } from '../../features/player/describeHiscoresSt
 import type { Player } from '../../features/player/player';
 import { describeServiceError } from '../../features/query/describeServiceError';
 import { useStaleDataLabel } from '../../features/query/useStaleDataLabel';
+import { GAME_MODE_NAMES } from '../../game/gameModes';
 import { isServiceError } from '../../services/ServiceError';
 import { Banner } from '../../ui/Banner';
 
@@ -25,7 +26,8 @@ export function LookupNotice({
   if (staleDataLabel !== null) return <Banner message={`${player.name}: ${staleDataLabel}`} />;
   if (query.data !== undefined || !(query.isError || query.isPaused)) return null;
 
-  const isUnavailable = !query.isPaused && !isServiceError(query.error, 'notFound');
+  const isNotFound = !query.isPaused && isServiceError(query.error, 'notFound');
+  const isUnavailable = !query.isPaused && !isNotFound;
 
   function getAction(): { label: string; onPress: () => void } | undefined {
     if (query.isPaused) return undefined;
@@ -37,6 +39,8 @@ export function LookupNotice({
       : { label: 'Try Normal', onPress: onTryNormalMode };
   }
   const cause = isUnavailable ? `. ${describeServiceError(query.error)}` : '';
-  const message = `${player.name}: ${describeHiscoresStatus(query)}${cause}`;
+  const message = isNotFound
+    ? `${player.name} isn’t on the ${GAME_MODE_NAMES[player.mode]} hiscores`
+    : `${player.name}: ${describeHiscoresStatus(query)}${cause}`;
   return <Banner tone="warning" message={message} action={getAction()} />;
 }

@@ -65,7 +65,7 @@ export function TierGrid({
 
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
-  wrappedRow: { flexWrap: 'wrap' },
+  wrappedRow: { flexWrap: 'wrap', alignItems: 'stretch' },
   nameBesideCells: { flex: 1.5 },
   nameAboveCells: { width: '100%' },
   legend: { paddingTop: SPACING.sm },

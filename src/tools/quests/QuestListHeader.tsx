@@ -31,7 +31,7 @@ export const QuestListHeader = memo(function QuestListHeader(
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   header: {
     paddingHorizontal: gutter,
-    paddingTop: isCompact ? 2 : 0,
+    paddingTop: isCompact ? SPACING.xs : 0,
     paddingBottom: isCompact ? 2 : SPACING.xs,
     gap: isCompact ? SPACING.xs : SPACING.sm,
   },

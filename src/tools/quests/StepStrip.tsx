@@ -21,6 +21,7 @@ const PROGRESS_BAR_HEIGHT = 2;
 const CHROME_HEIGHT = 40 + PROGRESS_BAR_HEIGHT;
 /** Two rows of buttons and their insets. */
 const MIN_TEXT_HEIGHT = 100;
+const TEXT_PADDING = SPACING.sm;
 const MAX_TEXT_HEIGHT = 132;
 const MAX_EXPANDED_TEXT_HEIGHT = 290;
 
@@ -71,7 +72,7 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
         <StripControls
           questName={quest.name}
           progress={progress}
-          isExpandable={textHeight > MAX_TEXT_HEIGHT}
+          isExpandable={textHeight - TEXT_PADDING > MAX_TEXT_HEIGHT}
           onFinish={onFinish}
         />
       </Fill>
@@ -82,5 +83,10 @@ export function StepStrip({ quest, progress, onFinish }: StepStripProps): ReactN
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   scroller: { flex: 1 },
-  text: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.sm, gap: 2 },
+  text: {
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: TEXT_PADDING,
+    gap: 2,
+  },
 });

@@ -136,6 +136,14 @@ export function TodoEditor({ record, onBeforeDelete }: TodoEditorProps): ReactNo
               label="Target level"
               placeholder={isCompact ? 'Target level' : 'Optional'}
               isLabelVisible={!isCompact}
+              leading={
+                isCompact &&
+                draft.targetLevelText !== '' && (
+                  <Text variant="small" color="textMuted">
+                    Level
+                  </Text>
+                )
+              }
               inputMode="numeric"
               value={draft.targetLevelText}
               error={areErrorsShown ? errors.targetLevel : null}

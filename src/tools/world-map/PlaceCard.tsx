@@ -20,33 +20,23 @@ interface PlaceCardProps {
   onShowPlace: (place: MapPlace) => void;
 }
 
-function NearestRingRow({ place, onShowPlace }: PlaceCardProps): ReactNode {
-  const nearestRing = findNearestRing(useSingleton(createMapPlaces), place);
-  if (nearestRing === null) return null;
-  const { ring, distance } = nearestRing;
-  return (
-    <>
-      <Divider />
-      <ListRow
-        leading={<PlaceIcon place={ring} />}
-        title={`Nearest fairy ring: ${ring.id}`}
-        subtitle={`${formatCount(distance, 'square')} in a straight line`}
-        onPress={() => onShowPlace(ring)}
-      />
-    </>
-  );
-}
-
 export function PlaceCard({ place, onShowPlace }: PlaceCardProps): ReactNode {
   const { contentSize } = useToolHost();
-  const description = describePlace(useRuntime(), place);
+  const nearestRing = findNearestRing(useSingleton(createMapPlaces), place);
+  const hasRoomForRingRow =
+    contentSize.height >= MIN_HEIGHT_FOR_RING_ROW * PixelRatio.getFontScale();
+  const subtitleParts = [
+    getFloorName(place.point),
+    describePlace(useRuntime(), place),
+    nearestRing && !hasRoomForRingRow && `Fairy ring ${nearestRing.ring.id}`,
+  ];
   return (
     <Card isPadded={false} aria-live="polite">
       <ListRow
         leading={<PlaceIcon place={place} />}
         title={place.name}
         lineCount={3}
-        subtitle={[getFloorName(place.point), description].filter(Boolean).join(' · ')}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         accessory={
           <IconButton
             icon={locateIcon}
@@ -55,8 +45,16 @@ export function PlaceCard({ place, onShowPlace }: PlaceCardProps): ReactNode {
           />
         }
       />
-      {contentSize.height >= MIN_HEIGHT_FOR_RING_ROW * PixelRatio.getFontScale() && (
-        <NearestRingRow place={place} onShowPlace={onShowPlace} />
+      {nearestRing && hasRoomForRingRow && (
+        <>
+          <Divider />
+          <ListRow
+            leading={<PlaceIcon place={nearestRing.ring} />}
+            title={`Nearest fairy ring: ${nearestRing.ring.id}`}
+            subtitle={`${formatCount(nearestRing.distance, 'square')} in a straight line`}
+            onPress={() => onShowPlace(nearestRing.ring)}
+          />
+        </>
       )}
     </Card>
   );

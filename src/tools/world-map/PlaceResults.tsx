@@ -73,7 +73,7 @@ export function PlaceResults({ query, onSelect }: Omit<PlaceRowProps, 'place'>):
       <EmptyState
         icon={searchXIcon}
         title="No place found"
-        message="Try a town, a dungeon, a teleport, or coordinates like 3222, 3218."
+        message={'Try a town, a dungeon, a teleport, or coordinates like 3222,\u00a03218.'}
       />
     );
   }

@@ -58,7 +58,7 @@ test('the differences-only filter hides ties', async () => {
 });
 
 test.each([
-  ['Nobody', 'Nobody: Player not found in this mode'],
+  ['Nobody', 'Nobody isn’t on the Normal hiscores'],
   ['Slow', 'Slow: Hiscores unavailable. The server took too long to answer.'],
 ])('when %s fails, the other player is still shown', async (name, expectedMessage) => {
   await renderCompare({ name, otherName: 'Elm' });

@@ -37,7 +37,9 @@ function useSolverTitle({ position }: Solver): string {
   const isTall = useIsTallScreen();
   if (position === null) return 'Hot-cold';
   if (isTall) return `At ${position.name}`;
-  return isCompact ? 'Device reading?' : `What does the device say at ${position.name}?`;
+  return isCompact
+    ? `Reading at ${position.name}?`
+    : `What does the device say at ${position.name}?`;
 }
 
 export function HotColdSolver(): ReactNode {

@@ -102,9 +102,8 @@ export function SpotList({ solver, hasMap }: SpotListProps): ReactNode {
 
 const useStyles = createStylesHook(({ gutter, isCompact }) => ({
   summary: {
-    gap: isCompact ? 0 : SPACING.xs,
+    gap: isCompact ? 2 : SPACING.xs,
     paddingHorizontal: gutter,
-    paddingTop: SPACING.xs,
-    paddingBottom: isCompact ? 0 : SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
 }));
