@@ -26,6 +26,8 @@ interface PlayerSuggestionListProps {
   excludedName?: string;
   /** Shown while there is neither a saved player nor a valid name. */
   emptyState: ReactNode;
+  /** Shown below the players, or below `emptyState`. */
+  footer?: ReactNode;
   onSelect: (player: Player) => void;
 }
 
@@ -46,6 +48,7 @@ export function PlayerSuggestionList({
   draft,
   excludedName = '',
   emptyState,
+  footer,
   onSelect,
 }: PlayerSuggestionListProps): ReactNode {
   const suggestions = useSuggestions(draft.name).filter(
@@ -56,7 +59,14 @@ export function PlayerSuggestionList({
     !suggestions.some(({ player }) => getPlayerId(player) === getPlayerId(draft));
   const recentPlayers = useCollection(recentPlayersCollection);
   const hasRecentPlayers = suggestions.some(({ source }) => source === 'recent');
-  if (!isDraftOffered && suggestions.length === 0) return <ScrollBody>{emptyState}</ScrollBody>;
+  if (!isDraftOffered && suggestions.length === 0) {
+    return (
+      <ScrollBody>
+        {emptyState}
+        {footer}
+      </ScrollBody>
+    );
+  }
 
   return (
     <ListBody
@@ -76,13 +86,16 @@ export function PlayerSuggestionList({
         ) : null
       }
       ListFooterComponent={
-        hasRecentPlayers ? (
-          <Button
-            variant="text"
-            label="Clear recent players"
-            onPress={() => clearRecentRecords(recentPlayers)}
-          />
-        ) : null
+        <>
+          {footer}
+          {hasRecentPlayers && (
+            <Button
+              variant="text"
+              label="Clear recent players"
+              onPress={() => clearRecentRecords(recentPlayers)}
+            />
+          )}
+        </>
       }
       renderItem={({ item: { player, source } }) => (
         <ListRow

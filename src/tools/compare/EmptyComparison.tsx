@@ -2,6 +2,7 @@ import equalIcon from '@iconify-icons/lucide/equal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryFallback } from '../../features/query/QueryFallback';
+import { useHasTwoPanes } from '../../ui/adaptiveLayout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
@@ -13,6 +14,7 @@ const SKELETON_ROW_COUNT = 8;
 /** The loading, offline, unavailable or all-tied state of a comparison without rows. */
 export function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
   const { gutter } = useTheme();
+  const nameColumnWidth = useHasTwoPanes() ? '28%' : '56%';
   const { left, right } = view.queries;
   if (view.winCounts !== null) {
     const showAllRows = (): void => view.setFilter({ isDifferencesOnly: false });
@@ -31,7 +33,7 @@ export function EmptyComparison({ view }: { view: ComparisonView }): ReactNode {
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <Row key={index} style={{ justifyContent: 'space-between' }}>
             <SkeletonBlock width={40} height={16} />
-            <View style={{ width: '56%' }}>
+            <View style={{ width: nameColumnWidth }}>
               <SkeletonRows rowCount={1} />
             </View>
             <SkeletonBlock width={40} height={16} />

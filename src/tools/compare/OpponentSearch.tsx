@@ -7,6 +7,7 @@ import { PlayerSuggestionList } from '../../features/player/PlayerSuggestionList
 import type { GameMode } from '../../game/gameModes';
 import { useToolHost } from '../../host/ToolHost';
 import { useToolHeader } from '../../host/useToolHeader';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -41,7 +42,8 @@ export function OpponentSearch({
   const { density, contentSize } = useToolHost();
   const hasSlots = density === 'regular' && contentSize.height >= MIN_SLOTS_SCREEN_HEIGHT;
   const draft = { name, mode: matchup.mode };
-  const otherName = matchup[side === 'left' ? 'right' : 'left'];
+  const otherSide = side === 'left' ? 'right' : 'left';
+  const otherName = matchup[otherSide];
   useToolHeader({
     onBack: onCancel,
     title: !hasSlots && otherName ? `${otherName} vs…` : undefined,
@@ -88,6 +90,16 @@ export function OpponentSearch({
         draft={draft}
         excludedName={otherName}
         onSelect={onSelect}
+        footer={
+          !hasSlots &&
+          otherName !== undefined && (
+            <Button
+              variant="text"
+              label={`Change ${otherName}`}
+              onPress={() => onChangeName(otherSide, '')}
+            />
+          )
+        }
         emptyState={
           <EmptyState
             icon={scalesIcon}

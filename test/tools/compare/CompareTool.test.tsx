@@ -47,6 +47,15 @@ test('a route with one name compares that player with the default player', async
   expect(await screen.findByLabelText('Wins: 0 to 1')).toBeOnTheScreen();
 });
 
+test('a window can change the first player before the second is chosen', async () => {
+  await renderCompare();
+  await enterName('First player', 'Oak');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Change Oak' }));
+
+  expect(await screen.findByLabelText('First player')).toBeOnTheScreen();
+});
+
 test('the differences-only filter hides ties', async () => {
   await renderCompare({ name: 'Oak', otherName: 'Elm' });
   await screen.findByLabelText(/^Attack: 50 against 50/);
