@@ -81,6 +81,7 @@ export function WindowFrame({ floatingWindow, dialogStore }: WindowFrameProps): 
         </Fill>
       </DialogLayer>
       <View style={[StyleSheet.absoluteFill, styles.outline]}>
+        <View style={[styles.resizeGrip, styles.resizeGripBacking]} />
         <View style={styles.resizeGrip} />
       </View>
     </View>
@@ -106,5 +107,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 3,
     borderBottomRightRadius: RADIUS.card,
     borderColor: colors.textMuted,
+  },
+  // Keeps the grip visible over a light part of the map.
+  resizeGripBacking: {
+    width: RADIUS.card + 6,
+    height: RADIUS.card + 6,
+    borderRightWidth: 5,
+    borderBottomWidth: 5,
+    borderColor: colors.background,
   },
 }));

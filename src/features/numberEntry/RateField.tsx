@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useHasStackedLayout } from '../../ui/adaptiveLayout';
-import { Stat } from '../../ui/figures';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -16,8 +15,27 @@ interface RateFieldProps {
   result: string;
 }
 
+interface ResultProps {
+  label: string;
+  value: string;
+}
+
+/** A figure with the text styles of a window's number field. */
+function WindowResult({ label, value }: ResultProps): ReactNode {
+  return (
+    <Fill accessible>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+      <Text variant="strong" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+    </Fill>
+  );
+}
+
 /** A figure with the label style and the height of a full-screen text field. */
-function FieldResult({ label, value }: { label: string; value: string }): ReactNode {
+function FieldResult({ label, value }: ResultProps): ReactNode {
   const { touchSize } = useTheme();
   return (
     <Fill accessible style={styles.result}>
@@ -50,7 +68,7 @@ export function RateField({ input, placeholder, resultLabel, result }: RateField
         style={hasStackedLayout ? styles.fullWidthField : fieldStyle}
       />
       {isCompact ? (
-        <Stat label={resultLabel} value={result} color="accent" />
+        <WindowResult label={resultLabel} value={result} />
       ) : (
         <FieldResult label={resultLabel} value={result} />
       )}

@@ -4,6 +4,7 @@ import type { Quest } from '../../features/quests/quests';
 import { useSetQuestState } from '../../features/quests/useSetQuestState';
 import { useToolHost } from '../../host/ToolHost';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
+import { useScaledContentSize } from '../../ui/adaptiveLayout';
 import { Fill, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
@@ -22,7 +23,8 @@ interface GuideTabProps {
 
 /** The whole guide. A tap makes a step the current one, and in a window also opens the strip. */
 export function GuideTab({ quest, progress, isFinished, tabs }: GuideTabProps): ReactNode {
-  const { navigateToTool, contentSize } = useToolHost();
+  const { navigateToTool } = useToolHost();
+  const scaledWidth = useScaledContentSize().width;
   const { isCompact } = useTheme();
   const isTallScreen = useIsTallScreen();
   const setQuestState = useSetQuestState();
@@ -66,8 +68,8 @@ export function GuideTab({ quest, progress, isFinished, tabs }: GuideTabProps): 
   return (
     <Screen header={header} footer={isTallScreen && controls}>
       <StepList
-        // A rotation changes each row's height, so the list starts again at the current step.
-        key={isCompact ? undefined : contentSize.width}
+        // A new width or font scale changes each row's height, so the list restarts at the current step.
+        key={isCompact ? undefined : scaledWidth}
         quest={quest}
         listRef={listRef}
         progress={progress}

@@ -1,11 +1,15 @@
 import checkIcon from '@iconify-icons/lucide/check';
 import playIcon from '@iconify-icons/lucide/play';
+import tagIcon from '@iconify-icons/lucide/tag';
+import timerIcon from '@iconify-icons/lucide/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration, parseDuration } from '../../game/duration';
+import type { IconData } from '../../host/ToolHost';
 import { useIsTallScreen } from '../../host/useIsTallScreen';
 import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
 import { useResizeHandleMargin } from '../../ui/resizeHandle';
@@ -51,6 +55,11 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
     else updateDraft({ durationText: applyDurationKey(draft.durationText, keyValue) });
   }
 
+  /** Identifies a filled field whose label is hidden. An empty one shows its placeholder. */
+  function renderFieldIcon(fieldIcon: IconData, text: string): ReactNode {
+    return !isTall && text !== '' && <Icon icon={fieldIcon} size={16} color="textMuted" />;
+  }
+
   const footer = (
     <Row>
       {isNew && (
@@ -73,6 +82,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
               label="Name"
               placeholder="Name"
               isLabelVisible={isTall}
+              leading={renderFieldIcon(tagIcon, draft.name)}
               selectTextOnFocus
               value={draft.name}
               error={errors.name}
@@ -83,6 +93,7 @@ export function TimerEditor({ record }: { record?: Pick<TimerRecord, 'id' | 'val
               label="Duration"
               placeholder={isCompact ? '80m or 1h20' : '80m, 1h20, 1:20:00'}
               isLabelVisible={isTall}
+              leading={renderFieldIcon(timerIcon, draft.durationText)}
               maxFontSizeMultiplier={1.3}
               autoCapitalize="none"
               autoCorrect={false}

@@ -93,13 +93,25 @@ export const RowSubtitle = memo(function RowSubtitle({
 }: FigureProps & { isStacked: boolean }): ReactNode {
   const hasRoomForAge = useScaledContentSize().width >= MIN_WIDTH_FOR_MARGIN_AND_AGE;
   if (isStacked) {
+    // The age follows the buy price that it belongs to; a margin follows both prices.
+    const marginOrAge = <MarginOrAge itemId={itemId} price={price} margin={margin} />;
     return (
       <>
         <BuyPrice price={price} />
-        {'\n'}
-        <MarginOrAge itemId={itemId} price={price} margin={margin} />
+        {margin === null && (
+          <>
+            {'\n'}
+            {marginOrAge}
+          </>
+        )}
         {'\n'}
         <SellPrice price={price} />
+        {margin !== null && (
+          <>
+            {'\n'}
+            {marginOrAge}
+          </>
+        )}
       </>
     );
   }
