@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { applyAlpha } from '../../ui/colors';
 import { Keypad, type KeypadKey } from '../../ui/Keypad';
 import { Fill, Row } from '../../ui/layout';
-import { useResizeHandleMargin } from '../../ui/resizeHandle';
+import { useResizeHandleMargin } from '../../ui/useResizeHandleMargin';
 import { Text } from '../../ui/Text';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { BACKSPACE_KEY, editNumberText } from './editNumberText';

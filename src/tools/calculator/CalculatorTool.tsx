@@ -8,7 +8,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { IconButton } from '../../ui/IconButton';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
-import { useResizeHandleMargin } from '../../ui/resizeHandle';
+import { useResizeHandleMargin } from '../../ui/useResizeHandleMargin';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { CalculatorDisplay } from './CalculatorDisplay';

@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Keypad } from '../../ui/Keypad';
 import { Row } from '../../ui/layout';
-import { useResizeHandleMargin } from '../../ui/resizeHandle';
+import { useResizeHandleMargin } from '../../ui/useResizeHandleMargin';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { SPACING, useTheme } from '../../ui/theme';

@@ -19,7 +19,7 @@ import { useToolHeader } from '../../host/useToolHeader';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
-import { useResizeHandleMargin } from '../../ui/resizeHandle';
+import { useResizeHandleMargin } from '../../ui/useResizeHandleMargin';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { formatTrainingTime } from './formatTrainingTime';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { Fill, Row } from '../layout';
-import { useResizeHandleMargin } from '../resizeHandle';
+import { useResizeHandleMargin } from '../useResizeHandleMargin';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { Text } from '../Text';
 import { SPACING, useTheme } from '../theme';
