@@ -7,6 +7,7 @@ import { useRuntime } from '../services/runtime';
 import { ToolIcon } from '../tools/ToolIcon';
 import { getTool } from '../tools/toolRegistry';
 import { useHasStackedLayout } from '../ui/adaptiveLayout';
+import type { ColorName } from '../ui/colors';
 import { HighlightedText } from '../ui/HighlightedText';
 import { IconPlate } from '../ui/IconPlate';
 import { ListRow } from '../ui/ListRow';
@@ -50,20 +51,25 @@ function ResultTitle({
   return ECHOING_TOOL_IDS.includes(route.toolId) ? title : <HighlightedText text={title} />;
 }
 
-function ResultAnswer({
-  label,
-  text,
-  note,
-  isStale,
-}: NonNullable<SearchResult['answer']>): ReactNode {
+type Answer = NonNullable<SearchResult['answer']>;
+
+/** A stale answer gives its accent colour to the note that says so. */
+function getAnswerColors(isStale = false): { textColor: ColorName; noteColor: ColorName } {
+  return isStale
+    ? { textColor: 'text', noteColor: 'accent' }
+    : { textColor: 'accent', noteColor: 'textMuted' };
+}
+
+function ResultAnswer({ label, text, note, isStale }: Answer): ReactNode {
+  const { textColor, noteColor } = getAnswerColors(isStale);
   return (
     <View style={styles.answer}>
-      <Text variant="strong" color={isStale ? 'text' : 'accent'}>
+      <Text variant="strong" color={textColor}>
         {label ? <Text variant="small" color="textMuted">{`${label} `}</Text> : null}
         {text}
       </Text>
       {note ? (
-        <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>
+        <Text variant="small" color={noteColor}>
           {note}
         </Text>
       ) : null}
@@ -72,19 +78,13 @@ function ResultAnswer({
 }
 
 /** The answer as the first lines of the subtitle, for large text. */
-function InlineAnswer({
-  label,
-  text,
-  note,
-  isStale,
-}: NonNullable<SearchResult['answer']>): ReactNode {
+function InlineAnswer({ label, text, note, isStale }: Answer): ReactNode {
+  const { textColor, noteColor } = getAnswerColors(isStale);
   return (
     <>
       {label ? `${label} ` : null}
-      <Text variant="smallStrong" color={isStale ? 'text' : 'accent'}>{`${text}\n`}</Text>
-      {note ? (
-        <Text variant="small" color={isStale ? 'accent' : 'textMuted'}>{`${note}\n`}</Text>
-      ) : null}
+      <Text variant="smallStrong" color={textColor}>{`${text}\n`}</Text>
+      {note ? <Text variant="small" color={noteColor}>{`${note}\n`}</Text> : null}
     </>
   );
 }
